@@ -1,0 +1,27 @@
+/** Text limits count code points, so an emoji is one character. */
+export const LIMITS = {
+  title: 80,
+  description: 2000,
+  notes: 10000,
+  companions: 20,
+  companionName: 40,
+  addressPart: 300,
+  photos: 200,
+  stars: 5,
+  budget: 999_999_999_999.99,
+  placeResults: 5,
+  barsPerDay: 3,
+  backupBytes: 64 * 1024 * 1024,
+  backupsKept: 5,
+} as const;
+
+/** Waits, in milliseconds. */
+export const WAITS = {
+  draft: 300,
+  backup: 10_000,
+  addressPause: 300,
+  addressTimeout: 8000,
+  mapStyle: 6000,
+  undo: 8000,
+  toast: 4000,
+} as const;

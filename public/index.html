@@ -1,0 +1,35 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <!-- The browser itself refuses any request to another origin. -->
+    <meta
+      http-equiv="Content-Security-Policy"
+      content="default-src 'self' blob: data: 'unsafe-inline' 'unsafe-eval'; form-action 'none'"
+    />
+    <meta name="color-scheme" content="only light" />
+    <title>%WEB_TITLE%</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+        background: #f0f0f0;
+      }
+      #root {
+        display: flex;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Trip Journal needs JavaScript.</noscript>
+    <div id="root" role="main"></div>
+  </body>
+</html>

@@ -1,0 +1,45 @@
+import { UTCDateMini } from '@date-fns/utc/date/mini';
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+
+/** A calendar day as YYYY-MM-DD. Days compare as strings and belong to no time zone. */
+export type Day = string;
+
+const SHAPE = /^[1-9]\d{3}-\d\d-\d\d$/;
+
+/** The instant that stands for a day in arithmetic, formatting and pickers, all of which work in UTC. */
+export function noonOf(day: Day): Date {
+  return new Date(`${day}T12:00:00Z`);
+}
+
+export function dayOf(instant: Date): Day {
+  return instant.toISOString().slice(0, 10);
+}
+
+/** Whether text is a day that exists, in the years 1000 to 9999. */
+export function isDay(text: string): boolean {
+  return SHAPE.test(text) && noonOf(text).getUTCDate() === Number(text.slice(8));
+}
+
+export function toDay(year: number, month: number, date: number): Day {
+  return `${year}-${String(month).padStart(2, '0')}-${String(date).padStart(2, '0')}`;
+}
+
+export function yearOf(day: Day): number {
+  return Number(day.slice(0, 4));
+}
+
+const inUtc = (day: Day): Date => new UTCDateMini(noonOf(day).getTime());
+
+export function shiftDays(day: Day, days: number): Day {
+  return dayOf(addDays(inUtc(day), days));
+}
+
+export function shiftMonths(day: Day, months: number): Day {
+  return dayOf(addMonths(inUtc(day), months));
+}
+
+export function daysBetween(from: Day, to: Day): number {
+  return differenceInCalendarDays(inUtc(to), inUtc(from));
+}

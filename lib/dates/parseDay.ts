@@ -1,0 +1,99 @@
+import { type Day, isDay, toDay, yearOf } from '@/lib/dates/day';
+import { formatDay } from '@/lib/dates/format';
+import { plainDigits } from '@/lib/text/digits';
+import { fold } from '@/lib/text/fold';
+import type { Reading } from '@/types/reading';
+
+type Part = 'day' | 'month' | 'year';
+type Vocabulary = { order: Part[]; months: string[][]; fillers: Set<string> };
+
+const LONGEST = 60;
+const WORD = /[\p{L}\p{M}]+/gu;
+const vocabularies = new Map<string, Vocabulary>();
+
+const wordsOf = (text: string): string[] => fold(text).match(WORD) ?? [];
+
+/** Learns a region's order, month names and filler words ("de", "г", "年") from the way it prints dates. */
+function vocabulary(locale: string): Vocabulary {
+  const known = vocabularies.get(locale);
+  if (known) return known;
+  const sample = plainDigits(formatDay('2033-11-22', locale, 'numeric'));
+  const at = { day: sample.indexOf('22'), month: sample.indexOf('11'), year: sample.indexOf('33') };
+  const printed = Array.from({ length: 12 }, (_, index) =>
+    (['dayAndMonth', 'monthName', 'medium'] as const).flatMap((style) =>
+      wordsOf(formatDay(toDay(2033, index + 1, 1), locale, style)),
+    ),
+  );
+  const fillers = new Set(printed[0].filter((word) => printed[6].includes(word)));
+  const learned = {
+    order: (['day', 'month', 'year'] as Part[]).sort((a, b) => at[a] - at[b]),
+    months: printed.map((words) => words.filter((word) => !fillers.has(word))),
+    fillers,
+  };
+  vocabularies.set(locale, learned);
+  return learned;
+}
+
+/** The month that a word names or begins, from 1, or 0 when it fits none or several. */
+function monthNamed(word: string, locale: string): number {
+  const { months } = vocabulary(locale);
+  const exact = months.findIndex((names) => names.includes(word));
+  if (exact >= 0) return exact + 1;
+  const begun = months.filter((names) => word.length >= 3 && names.some((name) => name.startsWith(word)));
+  return begun.length === 1 ? months.indexOf(begun[0]) + 1 : 0;
+}
+
+function isWeekday(word: string, locale: string): boolean {
+  return [1, 2, 3, 4, 5, 6, 7].some((date) => {
+    const names = wordsOf(formatDay(toDay(2033, 1, date), locale, 'full'));
+    return names.some((name) => word === name || (word.startsWith(name) && word.endsWith('day')));
+  });
+}
+
+/** Two digits mean the latest such year that is at most ten years ahead. */
+function fullYear(typed: string, today: Day): number {
+  if (typed.length !== 2) return Number(typed);
+  const latest = yearOf(today) + 10;
+  return latest - ((latest - Number(typed)) % 100);
+}
+
+/** Reads a typed date: ISO, digits in the region's order, or with a month name in the region's language or English. */
+export function parseDay(typed: string, locale: string, today: Day): Reading<Day> {
+  if (isDay(typed)) return { value: typed };
+  const unreadable = { error: `Type a date like ${today} or ${formatDay(today, locale, 'numeric')}` };
+  if (typed.length > LONGEST) return unreadable;
+  const text = plainDigits(typed)
+    .replace(/(\d)(st|nd|rd|th|er)\b/gi, '$1')
+    .replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3');
+  const numbers = text.match(/\d+/g) ?? [];
+  const { order, fillers } = vocabulary(locale);
+
+  const named: number[] = [];
+  for (const word of wordsOf(text)) {
+    if (fillers.has(word) || word === 'of') continue;
+    const month = monthNamed(word, locale) || monthNamed(word, 'en');
+    if (month) named.push(month);
+    else if (!isWeekday(word, locale) && !isWeekday(word, 'en')) return unreadable;
+  }
+  // The last name is the month: Spanish "mar, 5 ago 2014" begins with Tuesday, not March.
+  const namedMonth = named.at(-1);
+  if (named.length > 1 && !wordsOf(text).some((word) => isWeekday(word, locale))) return unreadable;
+
+  const needed = namedMonth ? 2 : 3;
+  if (numbers.length === needed - 1 && numbers.every((number) => number.length <= 2)) return { error: 'Add the year' };
+  if (numbers.length !== needed) return unreadable;
+
+  let parts: Part[] = order;
+  if (numbers[0]?.length === 4) parts = ['year', 'month', 'day'];
+  else if (namedMonth && numbers[1].length === 4) parts = ['day', 'year'];
+  if (namedMonth) parts = parts.filter((part) => part !== 'month');
+  const typedAs = (part: Part): string => numbers[parts.indexOf(part)];
+
+  const year = fullYear(typedAs('year'), today);
+  const month = namedMonth ?? Number(typedAs('month'));
+  if (year < 1000 || year > 9999 || typedAs('day').length > 2) return unreadable;
+  if (month < 1 || month > 12) return { error: `There is no month ${month}. The order here is ${parts.join(', ')}` };
+  const day = toDay(year, month, Number(typedAs('day')));
+  if (isDay(day)) return { value: day };
+  return { error: `${formatDay(toDay(year, month, 1), 'en', 'monthAndYear')} has no day ${Number(typedAs('day'))}` };
+}

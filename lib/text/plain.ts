@@ -1,0 +1,26 @@
+/** SQLite on iOS cuts text at a NUL, and half a surrogate pair does not survive UTF-8. */
+export function storableText(text: string): string {
+  return text.replaceAll('\0', '').toWellFormed();
+}
+
+const PAIRS = /[\uD800-\uDBFF][\uDC00-\uDFFF]/g;
+
+/** Length in code points. */
+export function countCharacters(text: string): number {
+  return text.length - (text.match(PAIRS)?.length ?? 0);
+}
+
+/** Whether text is within a limit. It is only counted when its UTF-16 length leaves that open. */
+export function fitsIn(text: string, limit: number): boolean {
+  return text.length <= limit || (text.length <= limit * 2 && countCharacters(text) <= limit);
+}
+
+/** "1 night", "1,200 nights". */
+export function counted(count: number, noun: string): string {
+  return `${String(count).replace(/\B(?=(\d{3})+$)/g, ',')} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+/** What went wrong, in the words of whatever was thrown. */
+export function reasonOf(error: unknown): string {
+  return (error instanceof Error ? error.message : String(error)).replace(/^(Error: )+/, '');
+}

@@ -1,0 +1,78 @@
+import { yearOf } from '@/lib/dates/day';
+import { fold } from '@/lib/text/fold';
+import { checklistProgress } from '@/lib/trips/notes';
+import type { Place, Trip } from '@/lib/trips/schema';
+import { nightsOf, type Span } from '@/lib/trips/status';
+
+/** What lists, the calendar, the map and suggestions need of a trip. Only these are held in memory. */
+export type TripSummary = Span &
+  Pick<Trip, 'id' | 'title' | 'rating' | 'companions' | 'currency'> & {
+    nights: number;
+    where: string;
+    lat: number | null;
+    lon: number | null;
+    cover: string | null;
+    done: number;
+    total: number;
+    /** The folded title, then the folded address after a line break. */
+    key: string;
+  };
+
+/** "City, Country", or the address as written when it names no city. */
+export function shortAddress({ label, city, country }: Place): string {
+  const first = city || label;
+  return country && !fold(first).includes(fold(country)) ? `${first}, ${country}` : first;
+}
+
+/** The address parts that the label does not already say. */
+export function addressExtras({ label, street, city, region, country }: Place): string[] {
+  const said = fold(label);
+  return [...new Set([street, city, region, country])].flatMap((part) =>
+    part && !said.includes(fold(part)) ? [part] : [],
+  );
+}
+
+/** The database stores summaries, so a change here needs a migration. */
+export function summarize(trip: Trip): TripSummary {
+  const { id, title, startDate, endDate, rating, companions, currency, place } = trip;
+  const address = place ? [place.label, ...addressExtras(place)].join(' ') : '';
+  return {
+    id,
+    title,
+    startDate,
+    endDate,
+    rating,
+    companions,
+    currency,
+    nights: nightsOf(trip),
+    where: place ? shortAddress(place) : '',
+    lat: place?.lat ?? null,
+    lon: place?.lon ?? null,
+    cover: trip.photos[0]?.assetId ?? null,
+    ...checklistProgress(trip.notes),
+    key: fold(`${title}\n${address}`),
+  };
+}
+
+/** The fields behind "Also mentioned in", each with its label. */
+export function mentionSources(trip: Trip): [label: string, text: string][] {
+  const first = yearOf(trip.startDate);
+  const years = Array.from({ length: yearOf(trip.endDate) - first + 1 }, (_, index) => first + index);
+  return [
+    ['With', trip.companions.join(', ')],
+    ['Description', trip.description],
+    ['Notes', trip.notes],
+    ['Year', years.join(' ')],
+  ];
+}
+
+const compareText = (a: string, b: string): number => Number(a > b) - Number(a < b);
+
+/** The journal's order: latest end first, then latest start. The id settles ties, so rows never swap. */
+export function latestFirst(a: TripSummary, b: TripSummary): number {
+  return compareText(b.endDate, a.endDate) || compareText(b.startDate, a.startDate) || compareText(b.id, a.id);
+}
+
+export function soonestFirst(a: TripSummary, b: TripSummary): number {
+  return compareText(a.startDate, b.startDate) || compareText(a.endDate, b.endDate) || compareText(a.id, b.id);
+}

@@ -1,0 +1,38 @@
+import { nameBackup } from '@/lib/backup/names';
+import { filesToPrune } from '@/lib/backup/rotation';
+import { type Snapshot, takeSnapshot } from '@/lib/backup/snapshot';
+import type { BackupFolder, Progress } from '@/lib/backup/types';
+import type { Database } from '@/lib/db/database';
+import { type Ledger, recordBackup, takeSequence } from '@/lib/db/ledger';
+
+/** An install's first backup is never an empty journal, which would head the Restore list of a new phone. */
+function isBlankStart({ backedUpRevision, trips }: Ledger): boolean {
+  return backedUpRevision === null && trips === 0;
+}
+
+export function isBackupDue(ledger: Ledger): boolean {
+  return ledger.revision !== ledger.backedUpRevision && !isBlankStart(ledger);
+}
+
+/** Writes a snapshot under this install's next file number, and returns the file's name. */
+export async function fileSnapshot(database: Database, folder: BackupFolder, snapshot: Snapshot): Promise<string> {
+  const { trips, installId } = snapshot.ledger;
+  const name = nameBackup(snapshot.exportedAt, trips, { installId, sequence: await database.write(takeSequence) });
+  await folder.write(name, snapshot.parts);
+  return name;
+}
+
+/** Writes a backup, records it, and only then prunes. `onWritten` is not called if there was nothing to write. */
+export async function backUp(
+  database: Database,
+  folder: BackupFolder,
+  { onProgress, onWritten }: { onProgress?: Progress; onWritten?: (snapshot: Snapshot) => void } = {},
+): Promise<void> {
+  const snapshot = await takeSnapshot(database, onProgress);
+  if (isBlankStart(snapshot.ledger)) return;
+  await fileSnapshot(database, folder, snapshot);
+  const { revision, installId, restoreMarks } = snapshot.ledger;
+  await database.write((sql) => recordBackup(sql, revision));
+  onWritten?.(snapshot);
+  await folder.prune(filesToPrune(await folder.list(), installId, restoreMarks));
+}

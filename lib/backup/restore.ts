@@ -1,0 +1,50 @@
+import { destination } from '@/lib/backup/destination';
+import { type BackupName, nameBackup, readBackupName } from '@/lib/backup/names';
+import { pruneCopies, replaceJournal } from '@/lib/backup/replaceJournal';
+import { inTurn } from '@/lib/backup/service';
+import { takeSnapshot } from '@/lib/backup/snapshot';
+import type { BackupFolder, Progress } from '@/lib/backup/types';
+import { readLedger } from '@/lib/db/ledger';
+import { deviceFolder } from '@/lib/files/deviceFolder';
+import { shareFile } from '@/lib/files/transfer';
+import { journalDatabase, reloadAfterRestore } from '@/lib/journal/store';
+import { notify, notifyFailure } from '@/lib/notify';
+import { counted } from '@/lib/text/plain';
+import type { Trip } from '@/lib/trips/schema';
+
+/** A file that can be restored. One that the app did not name has no `facts` until it is opened. */
+export type RestoreSource = { name: string; facts: BackupName | null; read: () => Promise<string> };
+
+const copies = deviceFolder('before-restore');
+
+async function sourcesIn(folder: BackupFolder): Promise<RestoreSource[]> {
+  const timeOf = ({ facts }: RestoreSource): number => (facts ? Date.parse(facts.exportedAt) : 0);
+  return (await folder.list())
+    .filter(({ name }) => name.toLowerCase().endsWith('.json'))
+    .map(({ name }) => ({ name, facts: readBackupName(name), read: () => folder.read(name) }))
+    .sort((a, b) => timeOf(b) - timeOf(a) || (b.facts?.sequence ?? 0) - (a.facts?.sequence ?? 0));
+}
+
+export const listBackups = (): Promise<RestoreSource[]> => sourcesIn(destination);
+
+export const listCopies = (): Promise<RestoreSource[]> => sourcesIn(copies);
+
+export async function countStoredTrips(): Promise<number> {
+  return (await journalDatabase().read(readLedger)).trips;
+}
+
+/** Puts checked trips in place of the journal, and tells the user. */
+export function restoreTrips(trips: Trip[], onProgress: Progress): Promise<void> {
+  return inTurn(async () => {
+    await replaceJournal(journalDatabase(), copies, trips, onProgress);
+    await reloadAfterRestore();
+    notify(`Restored ${counted(trips.length, 'trip')}`);
+    await pruneCopies(journalDatabase(), copies).catch(notifyFailure('Restored, but old copies could not be removed'));
+  });
+}
+
+/** Prepares the export, and returns the step that hands it over: iOS shows no share sheet on top of a dialog. */
+export async function prepareExport(onProgress: Progress): Promise<() => Promise<void>> {
+  const { parts, exportedAt, ledger } = await takeSnapshot(journalDatabase(), onProgress);
+  return () => shareFile(nameBackup(exportedAt, ledger.trips), parts);
+}

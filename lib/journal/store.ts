@@ -1,0 +1,92 @@
+import { create } from 'zustand';
+import { useClock } from '@/lib/dates/clock';
+import { connect } from '@/lib/db/connect';
+import { createDatabase, type Database, NewerDatabase } from '@/lib/db/database';
+import { type Draft, readDrafts } from '@/lib/db/draftRows';
+import { readFirstScreen, readSummariesAfter } from '@/lib/db/summaryRows';
+import { reasonOf } from '@/lib/text/plain';
+import type { Trip } from '@/lib/trips/schema';
+import type { TripSummary } from '@/lib/trips/summary';
+
+export type OpenFailure = { kind: 'newer' | 'otherTab' | 'unreadable'; reason: string };
+
+type Journal = {
+  /** Latest first. Until `loaded` is "all" it holds only the top of the list. */
+  trips: TripSummary[];
+  loaded: 'none' | 'top' | 'all';
+  failure: OpenFailure | null;
+  drafts: Draft[];
+  /** The trip saved last, so that Detail shows a change without reading it back. */
+  lastSaved: Trip | null;
+  changes: number;
+  restores: number;
+};
+
+const CLOSED: Journal = {
+  trips: [],
+  loaded: 'none',
+  failure: null,
+  drafts: [],
+  lastSaved: null,
+  changes: 0,
+  restores: 0,
+};
+const FIRST_SCREEN = 30;
+const PAGE = 1000;
+
+export const useJournal = create<Journal>(() => CLOSED);
+
+let opened: Database;
+
+export function journalDatabase(): Database {
+  return opened;
+}
+
+function failWith(error: unknown): void {
+  const reason = reasonOf(error);
+  const lockedByTab = /NoModificationAllowedError|createSyncAccessHandle/.test(reason);
+  const kind = error instanceof NewerDatabase ? 'newer' : lockedByTab ? 'otherTab' : 'unreadable';
+  useJournal.setState({ failure: { kind, reason } });
+}
+
+/** Reads in pages, so that other work can use the database in between, and starts again if that work changed a trip. */
+async function loadAll(database: Database): Promise<void> {
+  const { changes } = useJournal.getState();
+  const trips: TripSummary[] = [];
+  for (let full = true; full;) {
+    const page = await database.read((sql) => readSummariesAfter(sql, trips.at(-1), PAGE));
+    if (useJournal.getState().changes !== changes) return loadAll(database);
+    trips.push(...page);
+    full = page.length === PAGE;
+  }
+  useJournal.setState({ trips, loaded: 'all' });
+}
+
+async function loadTop(): Promise<Pick<Journal, 'trips' | 'loaded'>> {
+  const trips = await opened.read((sql) => readFirstScreen(sql, useClock.getState().today, FIRST_SCREEN));
+  return { trips, loaded: trips.length < FIRST_SCREEN ? 'all' : 'top' };
+}
+
+function loadRest(): void {
+  if (useJournal.getState().loaded === 'top') loadAll(opened).catch(failWith);
+}
+
+/** Resolves once the top of the list can be shown, however long the journal is. The rest follows. */
+export async function openJournal(): Promise<void> {
+  useJournal.setState(CLOSED);
+  opened = createDatabase(connect());
+  try {
+    const [top, drafts] = await Promise.all([loadTop(), opened.read(readDrafts)]);
+    useJournal.setState({ ...top, drafts });
+    loadRest();
+  } catch (error) {
+    failWith(error);
+  }
+}
+
+/** Shows the journal that a restore has just put in the database. */
+export async function reloadAfterRestore(): Promise<void> {
+  useJournal.setState(({ changes, restores }) => ({ lastSaved: null, changes: changes + 1, restores: restores + 1 }));
+  await loadTop().then((top) => useJournal.setState(top), failWith);
+  loadRest();
+}

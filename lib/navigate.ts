@@ -1,0 +1,29 @@
+import { openSettings } from 'expo-linking';
+import { router } from 'expo-router';
+import { notifyFailure } from '@/lib/notify';
+
+/** What the Editor opens with: a trip or its draft, a trip to plan again, a first day, or a note that lost its trip. */
+export type EditorRequest = { id?: string; again?: string; start?: string; note?: string };
+
+// `navigate` and not `push`, so that a double tap opens one screen.
+export function openEditor(request: EditorRequest = {}): void {
+  router.navigate({ pathname: '/edit', params: request });
+}
+
+export function tripHref(id: string) {
+  return { pathname: '/trip/[id]', params: { id } } as const;
+}
+
+export function openTrip(id: string): void {
+  router.navigate(tripHref(id));
+}
+
+/** A screen opened from a link may have nothing behind it. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+export function openSystemSettings(): void {
+  openSettings().catch(notifyFailure('System settings could not be opened'));
+}

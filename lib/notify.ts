@@ -1,0 +1,24 @@
+import { AccessibilityInfo, Platform } from 'react-native';
+import Toast from 'react-native-toast-message';
+import { WAITS } from '@/constants/limits';
+import { reasonOf } from '@/lib/text/plain';
+
+export type ToastAction = { label: string; run: () => void };
+
+/** iOS has no live regions, so messages are spoken there. Elsewhere their live region does it. */
+export function announce(message: string): void {
+  if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function notify(message: string, action?: ToastAction): void {
+  Toast.show({ type: 'note', text1: message, props: { action }, visibilityTime: action ? WAITS.undo : WAITS.toast });
+  announce(message);
+}
+
+/** A `catch` handler that tells the user what failed and why. */
+export function notifyFailure(what: string): (error: unknown) => void {
+  return (error) => {
+    Toast.show({ type: 'note', text1: what, text2: reasonOf(error), props: {}, visibilityTime: WAITS.undo });
+    announce(`${what}. ${reasonOf(error)}`);
+  };
+}

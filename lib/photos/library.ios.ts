@@ -1,0 +1,37 @@
+import { launchImageLibraryAsync, UIImagePickerPreferredAssetRepresentationMode } from 'expo-image-picker';
+import { Asset } from 'expo-media-library';
+import { sweepCache } from '@/lib/files/scratch';
+import { phoneAccess, whenReadable } from '@/lib/photos/phoneAccess';
+import type { PhotoLibrary } from '@/lib/photos/types';
+
+export const photoLibrary: PhotoLibrary = {
+  ...phoneAccess,
+  resolve: (assetId) =>
+    whenReadable(async () => {
+      // The picker gives bare identifiers, and both expo-media-library and expo-image want this prefix.
+      const uri = `ph://${assetId}`;
+      // The width is metadata. getUri and getInfo would download an offloaded original.
+      await new Asset(uri).getWidth();
+      return uri;
+    }),
+  chooser: {
+    kind: 'system',
+    async pick(most) {
+      try {
+        const { assets } = await launchImageLibraryAsync({
+          mediaTypes: ['images'],
+          allowsMultipleSelection: true,
+          orderedSelection: true,
+          selectionLimit: most,
+          quality: 1,
+          preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Current,
+        });
+        const assetIds = (assets ?? []).flatMap(({ assetId }) => assetId ?? []);
+        return { assetIds, skipped: (assets?.length ?? 0) - assetIds.length };
+      } finally {
+        // The picker always copies, even the photos before one that fails.
+        sweepCache(['ImagePicker']);
+      }
+    },
+  },
+};

@@ -1,0 +1,44 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import type { PaletteName } from '@/constants/palettes';
+import { notifyFailure } from '@/lib/notify';
+
+export type Preferences = {
+  palette: PaletteName;
+  onboardingDone: boolean;
+  backupEnabled: boolean;
+  lastBackupAt: string | null;
+  /** Android only: the folder that the user picked. */
+  backupFolderUri: string | null;
+  backupReminderSeen: boolean;
+  mapTiles: boolean;
+};
+
+/** Whatever could send something off the device starts off. */
+const DEFAULTS: Preferences = {
+  palette: 'blue',
+  onboardingDone: false,
+  backupEnabled: false,
+  lastBackupAt: null,
+  backupFolderUri: null,
+  backupReminderSeen: false,
+  mapTiles: false,
+};
+
+export const usePreferences = create<Preferences & { ready: boolean }>(() => ({ ...DEFAULTS, ready: false }));
+
+export async function loadPreferences(): Promise<void> {
+  usePreferences.setState({ ...DEFAULTS, ready: false });
+  try {
+    const stored = (await AsyncStorage.multiGet(Object.keys(DEFAULTS))).filter(([, value]) => value !== null);
+    usePreferences.setState(Object.fromEntries(stored.map(([key, value]) => [key, JSON.parse(String(value))])));
+  } catch (error) {
+    notifyFailure('Your settings could not be read')(error);
+  }
+  usePreferences.setState({ ready: true });
+}
+
+export function setPreference<Key extends keyof Preferences>(key: Key, value: Preferences[Key]): void {
+  usePreferences.setState({ [key]: value });
+  AsyncStorage.setItem(key, JSON.stringify(value)).catch(notifyFailure('This setting could not be stored'));
+}

@@ -1,0 +1,49 @@
+import { AppState } from 'react-native';
+import { backUpIfDue, backUpSoon } from '@/lib/backup/service';
+import { refreshClock, runClock } from '@/lib/dates/clock';
+import { sweepCache } from '@/lib/files/scratch';
+import { flushDrafts } from '@/lib/journal/drafts';
+import { openJournal, useJournal } from '@/lib/journal/store';
+import { notifyFailure } from '@/lib/notify';
+import { recheckPhotos } from '@/lib/photos/state';
+import { loadPreferences, usePreferences } from '@/lib/settings/preferences';
+
+const backupIsOn = (): boolean => usePreferences.getState().backupEnabled && !useJournal.getState().failure;
+
+/** Opens the journal, and ties the clock, drafts, photos and backup to the app's life. Returns how to stop. */
+export function startApp(): () => void {
+  Promise.all([openJournal(), loadPreferences()])
+    .then(sweepThenBackUp)
+    .catch(notifyFailure('Temporary files could not be cleared'));
+  const stopClock = runClock();
+
+  const stopFollowing = useJournal.subscribe((journal, before) => {
+    if (journal.restores > before.restores) recheckPhotos();
+    if (journal.changes > before.changes && backupIsOn()) backUpSoon();
+  });
+
+  const foreground = AppState.addEventListener('change', (state) => {
+    if (state === 'active') {
+      refreshClock();
+      recheckPhotos();
+      return;
+    }
+    flushDrafts();
+    if (backupIsOn()) void backUpIfDue();
+  });
+
+  return () => {
+    stopClock();
+    stopFollowing();
+    foreground.remove();
+  };
+}
+
+/** The sweep comes first because a backup is staged in the folder that it clears. */
+function sweepThenBackUp(): void {
+  try {
+    sweepCache();
+  } finally {
+    if (backupIsOn()) void backUpIfDue();
+  }
+}

@@ -1,0 +1,93 @@
+import { type ReactNode, useEffect, useState } from 'react';
+import { AccessibilityInfo, Animated, Easing, Platform, StyleSheet, Text, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ChevronLeft } from '@/components/icons';
+import { RoundButton } from '@/components/RoundButton';
+import { PAGE_ENTER } from '@/constants/motion';
+import { centredColumn, color, size, space } from '@/constants/theme';
+import { type } from '@/constants/typeScale';
+import { goBack } from '@/lib/navigate';
+
+type Props = {
+  title: string;
+  /** Buttons at the right of the title. */
+  actions?: ReactNode;
+  /** An open dialog, which hides the page from screen readers. */
+  dialog?: ReactNode;
+  children: ReactNode;
+};
+
+function Rising({ dialog, children }: Pick<Props, 'dialog' | 'children'>) {
+  const { top } = useSafeAreaInsets();
+  const [translateY] = useState(() => new Animated.Value(PAGE_ENTER.rise));
+  useEffect(() => {
+    const settle = (still: boolean): void => {
+      const timing = { toValue: 0, duration: still ? 0 : PAGE_ENTER.ms, easing: Easing.out(Easing.cubic) };
+      Animated.timing(translateY, { ...timing, useNativeDriver: Platform.OS !== 'web' }).start();
+    };
+    AccessibilityInfo.isReduceMotionEnabled().then(settle, () => settle(true));
+  }, [translateY]);
+  return (
+    <View style={[styles.canvas, { paddingTop: top }]}>
+      <Animated.View aria-hidden={Boolean(dialog)} style={[styles.column, { transform: [{ translateY }] }]}>
+        {children}
+      </Animated.View>
+      {dialog}
+    </View>
+  );
+}
+
+/** A tab's screen, under a large title. */
+export function TabPage({ title, actions, dialog, children }: Props) {
+  return (
+    <Rising dialog={dialog}>
+      <View style={styles.largeHeader}>
+        <Text role="heading" maxFontSizeMultiplier={1.3} style={[type.page, styles.largeTitle]}>
+          {title}
+        </Text>
+        {actions}
+      </View>
+      {children}
+    </Rising>
+  );
+}
+
+/** A screen that was opened from another, with a way back. */
+export function InnerPage({ title, actions, dialog, children }: Props) {
+  return (
+    <Rising dialog={dialog}>
+      <View style={styles.header}>
+        <View style={styles.side}>
+          <RoundButton label="Back" icon={ChevronLeft} onPress={goBack} />
+        </View>
+        <Text role="heading" maxFontSizeMultiplier={1.5} numberOfLines={1} style={[type.button, styles.title]}>
+          {title}
+        </Text>
+        <View style={[styles.side, styles.actions]}>{actions}</View>
+      </View>
+      {children}
+    </Rising>
+  );
+}
+
+/** For a page's scrolling content: the gutter, and blocks 24 apart. */
+export const pageContent = { padding: space.lg, paddingTop: space.sm, gap: space.xl } as const;
+
+const styles = StyleSheet.create({
+  canvas: { flex: 1, backgroundColor: color.canvas, overflow: 'hidden' },
+  column: { ...centredColumn, flex: 1 },
+  largeHeader: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    minHeight: 68,
+    paddingHorizontal: space.lg,
+    paddingTop: space.lg,
+    paddingBottom: space.sm,
+  },
+  largeTitle: { flexGrow: 1 },
+  header: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.md, paddingVertical: space.sm },
+  side: { width: 2 * size.touch, flexDirection: 'row' },
+  actions: { justifyContent: 'flex-end' },
+  title: { flex: 1, textAlign: 'center' },
+});

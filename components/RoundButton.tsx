@@ -1,0 +1,31 @@
+import { StyleSheet, View } from 'react-native';
+import type { LucideIcon } from '@/components/icons';
+import { Tappable } from '@/components/Tappable';
+import { color, corner, size } from '@/constants/theme';
+
+type Props = { label: string; icon: LucideIcon; onPress: () => void; bare?: boolean; disabled?: boolean };
+
+/** An icon in a 38-point circle, inside a 44-point target. */
+export function RoundButton({ label, icon: Icon, onPress, bare, disabled }: Props) {
+  return (
+    <Tappable aria-label={label} onPress={onPress} disabled={disabled} style={styles.target}>
+      <View style={!bare && styles.circle}>
+        <Icon size={20} color={color.text} />
+      </View>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { width: size.touch, height: size.touch, alignItems: 'center', justifyContent: 'center' },
+  circle: {
+    width: 38,
+    height: 38,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: corner.pill,
+    borderWidth: 1,
+    borderColor: color.outline,
+    backgroundColor: color.card,
+  },
+});

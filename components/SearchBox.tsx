@@ -1,0 +1,52 @@
+import { StyleSheet, TextInput, View } from 'react-native';
+import { Search, X } from '@/components/icons';
+import { RoundButton } from '@/components/RoundButton';
+import { LIMITS } from '@/constants/limits';
+import { color, corner, size, space } from '@/constants/theme';
+import { type } from '@/constants/typeScale';
+
+type Props = { label: string; value: string; onChange: (text: string) => void; autoFocus?: boolean };
+
+export function SearchBox({ label, value, onChange, autoFocus }: Props) {
+  return (
+    <View style={styles.box}>
+      <TextInput
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={color.muted}
+        value={value}
+        onChangeText={onChange}
+        maxLength={LIMITS.addressPart}
+        autoFocus={autoFocus}
+        autoCorrect={false}
+        autoComplete="off"
+        enterKeyHint="search"
+        style={[type.body, styles.input]}
+      />
+      <View style={styles.magnifier}>
+        <Search size={18} color={color.muted} />
+      </View>
+      {value !== '' && (
+        <View style={styles.clear}>
+          <RoundButton bare label="Clear search" icon={X} onPress={() => onChange('')} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { justifyContent: 'center' },
+  input: {
+    minHeight: size.touch,
+    paddingVertical: space.sm,
+    paddingLeft: 40,
+    paddingRight: size.touch,
+    borderRadius: corner.lg,
+    borderWidth: 1,
+    borderColor: color.outline,
+    backgroundColor: color.well,
+  },
+  magnifier: { position: 'absolute', left: space.md, pointerEvents: 'none' },
+  clear: { position: 'absolute', right: 0 },
+});

@@ -1,0 +1,48 @@
+import { Modal, Pressable, StyleSheet, Text, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { LucideIcon } from '@/components/icons';
+import { Tappable } from '@/components/Tappable';
+import { cardSurface, centredColumn, color, size, space } from '@/constants/theme';
+import { type } from '@/constants/typeScale';
+import { breathe } from '@/lib/queue';
+
+export type TripAction = { label: string; icon: LucideIcon; danger?: boolean; run: () => void };
+
+/** The overflow menu, which keeps a trip's actions in reach above notes of any length. */
+export function MoreMenu({ actions, onClose }: { actions: TripAction[]; onClose: () => void }) {
+  const { top } = useSafeAreaInsets();
+  const choose = (action: TripAction): void => {
+    onClose();
+    void breathe().then(action.run);
+  };
+  return (
+    <Modal transparent statusBarTranslucent aria-label="More actions" onRequestClose={onClose}>
+      <Pressable role="button" aria-label="Close menu" onPress={onClose} style={StyleSheet.absoluteFill} />
+      <View style={styles.column}>
+        <View role="menu" style={[styles.menu, { marginTop: top + size.touch + space.md }]}>
+          {actions.map((action) => {
+            const ink = action.danger ? color.danger : color.text;
+            return (
+              <Tappable key={action.label} role="menuitem" onPress={() => choose(action)} style={styles.item}>
+                <action.icon size={18} color={ink} />
+                <Text style={[type.strong, { color: ink }]}>{action.label}</Text>
+              </Tappable>
+            );
+          })}
+        </View>
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { ...centredColumn, alignItems: 'flex-end', pointerEvents: 'box-none' },
+  menu: { ...cardSurface, minWidth: 190, marginRight: space.lg, paddingVertical: space.xs },
+  item: {
+    minHeight: size.input,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+  },
+});

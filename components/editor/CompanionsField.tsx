@@ -1,0 +1,58 @@
+import { Chip, ChipRow } from '@/components/Chip';
+import { useField } from '@/components/editor/useField';
+import { Field, Input } from '@/components/Field';
+import { Plus, X } from '@/components/icons';
+import { useJournal } from '@/lib/journal/store';
+import { withCompanions } from '@/lib/trips/form';
+import { suggestCompanions } from '@/lib/trips/suggestions';
+
+export function CompanionsField() {
+  const { value: names, onChange, error, anchor } = useField('companions');
+  const typed = useField('typedCompanion');
+  const suggestions = suggestCompanions(
+    useJournal((journal) => journal.trips),
+    typed.value,
+    names,
+  );
+  const set = (next: string[]): void => {
+    typed.onChange('');
+    onChange(next);
+  };
+  return (
+    <Field ref={anchor} label="Companions" error={error}>
+      {names.length > 0 && (
+        <ChipRow>
+          {names.map((name, index) => (
+            <Chip
+              key={index}
+              filled
+              icon={X}
+              label={name}
+              name={`Remove ${name}`}
+              onPress={() => onChange(names.filter((_, at) => at !== index))}
+            />
+          ))}
+        </ChipRow>
+      )}
+      <Input
+        label="Companions"
+        value={typed.value}
+        invalid={Boolean(error)}
+        placeholder="Add a name"
+        autoCapitalize="words"
+        autoCorrect={false}
+        submitBehavior="submit"
+        blurOnSubmit={false}
+        onChangeText={(text) => (text.endsWith(',') ? set(withCompanions(names, text)) : typed.onChange(text))}
+        onSubmitEditing={() => set(withCompanions(names, typed.value))}
+      />
+      {suggestions.length > 0 && (
+        <ChipRow>
+          {suggestions.map((name) => (
+            <Chip key={name} icon={Plus} label={name} name={`Add ${name}`} onPress={() => set([...names, name])} />
+          ))}
+        </ChipRow>
+      )}
+    </Field>
+  );
+}

@@ -1,0 +1,124 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { type FieldErrors, useForm } from 'react-hook-form';
+import { Keyboard, type ScrollView, StyleSheet, View } from 'react-native';
+import { Button } from '@/components/Button';
+import { EditorFields, FIELD_ORDER } from '@/components/editor/EditorFields';
+import { saveSession } from '@/components/editor/saveSession';
+import { useDraftGuard } from '@/components/editor/useDraftGuard';
+import { Editor, type EditorContext } from '@/components/editor/useField';
+import { FormScroll } from '@/components/FormScroll';
+import { Notice } from '@/components/Notice';
+import { SheetFrame } from '@/components/Sheet';
+import { useDialog } from '@/components/useDialog';
+import { color, size, space } from '@/constants/theme';
+import { useOneAtATime } from '@/hooks/useOneAtATime';
+import { useClock } from '@/lib/dates/clock';
+import { feelSaved } from '@/lib/feel';
+import type { EditorSession } from '@/lib/journal/editorSession';
+import { goBack } from '@/lib/navigate';
+import { announce } from '@/lib/notify';
+import { reasonOf } from '@/lib/text/plain';
+import { formRules, type TripForm } from '@/lib/trips/form';
+import type { TripFields } from '@/lib/trips/schema';
+
+type Saved = (id: string, fields: TripFields) => void;
+type Props = { session: EditorSession; onSaved: Saved; onAddAnother: Saved };
+
+/** Fields whose error can be mended from another field. */
+const MENDS: Partial<Record<string, keyof TripForm>> = {
+  startDate: 'endDate',
+  budget: 'currency',
+  typedCompanion: 'companions',
+};
+
+export function EditorForm({ session, onSaved, onAddAnother }: Props) {
+  const { today, locale } = useClock();
+  const resolver = useMemo(() => zodResolver(formRules(locale, today)), [locale, today]);
+  const form = useForm<TripForm, unknown, TripFields>({
+    defaultValues: session.form,
+    resolver,
+    shouldFocusError: false,
+  });
+  const editor = useMemo((): EditorContext => ({ control: form.control, anchors: new Map() }), [form.control]);
+  const [dialog, dialogs] = useDialog();
+  const finish = useDraftGuard(session, form, dialogs);
+  const once = useOneAtATime();
+  const [failure, setFailure] = useState<string>();
+  const scroll = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: ({ name }) => {
+          const other = MENDS[name ?? ''];
+          if (other && form.getFieldState(other).invalid) void form.trigger(other);
+        },
+      }),
+    [form],
+  );
+
+  const showFirstError = (errors: FieldErrors<TripForm>): void => {
+    const wrong = FIELD_ORDER.filter((name) => errors[name]);
+    announce(wrong.map((name) => errors[name]?.message).join('. '));
+    if (!content.current) return;
+    editor.anchors
+      .get(wrong[0])
+      ?.measureLayout(content.current, (_, y) => scroll.current?.scrollTo({ y: y - space.sm }));
+  };
+
+  const submit = (next: Saved): void => {
+    const save = async (fields: TripFields): Promise<void> => {
+      const id = await saveSession(session, fields, dialogs);
+      if (!id) return;
+      finish();
+      feelSaved();
+      next(id, fields);
+    };
+    Keyboard.dismiss();
+    setFailure(undefined);
+    once(form.handleSubmit(save, showFirstError)).catch((error) =>
+      setFailure(`The trip was not saved. ${reasonOf(error)}`),
+    );
+  };
+
+  return (
+    <>
+      <SheetFrame
+        title={session.base ? 'Edit trip' : 'New trip'}
+        closeLabel="Cancel"
+        onClose={goBack}
+        covered={dialog !== null}
+      >
+        <FormScroll ref={scroll}>
+          <View ref={content} collapsable={false} style={styles.fields}>
+            <Editor value={editor}>
+              <EditorFields session={session} />
+            </Editor>
+          </View>
+        </FormScroll>
+        <View style={[styles.footer, session.base && styles.lone]}>
+          {failure && <Notice error message={failure} />}
+          <Button kind="primary" label="Save" onPress={() => submit(onSaved)} style={styles.save} />
+          {!session.base && <Button kind="link" label="Save and add another" onPress={() => submit(onAddAnother)} />}
+        </View>
+      </SheetFrame>
+      {dialog}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: space.lg, paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.xl },
+  footer: {
+    gap: 2,
+    paddingHorizontal: space.lg,
+    paddingTop: space.xs,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: color.outline,
+  },
+  lone: { paddingBottom: space.md },
+  save: { minHeight: size.input, marginTop: space.sm },
+});

@@ -1,0 +1,43 @@
+import { router, useNavigation } from 'expo-router';
+import { useCallback, useState } from 'react';
+import { Platform } from 'react-native';
+import { DeadEnd } from '@/components/DeadEnd';
+import { EditorForm } from '@/components/editor/EditorForm';
+import { ToastHost } from '@/components/ToastHost';
+import { useLoaded } from '@/hooks/useLoaded';
+import { type EditorSession, newTripSession, openSession } from '@/lib/journal/editorSession';
+import { type EditorRequest, goBack, tripHref } from '@/lib/navigate';
+import { notify } from '@/lib/notify';
+import { followUpForm } from '@/lib/trips/form';
+
+export function EditorScreen({ id, again, start, note }: EditorRequest) {
+  const navigation = useNavigation();
+  const opened = useLoaded(useCallback(() => openSession({ id, again, start, note }), [id, again, start, note]));
+  const [following, setFollowing] = useState<EditorSession>();
+  const session = following ?? opened.value;
+
+  const showDetail = (savedId: string): void => {
+    const behind = navigation.getState()?.routes.at(-2)?.params as { id?: string } | undefined;
+    if (behind?.id === savedId) router.back();
+    else router.replace(tripHref(savedId));
+  };
+
+  if (opened.error)
+    return <DeadEnd title="This trip is not here" hint={opened.error} action="Back" onAction={goBack} />;
+  if (!session) return null;
+  return (
+    <>
+      <EditorForm
+        key={session.tripId}
+        session={session}
+        onSaved={showDetail}
+        onAddAnother={(_, fields) => {
+          notify(`Saved "${fields.title}"`);
+          setFollowing(newTripSession(followUpForm(fields)));
+        }}
+      />
+      {/* The app's own toast would be behind this native sheet. */}
+      {Platform.OS === 'ios' && <ToastHost />}
+    </>
+  );
+}

@@ -1,0 +1,103 @@
+import { Picker } from '@react-native-picker/picker';
+import { useMemo, useState } from 'react';
+import { Keyboard, Platform, StyleSheet, Text, View } from 'react-native';
+import { Chip, ChipRow } from '@/components/Chip';
+import { useField } from '@/components/editor/useField';
+import { Field, Input, inputSurface } from '@/components/Field';
+import { ChevronDown } from '@/components/icons';
+import { Tappable } from '@/components/Tappable';
+import { color, space } from '@/constants/theme';
+import { type } from '@/constants/typeScale';
+import { useClock } from '@/lib/dates/clock';
+import { useJournal } from '@/lib/journal/store';
+import { formatAmount, parseAmount } from '@/lib/money/amount';
+import { currencyChoices } from '@/lib/money/currencies';
+import { suggestCurrencies } from '@/lib/trips/suggestions';
+
+export function BudgetField() {
+  const { value, onChange, error, anchor } = useField('budget');
+  const locale = useClock((clock) => clock.locale);
+  const amount = parseAmount(value, locale).value;
+  return (
+    <Field ref={anchor} label="Budget" aside={amount ? formatAmount(amount, locale) : undefined} error={error}>
+      <Input
+        label="Budget"
+        value={value}
+        onChangeText={onChange}
+        invalid={Boolean(error)}
+        inputMode="decimal"
+        placeholder="Optional"
+      />
+    </Field>
+  );
+}
+
+export function CurrencyField() {
+  const { value, onChange, error, anchor } = useField('currency');
+  const trips = useJournal((journal) => journal.trips);
+  const own = useClock((clock) => clock.currency);
+  const [first] = useState(value);
+  const [wheelOpen, setWheelOpen] = useState(false);
+  const used = useMemo(() => suggestCurrencies(trips), [trips]);
+  const choices = useMemo(
+    () => [{ code: '', label: 'None' }, ...currencyChoices([own, first, ...used])],
+    [own, first, used],
+  );
+  const surface = [inputSurface, Boolean(error) && styles.invalid];
+
+  const picker = (
+    <Picker
+      testID="currency-picker"
+      aria-label={Platform.OS === 'ios' ? undefined : 'Currency'}
+      selectedValue={value}
+      onValueChange={(code) => onChange(code)}
+      itemStyle={styles.wheelItem}
+      style={Platform.OS === 'web' && [type.body, surface]}
+    >
+      {choices.map(({ code, label }) => (
+        <Picker.Item key={code} value={code} label={label} />
+      ))}
+    </Picker>
+  );
+  const toggleWheel = (): void => {
+    Keyboard.dismiss();
+    setWheelOpen(!wheelOpen);
+  };
+  const chosen = choices.find(({ code }) => code === value)?.label;
+
+  return (
+    <Field ref={anchor} label="Currency" error={error}>
+      {Platform.OS === 'web' && picker}
+      {Platform.OS === 'android' && <View style={[surface, styles.tight]}>{picker}</View>}
+      {/* On iOS the picker is a tall wheel, so it unfolds from a row. */}
+      {Platform.OS === 'ios' && (
+        <Tappable
+          aria-label="Currency"
+          aria-valuetext={chosen}
+          aria-expanded={wheelOpen}
+          onPress={toggleWheel}
+          style={[surface, styles.row]}
+        >
+          <Text style={[type.body, styles.chosen]}>{chosen}</Text>
+          <ChevronDown size={18} color={color.muted} />
+        </Tappable>
+      )}
+      {wheelOpen && picker}
+      {used.length > 0 && (
+        <ChipRow>
+          {used.map((code) => (
+            <Chip key={code} label={code} name={`Use ${code}`} filled={code === value} onPress={() => onChange(code)} />
+          ))}
+        </ChipRow>
+      )}
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  invalid: { borderColor: color.danger },
+  tight: { paddingHorizontal: 0, paddingVertical: 0 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  chosen: { flex: 1 },
+  wheelItem: { color: color.text, fontSize: 17 },
+});

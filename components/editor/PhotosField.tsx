@@ -1,0 +1,128 @@
+import { useState } from 'react';
+import { FlatList, StyleSheet, Text, View } from 'react-native';
+import { Button } from '@/components/Button';
+import { useField } from '@/components/editor/useField';
+import { Field } from '@/components/Field';
+import { Images, X } from '@/components/icons';
+import { Notice } from '@/components/Notice';
+import { AccessOffer } from '@/components/photos/AccessOffer';
+import { LibrarySheet } from '@/components/photos/LibrarySheet';
+import { PhotoFace } from '@/components/photos/PhotoFace';
+import { RoundButton } from '@/components/RoundButton';
+import { Tappable } from '@/components/Tappable';
+import { LIMITS } from '@/constants/limits';
+import { size, space } from '@/constants/theme';
+import { type } from '@/constants/typeScale';
+import { useOneAtATime } from '@/hooks/useOneAtATime';
+import { usePalette } from '@/hooks/usePalette';
+import { usePhotoAccess } from '@/hooks/usePhotoAccess';
+import { photoLibrary } from '@/lib/photos/library';
+import { linkPhotos } from '@/lib/photos/links';
+import { readPhotoAccess, recheckPhotos } from '@/lib/photos/state';
+import { counted, reasonOf } from '@/lib/text/plain';
+
+const AT_LIMIT = `A trip holds at most ${LIMITS.photos} photos`;
+
+function Strip({ photos, onChange }: { photos: string[]; onChange: (photos: string[]) => void }) {
+  const { strong } = usePalette();
+  const others = (assetId: string): string[] => photos.filter((other) => other !== assetId);
+  return (
+    <FlatList
+      horizontal
+      data={photos}
+      keyExtractor={(assetId) => assetId}
+      initialNumToRender={5}
+      windowSize={3}
+      renderItem={({ item: assetId, index }) => (
+        <View style={styles.item}>
+          <View style={styles.photo}>
+            <PhotoFace assetId={assetId} />
+          </View>
+          <View style={styles.remove}>
+            <RoundButton label={`Remove photo ${index + 1}`} icon={X} onPress={() => onChange(others(assetId))} />
+          </View>
+          {index === 0 ? (
+            <View style={styles.caption}>
+              <Text style={type.meta}>First</Text>
+            </View>
+          ) : (
+            <Tappable
+              aria-label={`Make first: photo ${index + 1}`}
+              onPress={() => onChange([assetId, ...others(assetId)])}
+              style={styles.caption}
+            >
+              <Text style={[type.chip, { color: strong }]}>Make first</Text>
+            </Tappable>
+          )}
+        </View>
+      )}
+    />
+  );
+}
+
+export function PhotosField() {
+  const { value: photos, onChange, error, anchor } = useField('photos');
+  const access = usePhotoAccess();
+  const once = useOneAtATime();
+  const [tried, setTried] = useState(false);
+  const [browsing, setBrowsing] = useState(false);
+  const [problem, setProblem] = useState<string>();
+  const { chooser } = photoLibrary;
+  const room = LIMITS.photos - photos.length;
+
+  const link = (assetIds: string[], skipped = 0): void => {
+    const linked = linkPhotos(photos, assetIds);
+    onChange(linked.photos);
+    // Picking a file again can bring back a link that was missing.
+    recheckPhotos();
+    if (linked.leftOut > 0) setProblem(`${AT_LIMIT}. Left out: ${linked.leftOut}`);
+    else if (skipped > 0)
+      setProblem(`${counted(skipped, 'photo')} could not be linked: only photos in your library can`);
+  };
+  const attempt = (work: () => Promise<void>): void => {
+    setProblem(undefined);
+    once(work).catch((failure) => setProblem(`No photos were added. ${reasonOf(failure)}`));
+  };
+  const add = async (): Promise<void> => {
+    // The system picker takes a limit of 0 to mean no limit.
+    if (room <= 0) return setProblem(AT_LIMIT);
+    const granted = await readPhotoAccess(access !== 'limited');
+    setTried(true);
+    if (granted !== 'all' && granted !== 'limited') return;
+    if (chooser.kind === 'grid') return setBrowsing(true);
+    const { assetIds, skipped } = await chooser.pick(room);
+    link(assetIds, skipped);
+  };
+
+  return (
+    <Field
+      ref={anchor}
+      label="Photos"
+      aside={photos.length > 0 ? `${photos.length} of ${LIMITS.photos}` : 'Linked, never copied'}
+      error={error}
+    >
+      {photos.length > 0 && <Strip photos={photos} onChange={onChange} />}
+      <Button icon={Images} label="Add photos" onPress={() => attempt(add)} />
+      {problem && <Notice error message={problem} />}
+      {tried && <AccessOffer access={access} />}
+      {browsing && chooser.kind === 'grid' && (
+        <LibrarySheet
+          library={chooser}
+          most={room}
+          onClose={() => setBrowsing(false)}
+          onPick={(uris) => {
+            setBrowsing(false);
+            attempt(async () => link(await Promise.all(uris.map(chooser.identify))));
+          }}
+        />
+      )}
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { width: 112, marginRight: space.sm },
+  photo: { height: 112 },
+  remove: { position: 'absolute', top: 0, right: 0 },
+  caption: { minHeight: size.touch, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,102 @@
+import { useMemo, useState } from 'react';
+import { ScrollView, StyleSheet, Text, View } from 'react-native';
+import { Button } from '@/components/Button';
+import { Chip, ChipRow } from '@/components/Chip';
+import { EmptyCard } from '@/components/EmptyCard';
+import { MapPin, X } from '@/components/icons';
+import { PinMap } from '@/components/map/PinMap';
+import { NO_TILES, WHAT_MAPBOX_GETS } from '@/components/map/tileWords';
+import { TabPage } from '@/components/Page';
+import { RoundButton } from '@/components/RoundButton';
+import { Card } from '@/components/Section';
+import { FewTrips } from '@/components/trips/FewTrips';
+import { space } from '@/constants/theme';
+import { type } from '@/constants/typeScale';
+import { useTabBarSpace } from '@/hooks/useTabBarSpace';
+import { useClock } from '@/lib/dates/clock';
+import { useJournal } from '@/lib/journal/store';
+import { pinsOf } from '@/lib/map/layout';
+import { tilesOffered } from '@/lib/map/mapbox';
+import { setPreference, usePreferences } from '@/lib/settings/preferences';
+import { counted } from '@/lib/text/plain';
+
+const FILTERS = [
+  { label: 'All', status: null },
+  { label: 'Upcoming', status: 'upcoming' },
+  { label: 'Ongoing', status: 'ongoing' },
+  { label: 'Memories', status: 'memory' },
+] as const;
+
+function TileOffer() {
+  const agreed = usePreferences((preferences) => preferences.mapTiles);
+  if (!tilesOffered()) return <Text style={type.hint}>{NO_TILES}</Text>;
+  if (agreed) return null;
+  return (
+    <>
+      <Text style={type.hint}>{WHAT_MAPBOX_GETS}</Text>
+      <Button kind="tinted" label="Show map tiles" onPress={() => setPreference('mapTiles', true)} />
+    </>
+  );
+}
+
+export function MapScreen() {
+  const trips = useJournal((journal) => journal.trips);
+  const complete = useJournal((journal) => journal.loaded === 'all');
+  const today = useClock((clock) => clock.today);
+  const { overBar } = useTabBarSpace();
+  const [filter, setFilter] = useState<(typeof FILTERS)[number]>(FILTERS[0]);
+  const [pickedIds, setPickedIds] = useState(new Set<string>());
+  const all = useMemo(() => pinsOf(trips, today), [trips, today]);
+  const pins = useMemo(() => (filter.status ? all.filter((pin) => pin.status === filter.status) : all), [all, filter]);
+  const picked = pickedIds.size > 0 ? pins.map((pin) => pin.trip).filter((trip) => pickedIds.has(trip.id)) : [];
+
+  return (
+    <TabPage title="Map">
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={[styles.content, { paddingBottom: overBar }]}>
+        {all.length === 0 && complete && <EmptyCard icon={MapPin} title="Add an address to a trip to see it here." />}
+        {all.length > 0 && (
+          <>
+            <ChipRow choiceOf="Trips shown">
+              {FILTERS.map((choice) => (
+                <Chip
+                  key={choice.label}
+                  choice
+                  label={choice.label}
+                  filled={choice === filter}
+                  onPress={() => setFilter(choice)}
+                />
+              ))}
+            </ChipRow>
+            <PinMap pins={pins} onPick={(ids) => setPickedIds(new Set(ids))} />
+            {pins.length === 0 && <Text style={type.caption}>No trip with a pin fits this filter.</Text>}
+            <TileOffer />
+          </>
+        )}
+      </ScrollView>
+      {picked.length > 0 && (
+        <Card flush style={[styles.card, { bottom: overBar }]}>
+          <View style={styles.cardHeader}>
+            <Text aria-live="polite" style={type.label}>{`${counted(picked.length, 'trip')} here`}</Text>
+            <RoundButton bare label="Close card" icon={X} onPress={() => setPickedIds(new Set())} />
+          </View>
+          <ScrollView key={picked[0].id}>
+            <FewTrips trips={picked} testID="map-card" />
+          </ScrollView>
+        </Card>
+      )}
+    </TabPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: space.sm, paddingHorizontal: space.lg },
+  card: { position: 'absolute', left: space.lg, right: space.lg, maxHeight: '42%' },
+  cardHeader: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingLeft: space.lg,
+    marginBottom: -space.sm,
+    zIndex: 1,
+  },
+});

@@ -1,0 +1,48 @@
+import { StatusBar } from 'expo-status-bar';
+import { useState } from 'react';
+import { Modal, StyleSheet, Text, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ChevronLeft, ChevronRight, X } from '@/components/icons';
+import { PhotoFace } from '@/components/photos/PhotoFace';
+import { ZoomFrame } from '@/components/photos/ZoomFrame';
+import { RoundButton } from '@/components/RoundButton';
+import { color, space } from '@/constants/theme';
+import { type } from '@/constants/typeScale';
+import type { PhotoLink } from '@/lib/trips/schema';
+
+type Props = { photos: PhotoLink[]; first: number; onClose: () => void };
+
+/** One photo at a time, full screen. */
+export function PhotoViewer({ photos, first, onClose }: Props) {
+  const { top, bottom } = useSafeAreaInsets();
+  const [index, setIndex] = useState(first);
+  const last = photos.length - 1;
+  const turn = (step: number): void => setIndex(Math.max(0, Math.min(last, index + step)));
+  const { assetId } = photos[index];
+  return (
+    <Modal aria-label="Photo viewer" statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+      <StatusBar style="light" />
+      <GestureHandlerRootView style={[styles.dark, { paddingTop: top, paddingBottom: bottom }]}>
+        <View style={[styles.bar, styles.closeBar]}>
+          <RoundButton label="Close" icon={X} onPress={onClose} />
+        </View>
+        <ZoomFrame key={assetId} onSwipe={turn}>
+          <PhotoFace whole assetId={assetId} />
+        </ZoomFrame>
+        <View style={styles.bar}>
+          <RoundButton label="Previous photo" icon={ChevronLeft} disabled={index === 0} onPress={() => turn(-1)} />
+          <Text aria-live="polite" style={[type.button, styles.count]}>{`${index + 1} of ${photos.length}`}</Text>
+          <RoundButton label="Next photo" icon={ChevronRight} disabled={index === last} onPress={() => turn(1)} />
+        </View>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  dark: { flex: 1, backgroundColor: color.night },
+  bar: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', padding: space.md },
+  closeBar: { justifyContent: 'flex-end' },
+  count: { color: color.onDark },
+});

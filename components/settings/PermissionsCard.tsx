@@ -1,0 +1,36 @@
+import { Platform } from 'react-native';
+import { Images, MapIcon, SettingsIcon } from '@/components/icons';
+import { NO_TILES, WHAT_MAPBOX_GETS } from '@/components/map/tileWords';
+import { OptionRow } from '@/components/OptionRow';
+import { ACCESS_WORDS } from '@/components/photos/AccessOffer';
+import { Section } from '@/components/Section';
+import { SwitchRow } from '@/components/settings/SwitchRow';
+import { usePhotoAccess } from '@/hooks/usePhotoAccess';
+import { tilesOffered } from '@/lib/map/mapbox';
+import { openSystemSettings } from '@/lib/navigate';
+import { setPreference, usePreferences } from '@/lib/settings/preferences';
+
+export function PermissionsCard() {
+  const access = usePhotoAccess();
+  const tiles = usePreferences((preferences) => preferences.mapTiles);
+  const words = access && ACCESS_WORDS[access];
+  return (
+    <Section flush title="Photos and map">
+      <OptionRow icon={Images} label="Photo access" hint={words?.state} onPress={words?.remedy?.run} />
+      {Platform.OS !== 'web' && (
+        <OptionRow icon={SettingsIcon} label="Open system settings" onPress={openSystemSettings} />
+      )}
+      {tilesOffered() ? (
+        <SwitchRow
+          icon={MapIcon}
+          label="Map tiles"
+          hint={WHAT_MAPBOX_GETS}
+          on={tiles}
+          onChange={(on) => setPreference('mapTiles', on)}
+        />
+      ) : (
+        <OptionRow icon={MapIcon} label="Map tiles" hint={NO_TILES} />
+      )}
+    </Section>
+  );
+}

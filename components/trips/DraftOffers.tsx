@@ -1,0 +1,63 @@
+import { StyleSheet, Text, View } from 'react-native';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Section';
+import { space } from '@/constants/theme';
+import { type } from '@/constants/typeScale';
+import type { Draft } from '@/lib/db/draftRows';
+import { loadTrip } from '@/lib/journal/actions';
+import { dropDraft, flushDrafts, keepDraft } from '@/lib/journal/drafts';
+import { useJournal } from '@/lib/journal/store';
+import { openEditor, openTrip } from '@/lib/navigate';
+import { notify, notifyFailure } from '@/lib/notify';
+
+async function resume({ kind, tripId }: Draft): Promise<void> {
+  if (kind === 'form') openEditor({ id: tripId });
+  else if (await loadTrip(tripId)) openTrip(tripId);
+  else openEditor({ note: tripId });
+}
+
+function discard(draft: Draft): void {
+  dropDraft(draft);
+  const run = (): void => {
+    keepDraft(draft);
+    flushDrafts();
+  };
+  notify('Draft discarded', { label: 'Undo', run });
+}
+
+function describe(draft: Draft): [what: string, title: string] {
+  if (draft.kind === 'note') return ['Unsaved note', draft.title];
+  return [draft.base ? 'Unsaved changes' : 'Unsaved new trip', draft.form.title.trim() || 'Untitled'];
+}
+
+/** Every piece of unsaved work, above the list. */
+export function DraftOffers() {
+  return useJournal((journal) => journal.drafts).map((draft) => {
+    const [what, title] = describe(draft);
+    return (
+      <Card key={draft.kind + draft.tripId} style={styles.card}>
+        <View>
+          <Text style={type.label}>{what}</Text>
+          <Text numberOfLines={2} style={type.strong}>
+            {title}
+          </Text>
+        </View>
+        <View style={styles.buttons}>
+          <Button
+            kind="tinted"
+            label="Continue draft"
+            onPress={() => resume(draft).catch(notifyFailure('The draft could not be opened'))}
+            style={styles.button}
+          />
+          <Button kind="danger" label="Discard draft" onPress={() => discard(draft)} style={styles.button} />
+        </View>
+      </Card>
+    );
+  });
+}
+
+const styles = StyleSheet.create({
+  card: { marginTop: space.sm },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  button: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,21 @@
+import { useState } from 'react';
+import { Button } from '@/components/Button';
+import { TripRow } from '@/components/trips/TripRow';
+import type { TripSummary } from '@/lib/trips/summary';
+
+const STEP = 10;
+
+/** The trips of one day or one spot, some at a time: a commuter's spot can hold hundreds. */
+export function FewTrips({ trips, testID }: { trips: TripSummary[]; testID: string }) {
+  const [shown, setShown] = useState(STEP);
+  return (
+    <>
+      {trips.slice(0, shown).map((trip) => (
+        <TripRow key={trip.id} trip={trip} testID={testID} />
+      ))}
+      {trips.length > shown && (
+        <Button kind="link" label={`Show more (${trips.length - shown} left)`} onPress={() => setShown(shown * 2)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,9 @@
+import { useEffect } from 'react';
+import { announce } from '@/lib/notify';
+
+/** Speaks a message when it appears or changes. */
+export function useAnnouncement(message: string | undefined): void {
+  useEffect(() => {
+    if (message) announce(message);
+  }, [message]);
+}

@@ -1,0 +1,6 @@
+import { type Palette, PALETTES } from '@/constants/palettes';
+import { usePreferences } from '@/lib/settings/preferences';
+
+export function usePalette(): Palette {
+  return usePreferences((preferences) => PALETTES[preferences.palette] ?? PALETTES.blue);
+}

@@ -1,0 +1,13 @@
+import { useEffect } from 'react';
+import { notifyFailure } from '@/lib/notify';
+import { readPhotoAccess, usePhotoState } from '@/lib/photos/state';
+import type { PhotoAccess } from '@/lib/photos/types';
+
+/** The present access to the photo library. Reading it never prompts. */
+export function usePhotoAccess(): PhotoAccess | null {
+  const { access, round } = usePhotoState();
+  useEffect(() => {
+    readPhotoAccess().catch(notifyFailure('Photo access could not be read'));
+  }, [round]);
+  return access;
+}

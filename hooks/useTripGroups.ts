@@ -1,0 +1,26 @@
+import { useMemo } from 'react';
+import { useLoaded } from '@/hooks/useLoaded';
+import { useClock } from '@/lib/dates/clock';
+import { findMentioning } from '@/lib/journal/actions';
+import { useJournal } from '@/lib/journal/store';
+import { groupTrips, type TripGroup } from '@/lib/trips/sections';
+
+/**
+ * The Trips screen's groups for some search words. Titles and addresses are matched at once, in memory. The long texts
+ * are searched by SQLite, off the JavaScript thread, and `settled` is false until that answer is in.
+ */
+export function useTripGroups(words: string[]): { groups: TripGroup[]; settled: boolean; error?: string } {
+  const trips = useJournal((journal) => journal.trips);
+  const complete = useJournal((journal) => journal.loaded === 'all');
+  const today = useClock((clock) => clock.today);
+  const searched = words.length > 0 ? trips : null;
+  const mentions = useLoaded(
+    useMemo(
+      () => async (wanted: () => boolean) => (searched ? new Set(await findMentioning(words, wanted)) : undefined),
+      [words, searched],
+    ),
+  );
+  const mentioned = mentions.current ? mentions.value : undefined;
+  const groups = useMemo(() => groupTrips(trips, today, words, mentioned), [trips, today, words, mentioned]);
+  return { groups, settled: complete && (!searched || mentions.current), error: mentions.error };
+}

@@ -1,0 +1,4 @@
+import 'expo';
+import { startApp } from '@/lib/startup';
+
+startApp();

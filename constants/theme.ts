@@ -13,6 +13,7 @@ export const color = {
   memory: '#D9D9E0',
   glass: 'rgba(255, 255, 255, 0.72)',
   scrim: 'rgba(0, 0, 0, 0.6)',
+  veil: 'rgba(0, 0, 0, 0.16)',
   night: '#0D1117',
   onDark: '#FFFFFF',
   clear: 'transparent',

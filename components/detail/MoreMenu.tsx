@@ -17,7 +17,12 @@ export function MoreMenu({ actions, onClose }: { actions: TripAction[]; onClose:
   };
   return (
     <Modal transparent statusBarTranslucent aria-label="More actions" onRequestClose={onClose}>
-      <Pressable role="button" aria-label="Close menu" onPress={onClose} style={StyleSheet.absoluteFill} />
+      <Pressable
+        role="button"
+        aria-label="Close menu"
+        onPress={onClose}
+        style={[StyleSheet.absoluteFill, styles.veil]}
+      />
       <View style={styles.column}>
         <View role="menu" style={[styles.menu, { marginTop: top + size.touch + space.md }]}>
           {actions.map((action) => {
@@ -36,6 +41,7 @@ export function MoreMenu({ actions, onClose }: { actions: TripAction[]; onClose:
 }
 
 const styles = StyleSheet.create({
+  veil: { backgroundColor: color.veil },
   column: { ...centredColumn, alignItems: 'flex-end', pointerEvents: 'box-none' },
   menu: { ...cardSurface, minWidth: 190, marginRight: space.lg, paddingVertical: space.xs },
   item: {

@@ -11,13 +11,20 @@ import { counted } from '@/lib/text/plain';
 export type MapProps = { pins: Pin[]; onPick?: (tripIds: string[]) => void };
 
 const LABELLED = 12;
+/** Closer than this, one pin would hide another. */
+const REACH = 32;
+
+function placeName(pins: Pin[]): string {
+  const places = new Set(pins.map((pin) => pin.trip.where));
+  return places.size > 1 ? `${places.size} places` : pins[0].trip.where.split(',')[0];
+}
 
 /** Pins on a plain background. It needs no network and tells nobody anything. */
 export function PlainMap({ pins, onPick }: MapProps) {
   const palette = usePalette();
   const tones = statusTones(palette);
   const [{ width, height }, setFrame] = useState({ width: 0, height: 0 });
-  const spots = useMemo(() => placeSpots(pins, width, height, size.touch), [pins, width, height]);
+  const spots = useMemo(() => placeSpots(pins, width, height, REACH), [pins, width, height]);
   return (
     <View
       testID="plain-map"
@@ -37,7 +44,7 @@ export function PlainMap({ pins, onPick }: MapProps) {
               </View>
               {spots.length <= LABELLED && (
                 <Text allowFontScaling={false} numberOfLines={1} style={[type.hint, styles.name]}>
-                  {lead.trip.where.split(',')[0]}
+                  {placeName(here)}
                 </Text>
               )}
             </>

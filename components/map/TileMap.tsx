@@ -44,6 +44,9 @@ export function TileMap({ pins, onPick, onFail }: MapProps & { onFail: () => voi
   return (
     <MapView
       styleURL={StyleURL.Light}
+      // At the top, since a trip's card covers the foot of the map.
+      logoPosition={{ top: 8, left: 8 }}
+      attributionPosition={{ top: 8, right: 8 }}
       scaleBarEnabled={false}
       rotateEnabled={false}
       pitchEnabled={false}

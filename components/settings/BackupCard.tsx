@@ -1,7 +1,7 @@
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CloudUpload, HistoryIcon, ShieldCheck } from '@/components/icons';
+import { CalendarDays, CloudUpload, HistoryIcon, ShieldCheck } from '@/components/icons';
 import { Notice } from '@/components/Notice';
 import { OptionRow } from '@/components/OptionRow';
 import { Section } from '@/components/Section';
@@ -46,7 +46,7 @@ export function BackupCard({ dialogs }: { dialogs: Dialogs }) {
   );
 
   const where = upload && ` · ${uploading ? 'Saved, waiting to upload' : destination.words.saved}`;
-  const last = lastAt ? `Last backup: ${formatMoment(lastAt, locale, zone)}${where ?? ''}` : 'No backup yet';
+  const last = lastAt ? `${formatMoment(lastAt, locale, zone)}${where ?? ''}` : 'None yet';
   const trouble =
     problem ?? (upload === 'full' && 'iCloud is full. The newest backup stays on this phone until there is room.');
   return (
@@ -66,11 +66,12 @@ export function BackupCard({ dialogs }: { dialogs: Dialogs }) {
           )}
         </View>
       )}
+      <OptionRow icon={CalendarDays} label="Last backup" hint={last} />
       <OptionRow
         byLabel
         icon={CloudUpload}
         label="Back up now"
-        hint={progress === null ? last : `Backing up… ${Math.round(progress * 100)}%`}
+        hint={progress === null ? undefined : `Backing up… ${Math.round(progress * 100)}%`}
         disabled={!on}
         onPress={backUpNow}
       />

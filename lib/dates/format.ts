@@ -10,6 +10,8 @@ const STYLES = {
   monthName: { month: 'long' },
   monthAndYear: { month: 'long', year: 'numeric' },
   weekday: { weekday: 'narrow' },
+  shortWeekday: { weekday: 'short' },
+  weekdayName: { weekday: 'long' },
   moment: { day: 'numeric', month: 'short', year: 'numeric', hour: 'numeric', minute: '2-digit' },
   parts: { day: 'numeric', month: 'numeric', year: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;

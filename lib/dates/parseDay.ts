@@ -5,15 +5,16 @@ import { fold } from '@/lib/text/fold';
 import type { Reading } from '@/types/reading';
 
 type Part = 'day' | 'month' | 'year';
-type Vocabulary = { order: Part[]; months: string[][]; fillers: Set<string> };
+type Vocabulary = { order: Part[]; months: string[][]; weekdays: Set<string>; fillers: Set<string> };
 
 const LONGEST = 60;
 const WORD = /[\p{L}\p{M}]+/gu;
 const vocabularies = new Map<string, Vocabulary>();
 
-const wordsOf = (text: string): string[] => fold(text).match(WORD) ?? [];
+/** Dots are dropped first, since some regions shorten a month with dots inside it. */
+const wordsOf = (text: string): string[] => fold(text).replaceAll('.', '').match(WORD) ?? [];
 
-/** Learns a region's order, month names and filler words ("de", "г", "年") from the way it prints dates. */
+/** Learns a region's order, month and weekday names and filler words ("de", "г", "年") from the way it prints dates. */
 function vocabulary(locale: string): Vocabulary {
   const known = vocabularies.get(locale);
   if (known) return known;
@@ -28,6 +29,13 @@ function vocabulary(locale: string): Vocabulary {
   const learned = {
     order: (['day', 'month', 'year'] as Part[]).sort((a, b) => at[a] - at[b]),
     months: printed.map((words) => words.filter((word) => !fillers.has(word))),
+    weekdays: new Set(
+      [1, 2, 3, 4, 5, 6, 7].flatMap((date) =>
+        (['shortWeekday', 'weekdayName'] as const).flatMap((style) =>
+          wordsOf(formatDay(toDay(2033, 1, date), locale, style)),
+        ),
+      ),
+    ),
     fillers,
   };
   vocabularies.set(locale, learned);
@@ -41,13 +49,6 @@ function monthNamed(word: string, locale: string): number {
   if (exact >= 0) return exact + 1;
   const begun = months.filter((names) => word.length >= 3 && names.some((name) => name.startsWith(word)));
   return begun.length === 1 ? months.indexOf(begun[0]) + 1 : 0;
-}
-
-function isWeekday(word: string, locale: string): boolean {
-  return [1, 2, 3, 4, 5, 6, 7].some((date) => {
-    const names = wordsOf(formatDay(toDay(2033, 1, date), locale, 'full'));
-    return names.some((name) => word === name || (word.startsWith(name) && word.endsWith('day')));
-  });
 }
 
 /** Two digits mean the latest such year that is at most ten years ahead. */
@@ -66,18 +67,14 @@ export function parseDay(typed: string, locale: string, today: Day): Reading<Day
     .replace(/(\d)(st|nd|rd|th|er)\b/gi, '$1')
     .replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3');
   const numbers = text.match(/\d+/g) ?? [];
-  const { order, fillers } = vocabulary(locale);
+  const { order, fillers, weekdays } = vocabulary(locale);
 
-  const named: number[] = [];
-  for (const word of wordsOf(text)) {
-    if (fillers.has(word) || word === 'of') continue;
-    const month = monthNamed(word, locale) || monthNamed(word, 'en');
-    if (month) named.push(month);
-    else if (!isWeekday(word, locale) && !isWeekday(word, 'en')) return unreadable;
-  }
-  // The last name is the month: Spanish "mar, 5 ago 2014" begins with Tuesday, not March.
-  const namedMonth = named.at(-1);
-  if (named.length > 1 && !wordsOf(text).some((word) => isWeekday(word, locale))) return unreadable;
+  const words = wordsOf(text).filter((word) => !fillers.has(word) && word !== 'of');
+  const monthOf = (word: string): number => monthNamed(word, locale) || monthNamed(word, 'en');
+  // A weekday is passed over unless nothing else names the month: Spanish "mar" is both Tuesday and March.
+  const others = words.filter((word) => !weekdays.has(word) && !vocabulary('en').weekdays.has(word));
+  if (others.length > 1 || (others.length === 1 && !monthOf(others[0]))) return unreadable;
+  const namedMonth = (others.length > 0 ? others : numbers.length < 3 ? words : []).map(monthOf).findLast(Boolean);
 
   const needed = namedMonth ? 2 : 3;
   if (numbers.length === needed - 1 && numbers.every((number) => number.length <= 2)) return { error: 'Add the year' };

@@ -3,18 +3,21 @@ import { fold } from '@/lib/text/fold';
 import type { Trip } from '@/lib/trips/schema';
 import { mentionSources, summarize, type TripSummary } from '@/lib/trips/summary';
 
-/** A row of `trips` as JSON. It is the app's Trip and the backup file's trip at once. */
+/**
+ * A row of `trips` as JSON. It is the app's Trip and the backup file's trip at once. Some versions of SQLite forget
+ * that a subquery gave JSON, hence the json() around each.
+ */
 const TRIP_JSON = `json_object(
   'id', id, 'title', title, 'description', description, 'notes', notes,
   'startDate', start_date, 'endDate', end_date, 'rating', rating, 'companions', json(companions),
   'budget', json(budget), 'currency', currency, 'createdAt', created_at, 'updatedAt', updated_at,
-  'place', (
+  'place', json((
     SELECT json_object('tripId', trip_id, 'label', label, 'street', street, 'city', city, 'region', region,
       'country', country, 'countryCode', country_code, 'lat', json(lat), 'lon', json(lon), 'source', source)
-    FROM places WHERE trip_id = trips.id),
-  'photos', (
+    FROM places WHERE trip_id = trips.id)),
+  'photos', json((
     SELECT json_group_array(json_object('assetId', asset_id, 'sortIndex', sort_index) ORDER BY sort_index, asset_id)
-    FROM photo_links WHERE trip_id = trips.id))`;
+    FROM photo_links WHERE trip_id = trips.id)))`;
 
 const DERIVED_TABLES = ['places', 'trip_summaries', 'trip_words'];
 const CHILD_TABLES = [...DERIVED_TABLES, 'photo_links'];

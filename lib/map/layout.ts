@@ -43,7 +43,7 @@ export function boxAround(pins: Pin[]): Box {
 export function placeSpots(pins: Pin[], width: number, height: number, reach: number): Spot[] {
   const { west, east, south, north } = boxAround(pins);
   const narrowing = Math.max(0.2, Math.cos((((north + south) / 2) * Math.PI) / 180));
-  const room = (length: number, degrees: number): number => Math.max(0, length - 2 * reach) / Math.max(degrees, 0.001);
+  const room = (length: number, degrees: number): number => Math.max(0, length - 3 * reach) / Math.max(degrees, 0.001);
   const scale = Math.min(room(width, (east - west) * narrowing), room(height, north - south));
   const spots: Spot[] = [];
   for (const pin of pins) {

@@ -1,0 +1,194 @@
+import { readFileSync } from 'node:fs';
+import { outsideData } from '../test/outside.js';
+import { expect, test } from './fixtures.mjs';
+import { Journal } from './journal.mjs';
+
+const real = outsideData('real-trips.backup.json');
+
+async function closeAndReopen(app) {
+  const page = await app.page.context().newPage();
+  await app.page.close();
+  await page.goto(app.url);
+  return new Journal(page, app.url);
+}
+
+test('120 real journeys typed into the Editor are all there, in order, after a browser restart', async ({
+  app,
+  openBrowser,
+}) => {
+  test.skip(!real, 'The data set is not beside this checkout');
+  test.setTimeout(400_000);
+  const { trips } = JSON.parse(readFileSync(real, 'utf8'));
+  await app.tap('Add trip');
+  for (const { title, startDate, endDate } of trips) {
+    await app.fill({ Title: title, 'Start date': startDate, 'End date': endDate });
+    await app.tap('Save and add another');
+    await expect(app.field('Title')).toHaveValue('');
+  }
+  await app.page.context().close();
+
+  const again = await openBrowser();
+  await again.page.goto(again.url);
+  await expect(again.id('year-label').first()).toContainText('nights');
+  const [section, ...lines] = await again.listed();
+  const rows = lines.filter((line) => line.includes(' memory '));
+  const nightsIn = (some) => some.reduce((sum, line) => sum + Number(line.match(/(\d+) night/i)[1]), 0);
+  expect([section, rows.length, nightsIn(rows), nightsIn(lines.filter((line) => !rows.includes(line)))]).toEqual([
+    'Memories',
+    120,
+    150,
+    150,
+  ]);
+  const ends = rows.map((row) => Date.parse(`${row.match(/(\w{3} \d+, \d{4}) ·/)[1]} UTC`));
+  expect(ends).toEqual(trips.map((trip) => Date.parse(trip.endDate)).sort((a, b) => b - a));
+  expect(rows.map((row) => row.replace(/ \w{3} \d+[ ,].*/, '')).sort()).toEqual(trips.map((trip) => trip.title).sort());
+});
+
+test('drafts of a trip, a new trip and a note survive the page closing mid-edit', async ({ app }) => {
+  const notes = 'Día uno 🏖️ <b>\n'.repeat(200);
+  await app.addTrip({ Title: 'Rome' });
+  await app.openTrip('Rome');
+  await app.tap('Add note');
+  await app.fill({ Note: 'Half a thought' });
+  await app.tap('Edit');
+  await app.fill({ Notes: notes });
+  await app.page.waitForTimeout(1000);
+  app = await closeAndReopen(app);
+  await app.tap('Add trip');
+  await app.fill({ Title: 'Someday' });
+  await app.page.waitForTimeout(1000);
+  app = await closeAndReopen(app);
+
+  await expect(app.button('Continue draft')).toHaveCount(3);
+  await app.button('Discard draft').last().click();
+  await app.button('Continue draft').first().click();
+  await expect(app.id('notes')).toHaveCount(0);
+  await expect(app.field('Note')).toHaveValue('Half a thought');
+  await app.tap('Save note');
+  await expect(app.id('notes')).toContainText('Half a thought');
+  await app.tap('Back');
+  await app.tap('Continue draft');
+  await expect(app.field('Notes')).toHaveValue(notes);
+  await app.tap('Save');
+  await app.tap('Save as new trip');
+  await expect(app.id('notes')).toContainText('Día uno 🏖️ <b>');
+  app = await closeAndReopen(app);
+  await expect(app.id('trip-row')).toHaveCount(2);
+  await expect(app.button('Continue draft')).toHaveCount(0);
+});
+
+test("the browser's Back asks before discarding changes", async ({ app }) => {
+  await app.tap('Add trip');
+  await app.fill({ Title: 'Unsaved' });
+  await app.page.evaluate(() => history.back());
+  await app.tap('Keep editing');
+  await expect(app.field('Title')).toHaveValue('Unsaved');
+  await app.page.evaluate(() => history.back());
+  await app.tap('Discard');
+  await expect(app.text('No trips yet')).toBeVisible();
+  await expect(app.page).toHaveURL(`${app.url}/`);
+});
+
+test('a double click on Save makes one trip, and a reload keeps Detail', async ({ app }) => {
+  await app.tap('Add trip');
+  await app.fill({ Title: 'Once' });
+  await app.button('Save').dblclick();
+  await app.id('status-badge').waitFor();
+  await app.page.reload();
+  await app.tap('Back');
+  await expect(app.id('trip-row')).toHaveCount(1);
+});
+
+test('a second tab gets a clear message, and works once the first is closed', async ({ app }) => {
+  await app.addTrip({ Title: 'Rome' });
+  const second = new Journal(await app.page.context().newPage(), app.url);
+  await second.page.goto(app.url);
+  await expect(second.text('The journal is open in another tab')).toBeVisible();
+  await app.page.close();
+  await second.tap('Try again');
+  await expect(second.id('trip-row')).toContainText('Rome');
+});
+
+test('status turns at midnight while the page is open', async ({ app }) => {
+  await app.addTrip({ Title: 'Rome', 'Start date': '2027-01-05', 'End date': '2027-01-06' });
+  await expect(app.id('trip-row')).toContainText('Last day');
+  await app.page.clock.fastForward('12:00:00');
+  await expect(app.id('trip-row')).toContainText('memory');
+});
+
+test('the checkbox button leaves the caret where typing goes on', async ({ app }) => {
+  await app.tap('Add trip');
+  await app.tap('Heading');
+  await app.page.keyboard.type('Pack\n');
+  for (const item of ['Hat', 'Map']) {
+    await app.tap('Checkbox');
+    await app.page.keyboard.type(item);
+  }
+  await expect(app.field('Notes')).toHaveValue('# Pack\n- [ ] Hat\n- [ ] Map');
+});
+
+test('the list keeps its place across Detail, and scrolls to the end of a long journal', async ({ app }) => {
+  await app.load(
+    Array.from({ length: 3000 }, (_, index) => ({
+      title: `Trip ${index}.`,
+      startDate: new Date(index * 864e5).toISOString().slice(0, 10),
+    })),
+  );
+  await app.page.mouse.move(200, 500);
+  await expect(async () => {
+    await app.page.mouse.wheel(0, 200_000);
+    await expect(app.text('Trip 0.')).toBeInViewport({ timeout: 500 });
+  }).toPass();
+  expect(await app.id('trip-row').count()).toBeLessThan(40);
+  await app.openTrip('Trip 1.');
+  await app.tap('Back');
+  await expect(app.text('Trip 1.')).toBeInViewport();
+});
+
+test('photos link once, survive a restart, and swipe and zoom in the viewer', async ({ app, openBrowser }) => {
+  await app.offerPhotos(2);
+  await app.tap('Add trip');
+  await app.fill({ Title: 'Snaps' });
+  await app.tap('Add photos');
+  await app.button('Remove photo 2').waitFor();
+  await app.tap('Add photos');
+  await app.save();
+  await app.page.context().close();
+
+  app = await openBrowser();
+  await app.page.goto(app.url);
+  await expect(app.id('trip-thumbnail').locator('img')).toBeVisible();
+  await app.openTrip('Snaps');
+  await app.tap('Photo 1 of 2');
+  const { mouse } = app.page;
+  await mouse.move(320, 400);
+  await mouse.down();
+  await mouse.move(60, 400, { steps: 8 });
+  await mouse.up();
+  await expect(app.text('2 of 2')).toBeVisible();
+  await mouse.dblclick(200, 400, { delay: 40 });
+  await expect(app.id('zoomed-photo')).toHaveCSS('transform', /^matrix\(2\.5,/);
+});
+
+test('a browser that cannot link files says so', async ({ app }) => {
+  await app.page.evaluate(() => (window.showOpenFilePicker = undefined));
+  await app.tap('Add trip');
+  await app.tap('Add photos');
+  await expect(app.page.getByText('This browser cannot link to a file without copying it.')).toBeVisible();
+});
+
+test('onboarding swipes, with Start on every card', async ({ openBrowser }) => {
+  const app = await openBrowser();
+  await app.page.goto(app.url);
+  await app.button('Start').waitFor();
+  const { mouse } = app.page;
+  for (const title of ['Three ways to look', 'Yours alone']) {
+    await mouse.move(340, 120);
+    await mouse.down();
+    await mouse.move(40, 120, { steps: 10 });
+    await mouse.up();
+    await expect(app.button(title, 'heading')).toBeInViewport({ ratio: 1 });
+    await expect(app.button('Start')).toBeVisible();
+  }
+  await expect(app.page.getByText('backup is off until you turn it on')).toBeInViewport();
+});

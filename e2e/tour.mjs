@@ -1,0 +1,132 @@
+const LONG_TITLE = 'Christmas markets with the whole extended family, from Vienna to Prague and back';
+
+const place = (city, country, lat, lon) => ({
+  label: `${city}, ${country}`,
+  city,
+  country,
+  lat,
+  lon,
+  source: 'geocoded',
+});
+
+/** Invented trips around 6 January 2027. */
+const TRIPS = [
+  {
+    title: 'Winter in Kyoto',
+    startDate: '2027-01-02',
+    endDate: '2027-01-12',
+    place: place('Kyoto', 'Japan', 35.01, 135.77),
+    companions: ['Ana', 'Tom'],
+    budget: 320000,
+    currency: 'JPY',
+    description: 'Temples in the cold, and a day in Nara.',
+    notes:
+      '# Bookings\n- [x] Rail passes\n- [x] Ryokan, two nights\n- [ ] Tea ceremony\n\n# Thursday\nFushimi Inari at dawn, then lunch at the market.',
+  },
+  {
+    title: 'Coast weekend',
+    startDate: '2027-01-22',
+    endDate: '2027-01-24',
+    place: place('Porto', 'Portugal', 41.15, -8.61),
+  },
+  ...['Fair', 'Dinner', 'Concert', 'Party'].map((title) => ({ title, startDate: '2026-11-07' })),
+  {
+    title: LONG_TITLE,
+    startDate: '2026-12-19',
+    endDate: '2026-12-29',
+    rating: 5,
+    place: place('Vienna', 'Austria', 48.21, 16.37),
+    companions: ['Maximiliana Wolfeschlegelsteinhausenberg'],
+    budget: 999999999999.99,
+    currency: 'EUR',
+    photos: [{ assetId: 'on another phone' }],
+  },
+];
+
+/** Goes through every screen, sheet and dialog as a new user would, stopping at each. */
+export async function tour(app, stop) {
+  await app.page.goto(app.url);
+  await app.button('Start').waitFor();
+  await stop('onboarding');
+  await app.tap('Start');
+  await app.text('No trips yet').waitFor();
+  await stop('empty');
+  await app.load(TRIPS);
+  await stop('restored');
+  await app.tap('Dismiss');
+  await app.text('Restored 7 trips').waitFor({ state: 'hidden' });
+  await stop('trips');
+  await app.openTrip('Kyoto');
+  await app.id('status-badge').waitFor();
+  await stop('detail');
+  await app.tap('Add note');
+  await stop('notes');
+  await app.tap('More actions');
+  await stop('menu');
+  await app.tap('Delete', 'menuitem');
+  await app.text('Delete this trip?').waitFor();
+  await stop('confirm');
+  await app.page.getByRole('dialog').getByRole('button', { name: 'Cancel' }).click();
+  await app.tap('Back');
+  await app.fill({ 'Search trips': 'maxi' });
+  await app.page.getByText('With:').waitFor();
+  await stop('search');
+  await app.openTrip('Christmas');
+  await app.text('Photo unavailable').waitFor();
+  await stop('memory');
+  await app.offerPhotos(2);
+  await app.tap('Edit');
+  await app.field('Title').waitFor();
+  await stop('editor');
+  await app.tap('Add photos');
+  await app.tap('Make first: photo 2');
+  await stop('editor-photos');
+  await app.tap('Address');
+  await app.fill({ 'Search address': 'por' });
+  await app.id('place-result').first().waitFor();
+  await stop('address');
+  await app.tap('Enter address manually');
+  await stop('manual-address');
+  await app.tap('Close');
+  await app.save();
+  await app.button('Photo 1 of 3').scrollIntoViewIfNeeded();
+  await stop('photos');
+  await app.tap('Photo 1 of 3');
+  await stop('viewer');
+  await app.tap('Close');
+  await app.tap('Back');
+  await app.tap('Add trip');
+  await app.fill({ 'End date': '2001-02-30', Budget: '5' });
+  await app.tap('Save');
+  await app.text('Enter a title').waitFor();
+  await stop('errors');
+  await app.page.waitForTimeout(1000);
+  await app.page.goto(app.url);
+  await app.button('Continue draft').waitFor();
+  await stop('draft');
+  await app.openTab('Calendar');
+  await stop('calendar');
+  await app.tap('Previous month');
+  await app.tap('Previous month');
+  await app.id('day-2026-11-07').click();
+  await stop('calendar-day');
+  await app.openTab('Map');
+  await app.id('map-pin').first().waitFor();
+  await stop('map');
+  await app.id('map-pin').first().click();
+  await stop('map-card');
+  await app.openTab('Settings');
+  await stop('settings');
+  await app.tap('Gold', 'radio');
+  await app.tap('Backup', 'switch');
+  await app.tap('Back up now');
+  await app.text('Backed up 7 trips').waitFor();
+  await app.page.getByText(/^Version /).scrollIntoViewIfNeeded();
+  await stop('settings-foot');
+  await app.tap('Restore');
+  await app.id('backup-row').first().waitFor();
+  await stop('restore');
+  await app.id('backup-row').first().click();
+  await app.button('Replace').waitFor();
+  await stop('replace');
+}

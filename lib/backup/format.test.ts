@@ -1,0 +1,120 @@
+import { readFileSync } from 'node:fs';
+import { backUp } from '@/lib/backup/backUp';
+import { parseBackup } from '@/lib/backup/format';
+import { pruneCopies, replaceJournal } from '@/lib/backup/replaceJournal';
+import { takeSnapshot } from '@/lib/backup/snapshot';
+import { recordChange } from '@/lib/db/ledger';
+import { eraseTrip } from '@/lib/db/tripRows';
+import { outsideData } from '@/test/outside';
+import { aPlace, aTrip, backupText, databaseWith, linksTo, memoryFolder, someTrips } from '@/test/trips';
+
+const exported = async (database) => JSON.parse((await takeSnapshot(database)).parts.join('')).trips;
+const rome = aTrip({ title: 'Rome' });
+const withTrip = (fields) => backupText([aTrip(), { ...rome, ...fields }]);
+
+test.each([
+  ['cut short', backupText([rome]).slice(0, -9), 'not valid JSON'],
+  ['empty', '', 'not valid JSON'],
+  ['{}', '{}', 'no valid schemaVersion'],
+  ['[]', '[]', 'no valid schemaVersion'],
+  ['null', 'null', 'no valid schemaVersion'],
+  ['without trips', '{"schemaVersion":1}', 'no list of trips'],
+  ['newer', backupText('anything', { schemaVersion: 2 }), 'Update the app to restore this backup'],
+  ['with a duplicate id', backupText([rome, aTrip(), rome]), 'Trip 3 ("Rome"), id: Duplicate of trip 1'],
+  [
+    'with an impossible date',
+    withTrip({ endDate: '2021-02-30' }),
+    'Trip 2 ("Rome"), endDate: "2021-02-30" is not a real',
+  ],
+  ['with an end before the start', withTrip({ endDate: '2001-01-01' }), 'endDate: End date must be on or after'],
+  ['with a budget and no currency', withTrip({ budget: 5 }), 'currency: Pick a currency'],
+  ['with a tenth of a cent', withTrip({ budget: 1.005, currency: 'EUR' }), 'budget: Use at most 2 decimal places'],
+  ['with half a coordinate', withTrip({ place: aPlace('Rome', { lat: 4 }) }), 'place: Give both lat and lon'],
+  [
+    'with 201 photos',
+    withTrip({ photos: linksTo([...Array(201).keys()].map(String)) }),
+    'photos: A trip holds at most 200',
+  ],
+  ['with a photo that is no link', withTrip({ photos: [{ assetId: 7 }] }), 'Trip 2 ("Rome"), photos'],
+  ['with a number for a trip', backupText([7]), 'Trip 1 is not a trip'],
+])('a file that is %s is refused', async (_, text, cause) => {
+  await expect(parseBackup(text)).rejects.toThrow(cause);
+});
+
+test('a file that went through an editor restores the same', async () => {
+  const trips = [aTrip({ notes: 'a\nb', place: aPlace('Rome'), photos: linksTo(['x', 'y']) }), aTrip()];
+  const reshaped = (key, value) => {
+    if (value === null || value === '' || key === 'rating' || value?.length === 0) return undefined;
+    if (key === 'photos') return [...value].reverse();
+    return value.constructor === Object
+      ? Object.fromEntries([['extra', 1], ...Object.entries(value).reverse()])
+      : value;
+  };
+  const edited = `\ufeff${JSON.stringify(JSON.parse(backupText(trips)), reshaped, '\t').replaceAll('\n', '\r\n')}\r\n`;
+  expect(await parseBackup(edited)).toEqual(trips);
+});
+
+const real = outsideData('real-trips.backup.json');
+
+(real ? test : test.skip)('120 real journeys restore, and export again equal field for field', async () => {
+  const text = readFileSync(real, 'utf8');
+  const { database } = await databaseWith(someTrips(3));
+  await replaceJournal(database, memoryFolder(), await parseBackup(text));
+  expect(await exported(database)).toHaveLength(120);
+  expect(await exported(database)).toEqual(JSON.parse(text).trips);
+});
+
+test('a failure at any one step of a restore leaves the old journal whole', async () => {
+  const old = [aTrip({ photos: linksTo(['a']) }), aTrip()];
+  const incoming = [...someTrips(300), aTrip({ place: aPlace('Rome'), photos: linksTo(['b']) })];
+  let failAt = 0;
+  for (let finished = false; !finished; failAt++) {
+    let steps = -Infinity;
+    const step = (source) => {
+      if (source !== 'ROLLBACK' && steps++ === failAt) throw new Error('injected');
+    };
+    const { database } = await databaseWith(old, step);
+    const folder = memoryFolder();
+    const copies = { ...folder, write: async (...file) => step('write') ?? folder.write(...file) };
+    steps = 0;
+    const failure = await replaceJournal(database, copies, incoming).catch((error) => error.message);
+    steps = -Infinity;
+    finished = failure === undefined;
+    if (finished) expect(await parseBackup([...folder.files.values()][0])).toEqual(old);
+    else expect([failure, await exported(database)]).toEqual([expect.stringContaining('injected'), old]);
+  }
+  expect(failAt).toBeGreaterThan(18);
+});
+
+test('five "Before restore" copies are kept', async () => {
+  const { database } = await databaseWith(someTrips(1));
+  const copies = memoryFolder();
+  for (let size = 2; size <= 8; size++) {
+    await replaceJournal(database, copies, someTrips(size));
+    await pruneCopies(database, copies);
+  }
+  expect([...copies.files.values()].map((text) => JSON.parse(text).trips.length)).toEqual([3, 4, 5, 6, 7]);
+});
+
+test('a snapshot that is overtaken by a change holds the journal after it', async () => {
+  const trips = someTrips(160);
+  const { database } = await databaseWith(trips);
+  let changed = false;
+  const { parts } = await takeSnapshot(database, () => {
+    changed ||= database.write((sql) => eraseTrip(sql, trips[0].id).then(() => recordChange(sql)));
+  });
+  expect(JSON.parse(parts.join('')).trips).toEqual(trips.slice(1));
+});
+
+test.each([
+  ['holds a trip that Restore would refuse', "UPDATE trips SET title = ''", 'title: Enter a title'],
+  ['would pass 64 MiB', "UPDATE trips SET notes = printf('%.*c', 68000000, 'x')", 'at most 64 MiB'],
+])('a backup that %s fails and prunes nothing', async (_, damage, cause) => {
+  const { raw, database } = await databaseWith(someTrips(1));
+  const folder = memoryFolder();
+  for (let count = 0; count < 5; count++) await backUp(database, folder);
+  const before = new Map(folder.files);
+  raw.run(damage);
+  await expect(backUp(database, folder)).rejects.toThrow(cause);
+  expect(folder.files).toEqual(before);
+});

@@ -1,0 +1,113 @@
+// Drives the real screens, through the router, by the names that a screen reader would use.
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { useState } from 'react';
+import { AppState } from 'react-native';
+import { startApp } from '@/lib/startup';
+import { rows } from './fakes/sqlite';
+import { phone } from './phone';
+import { storeTrips } from './trips';
+
+/** Noon on Wednesday 6 January 2027 in the phone's first zone. */
+const NOON = '2027-01-06T20:00:00Z';
+
+const appStateListeners = new Set();
+let stop;
+
+export const wait = (ms = 20) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+/** Lets a chain of renders, queries and short timers run out. */
+async function settle() {
+  for (let round = 0; round < 4; round++) await wait(5);
+}
+
+/** Ends the app as the system would: with no warning, and nothing pending runs. */
+export function endApp() {
+  if (!stop) return;
+  if (phone.database) phone.database.session = null;
+  screen.unmount();
+  stop();
+  stop = undefined;
+}
+
+export async function launch({ trips, firstLaunch, now } = {}) {
+  endApp();
+  if (now) jest.setSystemTime(new Date(now));
+  if (trips) await storeTrips(trips);
+  if (!firstLaunch) phone.preferences.set('onboardingDone', 'true');
+  // renderRouter replaces the timers, so the app starts inside it, just before its first render.
+  const Started = ({ children }) => useState(() => (stop = startApp())) && children;
+  renderRouter('./app', { wrapper: Started });
+  await settle();
+}
+
+export async function appState(state) {
+  act(() => appStateListeners.forEach((listener) => listener(state)));
+  await settle();
+}
+
+export const button = (name, role = 'button') => screen.getByRole(role, { name });
+
+export async function press(element) {
+  if (element.type === 'RCTSwitch') fireEvent(element, 'valueChange', !element.props.value);
+  else fireEvent.press(element);
+  await settle();
+}
+
+export const tap = (name, role) => press(button(name, role));
+export const openTab = (name) => tap(name, 'tab');
+export const openTrip = (title) => tap(new RegExp(title));
+
+export async function fill(fields) {
+  for (const [label, text] of Object.entries(fields)) {
+    fireEvent.changeText(screen.getByLabelText(label), text);
+    await settle();
+  }
+}
+
+export const valueOf = (label) => screen.getByLabelText(label).props.value;
+
+export async function addTrip(fields) {
+  await tap('Add trip');
+  await fill(fields);
+  await tap('Save');
+}
+
+export async function pickCurrency(code) {
+  await tap('Currency');
+  fireEvent(screen.getByTestId('currency-picker'), 'valueChange', code);
+  await settle();
+}
+
+/** Nothing is laid out under Jest, so the map is told its size. */
+export function sizeMap() {
+  fireEvent(screen.getByTestId('plain-map'), 'layout', { nativeEvent: { layout: { width: 358, height: 500 } } });
+}
+
+export const textOf = (node) => (typeof node === 'string' ? node : node.children.map(textOf).join(''));
+
+/** The Trips list from top to bottom: each heading, and each row's title. A virtualized list mounts in any order. */
+export function listed() {
+  const top = (node) => node.props.style?.top ?? top(node.parent);
+  const isTitle = (node) => node.type === 'Text' && node.props.numberOfLines === 2;
+  const headings = screen.queryAllByRole('heading', {
+    name: /^(Ongoing|Upcoming|Memories|Also mentioned in|\d{4} ·.*)$/,
+  });
+  const titles = screen.queryAllByTestId('trip-row').map((row) => row.findAll(isTitle)[0]);
+  return [...headings, ...titles].sort((a, b) => top(a) - top(b)).map(textOf);
+}
+
+export const stored = (query) => rows(phone.database, query);
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: new Date(NOON) });
+  AppState.addEventListener.mockImplementation((_, listener) => {
+    appStateListeners.add(listener);
+    return { remove: () => appStateListeners.delete(listener) };
+  });
+});
+
+afterEach(async () => {
+  if (stop) await appState('background');
+  endApp();
+  jest.clearAllTimers();
+});

@@ -1,0 +1,76 @@
+// expo-media-library and expo-image-picker, with the habits that their sources show.
+import { phone } from '../phone';
+
+export const AssetField = { MEDIA_TYPE: 'mediaType', CREATION_TIME: 'creationTime' };
+export const MediaType = { IMAGE: 'image' };
+export const UIImagePickerPreferredAssetRepresentationMode = { Current: 'current' };
+
+const readable = (photo) => photo && (phone.photoAccess === 'all' || (phone.photoAccess === 'limited' && photo.shared));
+
+/** It has no getUri or getInfo, which would download an offloaded original: calling one fails the look-up. */
+export class Asset {
+  constructor(id) {
+    this.id = id;
+  }
+  async photo() {
+    phone.photoLookUps.push(this.id);
+    // iOS drops the first five characters unchecked, so a bare identifier never resolves.
+    const photo = phone.photos.get(this.id.startsWith('content://') ? this.id : this.id.slice(5));
+    if (!readable(photo)) throw new Error('Asset not found');
+    return photo;
+  }
+  getWidth = async () => (await this.photo()) && 4032;
+  getCreationTime = async () => (await this.photo()).createdAt ?? null;
+  getFilename = async () => (await this.photo()).name;
+}
+
+export class Query {
+  eq = () => this;
+  orderBy = () => this;
+  limit = (size) => Object.assign(this, { size });
+  offset = (start) => Object.assign(this, { start });
+  async exe() {
+    const ids = [...phone.photos].filter(([, photo]) => readable(photo)).map(([id]) => id);
+    return ids.slice(this.start, this.start + this.size).map((id) => new Asset(id));
+  }
+}
+
+export async function getPermissionsAsync() {
+  const granted = phone.photoAccess === 'all' || phone.photoAccess === 'limited';
+  return {
+    granted,
+    status: granted ? 'granted' : phone.photoAccess,
+    accessPrivileges: granted ? phone.photoAccess : 'none',
+  };
+}
+
+export function requestPermissionsAsync() {
+  if (phone.photoAccess === 'undetermined') phone.photoAccess = phone.photoAnswer;
+  return getPermissionsAsync();
+}
+
+const listeners = new Set();
+
+export function addListener(listener) {
+  listeners.add(listener);
+  return { remove: () => listeners.delete(listener) };
+}
+
+/** Resolves at once, as on iOS. The user shares every photo a second later. */
+export async function presentPermissionsPicker() {
+  setTimeout(() => {
+    for (const photo of phone.photos.values()) photo.shared = true;
+    listeners.forEach((listener) => listener());
+  }, 1000);
+}
+
+/** Copies each pick into the cache, and gives bare identifiers, or null. An Error among the picks fails them all. */
+export async function launchImageLibraryAsync({ selectionLimit }) {
+  const assets = phone.photoPicks.slice(0, selectionLimit || undefined).map((assetId, index) => {
+    if (assetId instanceof Error) throw assetId;
+    const uri = `file:///app/Caches/ImagePicker/${index}.jpg`;
+    phone.files.set(uri, { text: 'pixels' });
+    return { uri, assetId };
+  });
+  return assets.length ? { canceled: false, assets } : { canceled: true, assets: null };
+}

@@ -1,0 +1,96 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { PALETTES } from '@/constants/palettes';
+import { color } from '@/constants/theme';
+import { button, launch, openTab, openTrip, press, sizeMap, tap, textOf, wait } from '@/test/app';
+import { phone } from '@/test/phone';
+import { aPlace, aTrip } from '@/test/trips';
+
+const OSLO = aPlace('Oslo', { lat: 59.9, lon: 10.7 });
+const trips = [
+  aTrip({ title: 'Past', startDate: '2027-01-04', place: OSLO }),
+  aTrip({ title: 'Now', startDate: '2027-01-06', place: aPlace('Rome', { lat: 41.9, lon: 12.5 }) }),
+  aTrip({ title: 'Next', startDate: '2027-01-08', place: OSLO }),
+];
+
+afterEach(() => delete process.env.EXPO_PUBLIC_MAPBOX_TOKEN);
+
+test("the calendar colours bars by status, stacks three, lists a day, and starts on the region's first day", async () => {
+  phone.firstWeekday = 2;
+  await launch({ trips: [...trips, ...[1, 2, 3, 4, 5].map(() => aTrip({ startDate: '2027-01-20' }))] });
+  await openTab('Calendar');
+  expect(screen.getAllByTestId('weekday', { hidden: true }).map(textOf).join('')).toBe('MTWTFSS');
+  const bars = screen.getAllByTestId('trip-bar', { hidden: true });
+  expect(bars).toHaveLength(6);
+  [color.memory, PALETTES.blue.strong, PALETTES.blue.accent].forEach((backgroundColor, index) =>
+    expect(bars[index]).toHaveStyle({ backgroundColor }),
+  );
+  expect(screen.getByTestId('day-2027-01-20')).toHaveTextContent('20+2');
+  await press(screen.getByTestId('day-2027-01-20'));
+  expect(screen.getAllByTestId('calendar-trip')).toHaveLength(5);
+  for (const [name, month] of [
+    ['Previous month', 'December 2026'],
+    ['Today', 'January 2027'],
+    ['Next month', 'February 2027'],
+  ]) {
+    await tap(name);
+    expect(button(month, 'heading')).toBeVisible();
+  }
+});
+
+test('the map reaches every trip at one spot, and filters by status', async () => {
+  await launch({ trips });
+  await openTab('Map');
+  sizeMap();
+  expect(screen.queryByText('Show map tiles')).toBeNull();
+  await tap('2 trips near Oslo');
+  expect(screen.getAllByTestId('map-card')).toHaveLength(2);
+  await tap('Memories', 'radio');
+  expect(screen.getByTestId('map-pin')).toHaveAccessibleName('Past, memory');
+});
+
+test('Mapbox is untouched until the user agrees, then gets its token and loses telemetry before any view', async () => {
+  process.env.EXPO_PUBLIC_MAPBOX_TOKEN = 'pk.test';
+  await launch({ trips });
+  await openTrip('Now');
+  await tap('Back');
+  await openTab('Settings');
+  await openTab('Map');
+  expect(screen.getByText(/Mapbox then receives/)).toBeVisible();
+  expect(phone.mapbox).toEqual([]);
+
+  await tap('Show map tiles');
+  expect(phone.mapbox).toEqual(['loaded', 'token pk.test', 'telemetry false', 'view']);
+  expect(screen.getByTestId('mapbox').props).not.toMatchObject({ attributionEnabled: false });
+  const { shape } = screen.getByTestId('mapbox-source').props;
+  expect(JSON.stringify(shape)).not.toMatch(/Oslo|Past/);
+  fireEvent(screen.getByTestId('mapbox-source'), 'press', { features: shape.features.slice(0, 1) });
+  expect(screen.getByTestId('map-card')).toHaveTextContent(/Next/);
+
+  await launch();
+  expect(phone.mapbox).toHaveLength(4);
+  await openTab('Settings');
+  await tap('Map tiles', 'switch');
+  await openTab('Map');
+  expect([screen.queryByTestId('mapbox'), phone.mapbox.length]).toEqual([null, 4]);
+});
+
+test.each([
+  ['cached tiles stay', true, 'mapbox'],
+  ['without cached tiles the pins go on a plain background', false, 'plain-map'],
+])('offline, %s', async (_, cached, shown) => {
+  process.env.EXPO_PUBLIC_MAPBOX_TOKEN = 'pk.test';
+  phone.online = false;
+  await launch({ trips });
+  await openTab('Map');
+  await tap('Show map tiles');
+  if (cached) fireEvent(screen.getByTestId('mapbox'), 'didFinishLoadingStyle');
+  await wait(6000);
+  expect(screen.getByTestId(shown)).toBeVisible();
+  expect(screen.getByText('Map tiles unavailable offline')).toBeVisible();
+});
+
+test('Settings shows the version', async () => {
+  await launch();
+  await openTab('Settings');
+  expect(screen.getByText(/^Version \d+\.\d+\.\d+$/)).toBeVisible();
+});

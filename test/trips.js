@@ -1,0 +1,74 @@
+import { createDatabase } from '@/lib/db/database';
+import { insertTrips } from '@/lib/db/tripRows';
+import { connectTo, newDatabase } from './fakes/sqlite';
+import { phone } from './phone';
+
+let made = 0;
+
+export function aTrip(fields = {}) {
+  made++;
+  return {
+    id: `00000000-0000-4000-8000-${String(made).padStart(12, '0')}`,
+    title: `Trip ${made}`,
+    description: '',
+    notes: '',
+    startDate: '2020-05-01',
+    endDate: fields.startDate ?? '2020-05-03',
+    rating: 0,
+    companions: [],
+    budget: null,
+    currency: null,
+    createdAt: '2020-01-01T00:00:00.000Z',
+    updatedAt: '2020-01-01T00:00:00.000Z',
+    place: null,
+    photos: [],
+    ...fields,
+  };
+}
+
+export const someTrips = (count) => Array.from({ length: count }, () => aTrip());
+
+export function aPlace(label, fields = {}) {
+  const source = fields.lat === undefined ? 'manual' : 'geocoded';
+  return {
+    label,
+    street: null,
+    city: null,
+    region: null,
+    country: null,
+    countryCode: null,
+    lat: null,
+    lon: null,
+    source,
+    ...fields,
+  };
+}
+
+export const linksTo = (assetIds) => assetIds.map((assetId, sortIndex) => ({ assetId, sortIndex }));
+
+export function backupText(trips, fields = {}) {
+  return JSON.stringify({ schemaVersion: 1, exportedAt: '2026-12-01T10:00:00.000Z', trips, ...fields });
+}
+
+/** A migrated database holding some trips, with the raw one behind it. */
+export async function databaseWith(trips, before) {
+  const raw = await newDatabase();
+  const database = createDatabase(Promise.resolve(connectTo(raw, before)));
+  await database.write((sql) => insertTrips(sql, trips));
+  return { raw, database };
+}
+
+/** Puts trips on the phone before the app starts. */
+export async function storeTrips(trips) {
+  phone.database = (await databaseWith(trips)).raw;
+}
+
+export function memoryFolder(files = new Map()) {
+  return {
+    files,
+    list: async () => [...files.keys()].map((name) => ({ name, upload: 'done' })),
+    write: async (name, parts) => void files.set(name, parts.join('')),
+    read: async (name) => files.get(name),
+    prune: async (names) => names.forEach((name) => files.delete(name)),
+  };
+}

@@ -1,4 +1,6 @@
 import 'expo';
+import { watchBrowserBack } from '@/lib/browserBack';
 import { startApp } from '@/lib/startup';
 
 startApp();
+watchBrowserBack();

@@ -6,6 +6,7 @@ import { Platform } from 'react-native';
 import { DeadEnd } from '@/components/DeadEnd';
 import { KeyboardWatcher } from '@/components/FormScroll';
 import { JournalFailure } from '@/components/JournalFailure';
+import { COVERING } from '@/components/Offstage';
 import { ToastHost } from '@/components/ToastHost';
 import { color } from '@/constants/theme';
 import { FONT_FILES } from '@/constants/typeScale';
@@ -39,11 +40,11 @@ export default function RootLayout() {
   return (
     <KeyboardWatcher>
       <StatusBar style="dark" />
-      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: color.canvas } }}>
+      <Stack screenOptions={{ ...COVERING, headerShown: false, contentStyle: { backgroundColor: color.canvas } }}>
         <Stack.Protected guard={onboarded}>
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="trip/[id]" />
-          <Stack.Screen name="edit" options={{ presentation: 'modal' }} />
+          <Stack.Screen name="edit" options={{ presentation: 'modal', ...COVERING }} />
           <Stack.Screen name="restore" />
         </Stack.Protected>
         <Stack.Protected guard={!onboarded}>

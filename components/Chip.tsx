@@ -59,5 +59,5 @@ const styles = StyleSheet.create({
     borderColor: color.outline,
     backgroundColor: color.card,
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 });

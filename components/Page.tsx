@@ -2,6 +2,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { AccessibilityInfo, Animated, Easing, Platform, StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ChevronLeft } from '@/components/icons';
+import { Offstage } from '@/components/Offstage';
 import { RoundButton } from '@/components/RoundButton';
 import { PAGE_ENTER } from '@/constants/motion';
 import { centredColumn, color, size, space } from '@/constants/theme';
@@ -28,12 +29,12 @@ function Rising({ dialog, children }: Pick<Props, 'dialog' | 'children'>) {
     AccessibilityInfo.isReduceMotionEnabled().then(settle, () => settle(true));
   }, [translateY]);
   return (
-    <View style={[styles.canvas, { paddingTop: top }]}>
+    <Offstage style={[styles.canvas, { paddingTop: top }]}>
       <Animated.View aria-hidden={Boolean(dialog)} style={[styles.column, { transform: [{ translateY }] }]}>
         {children}
       </Animated.View>
       {dialog}
-    </View>
+    </Offstage>
   );
 }
 

@@ -2,6 +2,7 @@ import { BlurView } from 'expo-blur';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { Platform, StyleSheet, Text, View } from 'react-native';
 import { CalendarDays, type LucideIcon, Luggage, MapIcon, SettingsIcon } from '@/components/icons';
+import { Offstage } from '@/components/Offstage';
 import { Tappable } from '@/components/Tappable';
 import { centredColumn, color, corner, size, space } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
@@ -19,7 +20,7 @@ export function PillTabBar({ state, navigation }: BottomTabBarProps) {
   const { strong, tint } = usePalette();
   const { underBar } = useTabBarSpace();
   return (
-    <View style={[styles.dock, { bottom: underBar }]}>
+    <Offstage style={[styles.dock, { bottom: underBar }]}>
       <View style={styles.pill}>
         {Platform.OS !== 'android' && <BlurView tint="light" intensity={60} style={StyleSheet.absoluteFill} />}
         <View role="tablist" style={styles.tabs}>
@@ -43,7 +44,7 @@ export function PillTabBar({ state, navigation }: BottomTabBarProps) {
           })}
         </View>
       </View>
-    </View>
+    </Offstage>
   );
 }
 

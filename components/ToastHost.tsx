@@ -28,7 +28,8 @@ function Note({ isVisible, text1, text2, hide, props: { action } }: ToastConfigP
   );
 }
 
-const config: ToastConfig = { note: Note };
+/** "success" is the library's default kind, and the only one used. */
+const config: ToastConfig = { success: Note };
 
 export function ToastHost() {
   return <Toast config={config} position="bottom" bottomOffset={useTabBarSpace().overPlus} />;

@@ -4,7 +4,15 @@ import { tour } from './tour.mjs';
 
 /** A phone's large-text setting scales text and nothing else, which no browser setting does. */
 function doubleText() {
-  // Where the app caps the scale of a text for phones, it doubles here all the same.
+  // The browser build ignores the caps that a text has on phones, so they are read from its React props.
+  const scaleOf = (node) => {
+    let fiber = node[Object.keys(node).find((key) => key.startsWith('__reactFiber'))];
+    for (let depth = 0; fiber && depth < 4; depth++, fiber = fiber.return) {
+      const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps;
+      if (allowFontScaling === false || maxFontSizeMultiplier) return maxFontSizeMultiplier ?? 1;
+    }
+    return 2;
+  };
   const texts = [...document.querySelectorAll('[dir=auto], input, textarea, select')].filter(
     (node) => !node.dataset.doubled,
   );
@@ -12,7 +20,7 @@ function doubleText() {
     [getComputedStyle(node).fontSize, getComputedStyle(node).lineHeight].map(parseFloat),
   );
   texts.forEach((node, index) => {
-    const [fontSize, lineHeight] = sizes[index].map((size) => `${size * 2}px`);
+    const [fontSize, lineHeight] = sizes[index].map((size) => `${size * scaleOf(node)}px`);
     node.dataset.doubled = 'yes';
     Object.assign(node.style, { fontSize, lineHeight });
   });
@@ -26,7 +34,12 @@ function misfits() {
     node.matches('button, [role=radio], [role=checkbox], [role=tab], [role=menuitem], textarea, select');
   const root = [...document.querySelectorAll('[aria-modal]')].at(-1) ?? document;
   return [...root.querySelectorAll('[dir=auto], [tabindex="0"], input, textarea, select')]
-    .filter((node) => node.checkVisibility() && !node.closest('[aria-hidden=true]') && !scrollsSideways(node))
+    .filter(
+      (node) =>
+        node.checkVisibility({ visibilityProperty: true }) &&
+        !node.closest('[aria-hidden=true]') &&
+        !scrollsSideways(node),
+    )
     .filter((node) => {
       const { left, right } = node.getBoundingClientRect();
       return (

@@ -11,14 +11,14 @@ export function announce(message: string): void {
 }
 
 export function notify(message: string, action?: ToastAction): void {
-  Toast.show({ type: 'note', text1: message, props: { action }, visibilityTime: action ? WAITS.undo : WAITS.toast });
+  Toast.show({ text1: message, props: { action }, visibilityTime: action ? WAITS.undo : WAITS.toast });
   announce(message);
 }
 
 /** A `catch` handler that tells the user what failed and why. */
 export function notifyFailure(what: string): (error: unknown) => void {
   return (error) => {
-    Toast.show({ type: 'note', text1: what, text2: reasonOf(error), props: {}, visibilityTime: WAITS.undo });
+    Toast.show({ text1: what, text2: reasonOf(error), props: {}, visibilityTime: WAITS.undo });
     announce(`${what}. ${reasonOf(error)}`);
   };
 }

@@ -30,5 +30,5 @@ const styles = StyleSheet.create({
     rowGap: space.xs,
   },
   label: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  value: { flexShrink: 1 },
+  value: { maxWidth: '100%' },
 });

@@ -27,7 +27,12 @@ export function TripFacts({ trip }: { trip: Trip }) {
           <StatusBadge status={status} testID="status-badge" />
           <Text style={type.caption}>{standingOn(today, trip)}</Text>
         </View>
-        <Text role="heading" selectable style={trip.title.length > 28 ? type.sheet : type.page}>
+        <Text
+          role="heading"
+          selectable
+          maxFontSizeMultiplier={1.5}
+          style={trip.title.length > 28 ? type.sheet : type.page}
+        >
           {trip.title}
         </Text>
         <Text style={type.numeral}>{counted(nightsOf(trip), 'night')}</Text>

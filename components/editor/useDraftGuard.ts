@@ -3,8 +3,10 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { confirmDiscard, type Dialogs } from '@/components/useDialog';
+import { guardBrowserBack } from '@/lib/browserBack';
 import { dropDraft, keepDraft } from '@/lib/journal/drafts';
 import type { EditorSession } from '@/lib/journal/editorSession';
+import { goBack } from '@/lib/navigate';
 import type { TripForm } from '@/lib/trips/form';
 import type { TripFields } from '@/lib/trips/schema';
 
@@ -43,6 +45,7 @@ export function useDraftGuard(
     dropDraft({ kind: 'form', tripId });
   }, [tripId]);
 
+  useEffect(() => guardBrowserBack({ applies: () => unsaved && !finished.current, onBack: goBack }), [unsaved]);
   usePreventRemove(unsaved, async ({ data }) => {
     if (!finished.current) {
       const outcome = base ? 'The trip stays as it was last saved.' : 'This trip has not been saved.';

@@ -8,13 +8,14 @@ type Part = 'day' | 'month' | 'year';
 type Vocabulary = { order: Part[]; months: string[][]; weekdays: Set<string>; fillers: Set<string> };
 
 const LONGEST = 60;
-const WORD = /[\p{L}\p{M}]+/gu;
+/** The Han signs for year, month and day only separate, and a weekday can follow one with no space. */
+const WORD = /(?:(?![年月日])[\p{L}\p{M}])+/gu;
 const vocabularies = new Map<string, Vocabulary>();
 
 /** Dots are dropped first, since some regions shorten a month with dots inside it. */
 const wordsOf = (text: string): string[] => fold(text).replaceAll('.', '').match(WORD) ?? [];
 
-/** Learns a region's order, month and weekday names and filler words ("de", "г", "年") from the way it prints dates. */
+/** Learns a region's order, month and weekday names and filler words ("de", "г") from the way it prints dates. */
 function vocabulary(locale: string): Vocabulary {
   const known = vocabularies.get(locale);
   if (known) return known;

@@ -45,6 +45,7 @@ const config: ExpoConfig = {
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: '#163F8C' },
     blockedPermissions: [
       'ACCESS_FINE_LOCATION',
+      'ACCESS_WIFI_STATE',
       'CAMERA',
       'RECORD_AUDIO',
       'SYSTEM_ALERT_WINDOW',

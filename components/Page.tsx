@@ -15,19 +15,22 @@ type Props = {
   actions?: ReactNode;
   /** An open dialog, which hides the page from screen readers. */
   dialog?: ReactNode;
+  /** For the page that the app opens on, which is there from the first frame. */
+  still?: boolean;
   children: ReactNode;
 };
 
-function Rising({ dialog, children }: Pick<Props, 'dialog' | 'children'>) {
+function Rising({ dialog, still, children }: Omit<Props, 'title'>) {
   const { top } = useSafeAreaInsets();
-  const [translateY] = useState(() => new Animated.Value(PAGE_ENTER.rise));
+  const [translateY] = useState(() => new Animated.Value(still ? 0 : PAGE_ENTER.rise));
   useEffect(() => {
-    const settle = (still: boolean): void => {
-      const timing = { toValue: 0, duration: still ? 0 : PAGE_ENTER.ms, easing: Easing.out(Easing.cubic) };
+    if (still) return;
+    const settle = (atOnce: boolean): void => {
+      const timing = { toValue: 0, duration: atOnce ? 0 : PAGE_ENTER.ms, easing: Easing.out(Easing.cubic) };
       Animated.timing(translateY, { ...timing, useNativeDriver: Platform.OS !== 'web' }).start();
     };
     AccessibilityInfo.isReduceMotionEnabled().then(settle, () => settle(true));
-  }, [translateY]);
+  }, [translateY, still]);
   return (
     <Offstage style={[styles.canvas, { paddingTop: top }]}>
       <Animated.View aria-hidden={Boolean(dialog)} style={[styles.column, { transform: [{ translateY }] }]}>
@@ -39,9 +42,9 @@ function Rising({ dialog, children }: Pick<Props, 'dialog' | 'children'>) {
 }
 
 /** A tab's screen, under a large title. */
-export function TabPage({ title, actions, dialog, children }: Props) {
+export function TabPage({ title, actions, children, ...page }: Props) {
   return (
-    <Rising dialog={dialog}>
+    <Rising {...page}>
       <View style={styles.largeHeader}>
         <Text role="heading" maxFontSizeMultiplier={1.3} style={[type.page, styles.largeTitle]}>
           {title}
@@ -54,9 +57,9 @@ export function TabPage({ title, actions, dialog, children }: Props) {
 }
 
 /** A screen that was opened from another, with a way back. */
-export function InnerPage({ title, actions, dialog, children }: Props) {
+export function InnerPage({ title, actions, children, ...page }: Props) {
   return (
-    <Rising dialog={dialog}>
+    <Rising {...page}>
       <View style={styles.header}>
         <View style={styles.side}>
           <RoundButton label="Back" icon={ChevronLeft} onPress={goBack} />

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { useLoaded } from '@/hooks/useLoaded';
+import { useTrips } from '@/hooks/useTrips';
 import { useClock } from '@/lib/dates/clock';
 import { findMentioning } from '@/lib/journal/actions';
 import { useJournal } from '@/lib/journal/store';
@@ -7,10 +8,10 @@ import { groupTrips, type TripGroup } from '@/lib/trips/sections';
 
 /**
  * The Trips screen's groups for some search words. Titles and addresses are matched at once, in memory. The long texts
- * are searched by SQLite, off the JavaScript thread, and `settled` is false until that answer is in.
+ * are searched by SQLite, off the JavaScript thread, and `settled` is false until its first answer.
  */
 export function useTripGroups(words: string[]): { groups: TripGroup[]; settled: boolean; error?: string } {
-  const trips = useJournal((journal) => journal.trips);
+  const trips = useTrips();
   const complete = useJournal((journal) => journal.loaded === 'all');
   const today = useClock((clock) => clock.today);
   const searched = words.length > 0 ? trips : null;
@@ -20,7 +21,8 @@ export function useTripGroups(words: string[]): { groups: TripGroup[]; settled: 
       [words, searched],
     ),
   );
-  const mentioned = mentions.current ? mentions.value : undefined;
+  // The last keystroke's answer stands for the few frames until the next, so that the list does not flicker.
+  const mentioned = mentions.value;
   const groups = useMemo(() => groupTrips(trips, today, words, mentioned), [trips, today, words, mentioned]);
-  return { groups, settled: complete && (!searched || mentions.current), error: mentions.error };
+  return { groups, settled: complete && (!searched || mentioned !== undefined), error: mentions.error };
 }

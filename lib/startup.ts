@@ -12,10 +12,10 @@ const backupIsOn = (): boolean => usePreferences.getState().backupEnabled && !us
 
 /** Opens the journal, and ties the clock, drafts, photos and backup to the app's life. Returns how to stop. */
 export function startApp(): () => void {
-  Promise.all([openJournal(), loadPreferences()])
-    .then(sweepThenBackUp)
-    .catch(notifyFailure('Temporary files could not be cleared'));
-  const stopClock = runClock();
+  // The first use of Intl is slow, and in a browser would hold up the start of SQLite's worker, so the clock follows.
+  const opened = Promise.all([openJournal(), loadPreferences()]);
+  const clock = opened.then(() => runClock());
+  opened.then(sweepThenBackUp).catch(notifyFailure('Temporary files could not be cleared'));
 
   const stopFollowing = useJournal.subscribe((journal, before) => {
     if (journal.restores > before.restores) recheckPhotos();
@@ -33,7 +33,7 @@ export function startApp(): () => void {
   });
 
   return () => {
-    stopClock();
+    void clock.then((stopClock) => stopClock());
     stopFollowing();
     foreground.remove();
   };

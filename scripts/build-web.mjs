@@ -5,7 +5,14 @@ import { join } from 'node:path';
 import { runExpo } from './runExpo.mjs';
 
 const FOLDERS = ['app', 'assets', 'components', 'constants', 'hooks', 'lib', 'public'];
-const FILES = ['index.ts', 'launch.ts', 'app.config.ts', 'metro.config.js', 'babel.config.js', 'npm-shrinkwrap.json'];
+const FILES = [
+  'index.web.ts',
+  'launch.ts',
+  'app.config.ts',
+  'metro.config.js',
+  'babel.config.js',
+  'npm-shrinkwrap.json',
+];
 const STAMP = 'dist/.sources';
 
 const inFolders = FOLDERS.flatMap((folder) =>

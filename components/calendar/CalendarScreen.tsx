@@ -11,6 +11,7 @@ import { FewTrips } from '@/components/trips/FewTrips';
 import { size, space } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
 import { useTabBarSpace } from '@/hooks/useTabBarSpace';
+import { useTrips } from '@/hooks/useTrips';
 import { type DayCell, firstOfMonth, layOutMonth } from '@/lib/calendar/month';
 import { useClock } from '@/lib/dates/clock';
 import { type Day, shiftMonths } from '@/lib/dates/day';
@@ -20,7 +21,7 @@ import { openEditor } from '@/lib/navigate';
 
 export function CalendarScreen() {
   const { today, locale, firstWeekday } = useClock();
-  const trips = useJournal((journal) => journal.trips);
+  const trips = useTrips();
   const empty = useJournal((journal) => journal.loaded === 'all' && journal.trips.length === 0);
   const { overBar } = useTabBarSpace();
   const { width, height } = useWindowDimensions();

@@ -11,7 +11,7 @@ import { type } from '@/constants/typeScale';
 import { useClock } from '@/lib/dates/clock';
 import { useJournal } from '@/lib/journal/store';
 import { formatAmount, parseAmount } from '@/lib/money/amount';
-import { currencyChoices } from '@/lib/money/currencies';
+import { currencyChoices, regionCurrency } from '@/lib/money/currencies';
 import { suggestCurrencies } from '@/lib/trips/suggestions';
 
 export function BudgetField() {
@@ -35,7 +35,7 @@ export function BudgetField() {
 export function CurrencyField() {
   const { value, onChange, error, anchor } = useField('currency');
   const trips = useJournal((journal) => journal.trips);
-  const own = useClock((clock) => clock.currency);
+  const own = useClock(({ currency, locale }) => currency ?? regionCurrency(locale));
   const [first] = useState(value);
   const [wheelOpen, setWheelOpen] = useState(false);
   const used = useMemo(() => suggestCurrencies(trips), [trips]);
@@ -48,7 +48,7 @@ export function CurrencyField() {
   const picker = (
     <Picker
       testID="currency-picker"
-      aria-label={Platform.OS === 'ios' ? undefined : 'Currency'}
+      accessibilityLabel={Platform.OS === 'ios' ? undefined : 'Currency'}
       selectedValue={value}
       onValueChange={(code) => onChange(code)}
       itemStyle={styles.wheelItem}

@@ -13,6 +13,7 @@ import { FewTrips } from '@/components/trips/FewTrips';
 import { space } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
 import { useTabBarSpace } from '@/hooks/useTabBarSpace';
+import { useTrips } from '@/hooks/useTrips';
 import { useClock } from '@/lib/dates/clock';
 import { useJournal } from '@/lib/journal/store';
 import { pinsOf } from '@/lib/map/layout';
@@ -40,7 +41,7 @@ function TileOffer() {
 }
 
 export function MapScreen() {
-  const trips = useJournal((journal) => journal.trips);
+  const trips = useTrips();
   const complete = useJournal((journal) => journal.loaded === 'all');
   const today = useClock((clock) => clock.today);
   const { overBar } = useTabBarSpace();

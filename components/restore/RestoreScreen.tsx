@@ -68,6 +68,7 @@ export function RestoreScreen() {
             <OptionRow
               icon={FolderIcon}
               label="Choose folder"
+              hint="While backup is on, new backups go there too"
               onPress={() => destination.choose?.().then(lookAgain, notifyFailure('The folder could not be chosen'))}
             />
           )}

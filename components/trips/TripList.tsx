@@ -20,6 +20,8 @@ type Props = {
 type Item = { group: TripGroup; trip?: TripSummary };
 
 const KEEP_PLACE = { disabled: true };
+/** A screenful at once. By default the list draws and measures two rows at a time. */
+const FIRST_DRAW = { initialDrawBatchSize: 8 };
 
 const keyOf = ({ group, trip }: Item): string => trip?.id ?? `heading ${group.year ?? group.title}`;
 const kindOf = ({ trip }: Item): string => (trip ? 'trip' : 'heading');
@@ -74,6 +76,8 @@ export function TripList({ groups, words, complete, header }: Props) {
       getItemType={kindOf}
       ListHeaderComponent={header}
       maintainVisibleContentPosition={KEEP_PLACE}
+      overrideProps={FIRST_DRAW}
+      drawDistance={250}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={{ paddingHorizontal: space.lg, paddingBottom: overPlus }}

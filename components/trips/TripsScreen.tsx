@@ -51,7 +51,7 @@ export function TripsScreen() {
   );
 
   return (
-    <TabPage title="Trips">
+    <TabPage still title="Trips">
       <View style={styles.search}>
         <SearchBox label="Search trips" value={query} onChange={setQuery} />
       </View>

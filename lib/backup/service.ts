@@ -37,7 +37,8 @@ export async function refreshUpload(): Promise<void> {
   if (!isOn()) return;
   try {
     const { installId } = await journalDatabase().read(readLedger);
-    useBackupStatus.setState({ upload: ownFiles(await destination.list(), installId).at(0)?.upload ?? null });
+    const entries = await inTurn(() => destination.list());
+    useBackupStatus.setState({ upload: ownFiles(entries, installId).at(0)?.upload ?? null });
   } catch (error) {
     showProblem(error);
   }

@@ -2,7 +2,7 @@ import type { SQLiteDatabase } from 'expo-sqlite';
 import { MIGRATIONS } from '@/lib/db/migrations';
 import { createQueue } from '@/lib/queue';
 
-export type Sql = Pick<SQLiteDatabase, 'execAsync' | 'runAsync' | 'getAllAsync' | 'getFirstAsync'>;
+export type Sql = Pick<SQLiteDatabase, 'execAsync' | 'runAsync' | 'getFirstAsync'>;
 type Work<T> = (sql: Sql) => Promise<T>;
 
 /** One connection behind one queue. expo-sqlite's own transaction helpers let other queries join in or roll back. */

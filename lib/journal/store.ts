@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { useClock } from '@/lib/dates/clock';
 import { connect } from '@/lib/db/connect';
-import { createDatabase, type Database, NewerDatabase } from '@/lib/db/database';
+import { createDatabase, type Database, NewerDatabase, type Sql } from '@/lib/db/database';
 import { type Draft, readDrafts } from '@/lib/db/draftRows';
 import { readFirstScreen, readSummariesAfter } from '@/lib/db/summaryRows';
 import { reasonOf } from '@/lib/text/plain';
@@ -62,31 +62,28 @@ async function loadAll(database: Database): Promise<void> {
   useJournal.setState({ trips, loaded: 'all' });
 }
 
-async function loadTop(): Promise<Pick<Journal, 'trips' | 'loaded'>> {
-  const trips = await opened.read((sql) => readFirstScreen(sql, useClock.getState().today, FIRST_SCREEN));
-  return { trips, loaded: trips.length < FIRST_SCREEN ? 'all' : 'top' };
-}
-
-function loadRest(): void {
-  if (useJournal.getState().loaded === 'top') loadAll(opened).catch(failWith);
-}
-
 /** Resolves once the top of the list can be shown, however long the journal is. The rest follows. */
-export async function openJournal(): Promise<void> {
-  useJournal.setState(CLOSED);
-  opened = createDatabase(connect());
+async function load(alsoRead?: (sql: Sql) => Promise<Partial<Journal>>): Promise<void> {
   try {
-    const [top, drafts] = await Promise.all([loadTop(), opened.read(readDrafts)]);
-    useJournal.setState({ ...top, drafts });
-    loadRest();
+    const [trips, also] = await opened.read((sql) =>
+      Promise.all([readFirstScreen(sql, useClock.getState().today, FIRST_SCREEN), alsoRead?.(sql)]),
+    );
+    const complete = trips.length < FIRST_SCREEN;
+    useJournal.setState({ ...also, trips, loaded: complete ? 'all' : 'top' });
+    if (!complete) loadAll(opened).catch(failWith);
   } catch (error) {
     failWith(error);
   }
 }
 
+export function openJournal(): Promise<void> {
+  useJournal.setState(CLOSED);
+  opened = createDatabase(connect());
+  return load(async (sql) => ({ drafts: await readDrafts(sql) }));
+}
+
 /** Shows the journal that a restore has just put in the database. */
-export async function reloadAfterRestore(): Promise<void> {
+export function reloadAfterRestore(): Promise<void> {
   useJournal.setState(({ changes, restores }) => ({ lastSaved: null, changes: changes + 1, restores: restores + 1 }));
-  await loadTop().then((top) => useJournal.setState(top), failWith);
-  loadRest();
+  return load();
 }

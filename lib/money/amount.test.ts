@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { formatAmount, parseAmount } from '@/lib/money/amount';
-import { currencyChoices } from '@/lib/money/currencies';
+import { currencyChoices, regionCurrency } from '@/lib/money/currencies';
 import { blankForm, formOf, formRules } from '@/lib/trips/form';
 import cases from '@/test/cases/budgets.json';
 import { aTrip } from '@/test/trips';
@@ -62,4 +62,14 @@ test("the region's currency leads the list, and a retired code from an old trip 
   const labels = currencyChoices(['CHF', null, 'DEM']).map(({ label }) => label);
   expect(labels.slice(0, 3)).toEqual(['CHF · Swiss Franc', 'DEM', 'AED · United Arab Emirates Dirham']);
   expect(labels.filter((label) => label.startsWith('CHF'))).toHaveLength(1);
+});
+
+test("where the device names no currency, the region's is found from its code", () => {
+  expect(['de-CH', 'en-DE', 'es-CL', 'zh-Hant-TW', 'en'].map(regionCurrency)).toEqual([
+    'CHF',
+    'EUR',
+    'CLP',
+    'TWD',
+    null,
+  ]);
 });

@@ -7,3 +7,12 @@ export function currencyChoices(first: (string | null)[]): { code: string; label
   const codes = new Set([...first.filter((code): code is string => Boolean(code)), ...Object.keys(NAMES)]);
   return [...codes].map((code) => ({ code, label: NAMES[code] ? `${code} · ${NAMES[code]}` : code }));
 }
+
+const EURO_AREA = 'AD AT BE BG CY DE EE ES FI FR GR HR IE IT LT LU LV MC ME MT NL PT SI SK SM VA'.split(' ');
+
+/** For browsers, which report no currency. Outside the euro, a national currency's code begins with its country's. */
+export function regionCurrency(locale: string): string | null {
+  const region = /-([A-Z]{2})$/.exec(locale)?.[1];
+  if (!region) return null;
+  return EURO_AREA.includes(region) ? 'EUR' : (Object.keys(NAMES).find((code) => code.startsWith(region)) ?? null);
+}

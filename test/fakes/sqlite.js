@@ -36,7 +36,6 @@ export function connectTo(database, before = () => {}) {
   return {
     execAsync: call((source) => void database.exec(source)),
     runAsync: call((source, params) => void rows(database, source, params)),
-    getAllAsync: call((source, params) => rows(database, source, params)),
     getFirstAsync: call((source, params) => rows(database, source, params)[0] ?? null),
   };
 }

@@ -1,0 +1,4 @@
+// The router and the screens are a second script. SQLite's worker needs an idle page to start, and gets one meanwhile.
+import './launch';
+
+void import('expo-router/entry');

@@ -1,13 +1,17 @@
 import { z } from 'zod/v3';
 import type { Progress } from '@/lib/backup/types';
 import { breathe, inBatches } from '@/lib/queue';
+import { reasonOf } from '@/lib/text/plain';
 import { checkAcrossFields, fieldRules, type Trip } from '@/lib/trips/schema';
 
 export const SCHEMA_VERSION = 1;
 
 const BATCH = 500;
 
-const moment = z.string().datetime({ offset: true, local: true, message: 'Use an ISO date and time' });
+const moment = z
+  .string()
+  .transform((text) => text.replace(' ', 'T'))
+  .pipe(z.string().datetime({ offset: true, local: true, message: 'Use an ISO date and time' }));
 
 const storedTrip = z
   .object({
@@ -60,8 +64,8 @@ function readEnvelope(text: string): { exportedAt: string; trips: unknown[] } {
   let file: unknown;
   try {
     file = JSON.parse(text.replace(/^\uFEFF/, ''));
-  } catch {
-    throw new Error('This file is damaged or cut short: it is not valid JSON');
+  } catch (error) {
+    throw new Error(`This file is damaged or cut short: it is not valid JSON (${reasonOf(error)})`);
   }
   if (!isRecord(file) || !Number.isInteger(file.schemaVersion) || Number(file.schemaVersion) < 1) {
     throw new Error('This is not a journal backup: it has no valid schemaVersion');

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { firstOfMonth, layOutMonth } from '@/lib/calendar/month';
 import { shiftDays } from '@/lib/dates/day';
 import { summarize } from '@/lib/trips/summary';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { refreshClock, runClock, useClock } from '@/lib/dates/clock';
 import { daysBetween, isDay, shiftDays } from '@/lib/dates/day';
 import { formatDay, formatSpan } from '@/lib/dates/format';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { deleteTrip, loadTrip, saveTrip, tickLine } from '@/lib/journal/actions';
 import { openJournal, useJournal } from '@/lib/journal/store';
 import { latestFirst, summarize } from '@/lib/trips/summary';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { boxAround, placeSpots } from '@/lib/map/layout';
 
 const degrees = (most) => fc.double({ min: -most, max: most, noNaN: true });

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { formatAmount, parseAmount } from '@/lib/money/amount';
 import { currencyChoices, regionCurrency } from '@/lib/money/currencies';
 import { blankForm, formOf, formRules } from '@/lib/trips/form';

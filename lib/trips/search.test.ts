@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { readIdsMentioning } from '@/lib/db/summaryRows';
 import { queryWords } from '@/lib/text/fold';
 import { findMentions } from '@/lib/trips/mention';

@@ -21,7 +21,7 @@ const HERMES_LACKS = [
   ...['toSorted', 'formatRange', 'formatRangeToParts', 'formatToParts'].map((property) => ({ property, message })),
 ];
 
-const BARRELS = ['date-fns', 'zod', 'lucide-react-native'].map((name) => ({
+const BARRELS = ['date-fns', 'zod', 'lucide-react-native', 'react-native-keyboard-controller'].map((name) => ({
   name,
   allowTypeImports: true,
   message: 'Import the part that you need. The whole package slows the start.',

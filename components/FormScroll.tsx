@@ -1,10 +1,8 @@
 import type { ReactNode, Ref } from 'react';
 import type { ScrollView, ScrollViewProps } from 'react-native';
-import {
-  KeyboardAwareScrollView,
-  type KeyboardAwareScrollViewRef,
-  KeyboardProvider,
-} from 'react-native-keyboard-controller';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { KeyboardProvider } from 'react-native-keyboard-controller/src/animated';
+import KeyboardAwareScrollView from 'react-native-keyboard-controller/src/components/KeyboardAwareScrollView';
 
 export type FormScrollProps = ScrollViewProps & { ref?: Ref<ScrollView> };
 

@@ -7,7 +7,7 @@ const NOON = '2027-01-06T20:00:00Z';
 
 export const test = base.extend({
   url: [
-    // Playwright reads a fixture's needs from this pattern.
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
     async ({}, provide) => {
       const { server, url } = await serve('dist', 0);
       await provide(url);

@@ -14,7 +14,11 @@ jest.mock('expo-location', () => require('./fakes/system').location);
 jest.mock('expo-sharing', () => require('./fakes/system').sharing);
 jest.mock('expo-document-picker', () => require('./fakes/system').documentPicker);
 jest.mock('@react-native-async-storage/async-storage', () => require('./fakes/system').storage);
-jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
+jest.mock('react-native-keyboard-controller/src/animated', () => require('react-native-keyboard-controller/jest'));
+jest.mock(
+  'react-native-keyboard-controller/src/components/KeyboardAwareScrollView',
+  () => require('react-native').ScrollView,
+);
 jest.mock('expo-constants', () => ({
   ...jest.requireActual('expo-constants'),
   __esModule: true,

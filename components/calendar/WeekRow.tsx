@@ -26,13 +26,13 @@ export function WeekRow({ week: { cells, bars }, month, selected, onTap }: Props
   const height = NUMBER + lanes * LANE + (cells.some((cell) => cell.more > 0) ? MORE : 0) + 6;
   return (
     <View style={[styles.week, { height }]}>
-      {cells.map((cell) => {
+      {cells.map((cell, column) => {
         const { day, trips, more } = cell;
         const isToday = day === today;
         const ink = isToday ? palette.onAccent : day.slice(0, 7) === month.slice(0, 7) ? color.text : color.muted;
         return (
           <Tappable
-            key={day}
+            key={column}
             testID={`day-${day}`}
             aria-label={`${formatDay(day, locale, 'full')}, ${trips.length > 0 ? counted(trips.length, 'trip') : 'plan a trip'}`}
             aria-current={isToday ? 'date' : undefined}
@@ -56,7 +56,7 @@ export function WeekRow({ week: { cells, bars }, month, selected, onTap }: Props
         );
       })}
       <View aria-hidden style={styles.bars}>
-        {bars.map(({ trip, lane, from, to }) => {
+        {bars.map(({ trip, lane, from, to }, index) => {
           const { fill, ink } = tones[statusOn(today, trip)];
           const place = {
             top: NUMBER + lane * LANE,
@@ -64,21 +64,23 @@ export function WeekRow({ week: { cells, bars }, month, selected, onTap }: Props
             right: `${((6 - to) / 7) * 100}%`,
           } as const;
           return (
-            <View
-              key={trip.id}
+            // Keyed by position, so that turning the month moves the bars and mounts few.
+            <Text
+              key={index}
               testID="trip-bar"
+              allowFontScaling={false}
+              numberOfLines={1}
               style={[
+                type.tag,
                 styles.bar,
                 place,
-                { backgroundColor: fill },
+                { backgroundColor: fill, color: ink },
                 cells[from].day === trip.startDate && styles.begins,
                 cells[to].day === trip.endDate && styles.ends,
               ]}
             >
-              <Text allowFontScaling={false} numberOfLines={1} style={[type.tag, styles.title, { color: ink }]}>
-                {trip.title}
-              </Text>
-            </View>
+              {trip.title}
+            </Text>
           );
         })}
       </View>
@@ -92,8 +94,14 @@ const styles = StyleSheet.create({
   number: { minWidth: 26, paddingVertical: 2, textAlign: 'center', borderRadius: 11, overflow: 'hidden' },
   more: { position: 'absolute', top: NUMBER + LIMITS.barsPerDay * LANE, color: color.secondary },
   bars: { position: 'absolute', inset: 0, pointerEvents: 'none' },
-  bar: { position: 'absolute', height: LANE - 1, paddingHorizontal: 4 },
+  bar: {
+    position: 'absolute',
+    height: LANE - 1,
+    paddingHorizontal: 4,
+    fontSize: 10,
+    lineHeight: 13,
+    overflow: 'hidden',
+  },
   begins: { marginLeft: 2, borderTopLeftRadius: 5, borderBottomLeftRadius: 5 },
   ends: { marginRight: 2, borderTopRightRadius: 5, borderBottomRightRadius: 5 },
-  title: { fontSize: 10, lineHeight: 13 },
 });

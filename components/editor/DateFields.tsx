@@ -13,7 +13,8 @@ import { parseDay } from '@/lib/dates/parseDay';
 import { useJournal } from '@/lib/journal/store';
 import { counted } from '@/lib/text/plain';
 import { endAfter } from '@/lib/trips/form';
-import { nightsOf, overlaps, type Span, standingOn, statusOn } from '@/lib/trips/status';
+import { nightsOf, type Span, standingOn, statusOn } from '@/lib/trips/status';
+import { tripsDuring } from '@/lib/trips/summary';
 
 const NAMED = 3;
 
@@ -49,7 +50,8 @@ function DateField({ label, pickerLabel, value, onChange, error, anchor, day, ne
 /** What the dates give, and the trips that they overlap. An overlap never blocks a save. */
 function Outcome({ tripId, span }: { tripId: string; span: Span }) {
   const today = useClock((clock) => clock.today);
-  const others = useJournal((journal) => journal.trips).filter((trip) => overlaps(trip, span) && trip.id !== tripId);
+  const trips = useJournal((journal) => journal.trips);
+  const others = tripsDuring(trips, span).filter((trip) => trip.id !== tripId);
   const titles = others.slice(0, NAMED).map((trip) => trip.title);
   const rest = others.length > NAMED ? ` and ${others.length - NAMED} more` : '';
   return (

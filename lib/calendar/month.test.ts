@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { firstOfMonth, layOutMonth } from '@/lib/calendar/month';
 import { shiftDays } from '@/lib/dates/day';
-import { summarize } from '@/lib/trips/summary';
+import { latestFirst, summarize } from '@/lib/trips/summary';
 import { aTrip } from '@/test/trips';
 
 const trip = fc.oneof(
@@ -17,7 +17,7 @@ test('every trip is on each of its days, as a bar or within "+n", and no two bar
       const trips = spans.map(([from, nights]) =>
         summarize(aTrip({ startDate: shiftDays(month, from), endDate: shiftDays(month, from + nights) })),
       );
-      const weeks = layOutMonth(trips, month, firstWeekday);
+      const weeks = layOutMonth(trips.sort(latestFirst), month, firstWeekday);
       const days = weeks.flatMap((week) => week.cells.map((cell) => cell.day));
       expect(new Date(days[0]).getUTCDay()).toBe(firstWeekday);
       expect(days).toEqual(days.map((_, index) => shiftDays(days[0], index)));

@@ -1,7 +1,7 @@
 import { LIMITS } from '@/constants/limits';
 import { type Day, noonOf, shiftDays, shiftMonths } from '@/lib/dates/day';
-import { overlaps } from '@/lib/trips/status';
-import { soonestFirst, type TripSummary } from '@/lib/trips/summary';
+
+import { soonestFirst, tripsDuring, type TripSummary } from '@/lib/trips/summary';
 
 /** A trip drawn in one lane of a week, from one column to another. */
 export type Bar = { trip: TripSummary; lane: number; from: number; to: number };
@@ -37,12 +37,12 @@ function layOutWeek(first: Day, trips: TripSummary[]): Week {
   return week;
 }
 
-/** The whole weeks that cover a month. */
+/** The whole weeks that cover a month, from a journal held latest first. */
 export function layOutMonth(journal: TripSummary[], month: Day, firstWeekday: number): Week[] {
   const startDate = shiftDays(month, -((noonOf(month).getUTCDay() - firstWeekday + 7) % 7));
   const nextMonth = shiftMonths(month, 1);
   const grid = { startDate, endDate: shiftDays(nextMonth, 6) };
-  const trips = journal.filter((trip) => overlaps(trip, grid)).sort(soonestFirst);
+  const trips = tripsDuring(journal, grid).sort(soonestFirst);
   const weeks: Week[] = [];
   for (let first = startDate; first < nextMonth; first = shiftDays(first, 7)) weeks.push(layOutWeek(first, trips));
   return weeks;

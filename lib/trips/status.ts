@@ -13,10 +13,6 @@ export function nightsOf({ startDate, endDate }: Span): number {
   return daysBetween(startDate, endDate);
 }
 
-export function overlaps(a: Span, b: Span): boolean {
-  return a.startDate <= b.endDate && b.startDate <= a.endDate;
-}
-
 /** Where a trip stands: "Tomorrow", "In 12 days", "Day 3 of 21", "Last day", "2 years ago". */
 export function standingOn(today: Day, span: Span): string {
   const status = statusOn(today, span);

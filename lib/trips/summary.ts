@@ -76,3 +76,13 @@ export function latestFirst(a: TripSummary, b: TripSummary): number {
 export function soonestFirst(a: TripSummary, b: TripSummary): number {
   return compareText(a.startDate, b.startDate) || compareText(a.endDate, b.endDate) || compareText(a.id, b.id);
 }
+
+/** The trips that share a day with a span. The journal is held latest first, so its older part is never read. */
+export function tripsDuring(journal: TripSummary[], { startDate, endDate }: Span): TripSummary[] {
+  const found: TripSummary[] = [];
+  for (const trip of journal) {
+    if (trip.endDate < startDate) break;
+    if (trip.startDate <= endDate) found.push(trip);
+  }
+  return found;
+}

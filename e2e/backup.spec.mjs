@@ -1,4 +1,5 @@
 import { readFileSync, truncateSync, writeFileSync } from 'node:fs';
+import { generateTrips } from '../bench/generate.mjs';
 import { outsideData } from '../test/outside.js';
 import { expect, test } from './fixtures.mjs';
 
@@ -87,4 +88,19 @@ test('bad files are refused by cause, and the journal stays', async ({ app }, te
     await app.tap('OK');
   }
   expect(tripsIn(await app.exportFile())).toMatchObject([{ title: 'Mine' }]);
+});
+
+test('a browser closed in the middle of a restore opens with the old journal whole', async ({ app, openBrowser }) => {
+  test.setTimeout(240_000);
+  await app.restore({ path: 'test/fixtures/backup-v1.json' });
+  // Enough to overflow SQLite's cache, so that part of the transaction is on disk.
+  await app.chooseBackup(JSON.stringify({ schemaVersion: 1, trips: generateTrips(10_000, 1) }));
+  await app.button('Replace').click({ timeout: 60_000 });
+  const isWellUnderWay = () => document.querySelector('[role=progressbar][aria-label=Restoring]')?.ariaValueNow >= 60;
+  await app.page.waitForFunction(isWellUnderWay, null, { timeout: 120_000 });
+  await app.page.context().close();
+
+  const again = await openBrowser();
+  await again.page.goto(again.url);
+  expect(tripsIn(await again.exportFile())).toEqual(tripsIn('test/fixtures/backup-v1.json'));
 });

@@ -31,5 +31,9 @@
   <body>
     <noscript>Trip Journal needs JavaScript.</noscript>
     <div id="root" role="main"></div>
+    <!-- A browser loads its date data on first use. This spends that time while the app's script is on its way. -->
+    <script>
+      setTimeout(() => new Intl.DateTimeFormat().format());
+    </script>
   </body>
 </html>

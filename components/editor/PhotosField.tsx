@@ -1,20 +1,14 @@
 import { useState } from 'react';
-import { FlatList, StyleSheet, Text, View } from 'react-native';
 import { Button } from '@/components/Button';
+import { PhotoStrip } from '@/components/editor/PhotoStrip';
 import { useField } from '@/components/editor/useField';
 import { Field } from '@/components/Field';
-import { Images, X } from '@/components/icons';
+import { Images } from '@/components/icons';
 import { Notice } from '@/components/Notice';
 import { AccessOffer } from '@/components/photos/AccessOffer';
 import { LibrarySheet } from '@/components/photos/LibrarySheet';
-import { PhotoFace } from '@/components/photos/PhotoFace';
-import { RoundButton } from '@/components/RoundButton';
-import { Tappable } from '@/components/Tappable';
 import { LIMITS } from '@/constants/limits';
-import { size, space } from '@/constants/theme';
-import { type } from '@/constants/typeScale';
 import { useOneAtATime } from '@/hooks/useOneAtATime';
-import { usePalette } from '@/hooks/usePalette';
 import { usePhotoAccess } from '@/hooks/usePhotoAccess';
 import { photoLibrary } from '@/lib/photos/library';
 import { linkPhotos } from '@/lib/photos/links';
@@ -22,43 +16,6 @@ import { readPhotoAccess, recheckPhotos } from '@/lib/photos/state';
 import { counted, reasonOf } from '@/lib/text/plain';
 
 const AT_LIMIT = `A trip holds at most ${LIMITS.photos} photos`;
-
-function Strip({ photos, onChange }: { photos: string[]; onChange: (photos: string[]) => void }) {
-  const { strong } = usePalette();
-  const others = (assetId: string): string[] => photos.filter((other) => other !== assetId);
-  return (
-    <FlatList
-      horizontal
-      data={photos}
-      keyExtractor={(assetId) => assetId}
-      initialNumToRender={5}
-      windowSize={3}
-      renderItem={({ item: assetId, index }) => (
-        <View style={styles.item}>
-          <View style={styles.photo}>
-            <PhotoFace assetId={assetId} />
-          </View>
-          <View style={styles.remove}>
-            <RoundButton label={`Remove photo ${index + 1}`} icon={X} onPress={() => onChange(others(assetId))} />
-          </View>
-          {index === 0 ? (
-            <View style={styles.caption}>
-              <Text style={type.meta}>First</Text>
-            </View>
-          ) : (
-            <Tappable
-              aria-label={`Make first: photo ${index + 1}`}
-              onPress={() => onChange([assetId, ...others(assetId)])}
-              style={styles.caption}
-            >
-              <Text style={[type.chip, { color: strong }]}>Make first</Text>
-            </Tappable>
-          )}
-        </View>
-      )}
-    />
-  );
-}
 
 export function PhotosField() {
   const { value: photos, onChange, error, anchor } = useField('photos');
@@ -101,7 +58,7 @@ export function PhotosField() {
       aside={photos.length > 0 ? `${photos.length} of ${LIMITS.photos}` : 'Linked, never copied'}
       error={error}
     >
-      {photos.length > 0 && <Strip photos={photos} onChange={onChange} />}
+      {photos.length > 0 && <PhotoStrip photos={photos} onChange={onChange} />}
       <Button icon={Images} label="Add photos" onPress={() => attempt(add)} />
       {problem && <Notice error message={problem} />}
       {tried && <AccessOffer access={access} />}
@@ -119,10 +76,3 @@ export function PhotosField() {
     </Field>
   );
 }
-
-const styles = StyleSheet.create({
-  item: { width: 112, marginRight: space.sm },
-  photo: { height: 112 },
-  remove: { position: 'absolute', top: 0, right: 0 },
-  caption: { minHeight: size.touch, alignItems: 'center', justifyContent: 'center' },
-});

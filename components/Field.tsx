@@ -56,8 +56,8 @@ export const inputSurface = {
   backgroundColor: color.well,
 } as const;
 
-/** Phones grow a text box with its text, and keep the buttons under it in view. Browsers have to be told to. */
-const growing = (Platform.OS === 'web' ? { fieldSizing: 'content', scrollMarginBottom: 72 } : {}) as TextStyle;
+/** Phones grow a text box with its text. Browsers have to be told to. */
+const growing = (Platform.OS === 'web' ? { fieldSizing: 'content' } : {}) as TextStyle;
 
 const styles = StyleSheet.create({
   field: { gap: space.sm },

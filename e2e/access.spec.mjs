@@ -7,7 +7,7 @@ function doubleText() {
   // The browser build ignores the caps that a text has on phones, so they are read from its React props.
   const scaleOf = (node) => {
     let fiber = node[Object.keys(node).find((key) => key.startsWith('__reactFiber'))];
-    for (let depth = 0; fiber && depth < 4; depth++, fiber = fiber.return) {
+    for (fiber = fiber.return; typeof fiber.type !== 'string'; fiber = fiber.return) {
       const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps;
       if (allowFontScaling === false || maxFontSizeMultiplier) return maxFontSizeMultiplier ?? 1;
     }

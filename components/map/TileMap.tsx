@@ -52,6 +52,7 @@ export function TileMap({ pins, onPick, onFail }: MapProps & { onFail: () => voi
       pitchEnabled={false}
       scrollEnabled={Boolean(onPick)}
       zoomEnabled={Boolean(onPick)}
+      requestDisallowInterceptTouchEvent={Boolean(onPick)}
       onDidFinishLoadingStyle={() => setStyled(true)}
       style={styles.map}
     >

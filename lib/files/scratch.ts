@@ -35,7 +35,8 @@ export async function withScratchFile<T>(name: string, work: (file: File) => Pro
 export async function writeParts(file: File, parts: string[]): Promise<void> {
   // On iOS an append to a full disk raises an exception that JavaScript cannot catch. A UTF-16 unit is at most 3 bytes.
   const mostBytes = parts.reduce((sum, part) => sum + part.length * 3, 0);
-  if (mostBytes > Paths.availableDiskSpace) throw new Error('This phone is out of storage space');
+  // Despite its type, the free space is null when iOS cannot tell.
+  if (mostBytes > (Paths.availableDiskSpace ?? Infinity)) throw new Error('This phone is out of storage space');
   file.create();
   for (const part of parts) {
     file.write(part, { append: true });

@@ -1,6 +1,7 @@
+import { File } from 'expo-file-system';
 import { launchImageLibraryAsync, UIImagePickerPreferredAssetRepresentationMode } from 'expo-image-picker';
 import { Asset } from 'expo-media-library';
-import { sweepCache } from '@/lib/files/scratch';
+import { removeIfPresent, sweepCache } from '@/lib/files/scratch';
 import { phoneAccess, whenReadable } from '@/lib/photos/phoneAccess';
 import type { PhotoLibrary } from '@/lib/photos/types';
 
@@ -26,10 +27,11 @@ export const photoLibrary: PhotoLibrary = {
           quality: 1,
           preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Current,
         });
+        for (const { uri } of assets ?? []) removeIfPresent(new File(uri));
         const assetIds = (assets ?? []).flatMap(({ assetId }) => assetId ?? []);
         return { assetIds, skipped: (assets?.length ?? 0) - assetIds.length };
       } finally {
-        // The picker always copies, even the photos before one that fails.
+        // When one photo fails, the copies of those before it are not returned.
         sweepCache(['ImagePicker']);
       }
     },

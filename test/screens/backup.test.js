@@ -150,6 +150,13 @@ test('a restore stops if the present journal cannot be saved first', async () =>
   expect(tripCount()).toBe(2);
 });
 
+test('a backup is written when the phone cannot tell its free space', async () => {
+  phone.freeBytes = null;
+  await launchWithBackup();
+  await tap('Back up now');
+  expect(files()).toHaveLength(1);
+});
+
 test('a restore ends the offer to undo a delete', async () => {
   phone.pickedDocument = { text: backupText([aTrip({ title: 'Restored' })]) };
   await launch({ trips: [aTrip({ title: 'Rome' })] });

@@ -15,6 +15,8 @@ export const LIMITS = {
   backupsKept: 5,
 } as const;
 
+export const TOO_MANY_PHOTOS = `A trip holds at most ${LIMITS.photos} photos`;
+
 /** Waits, in milliseconds. */
 export const WAITS = {
   draft: 300,

@@ -7,15 +7,14 @@ import { Images } from '@/components/icons';
 import { Notice } from '@/components/Notice';
 import { AccessOffer } from '@/components/photos/AccessOffer';
 import { LibrarySheet } from '@/components/photos/LibrarySheet';
-import { LIMITS } from '@/constants/limits';
+import { LIMITS, TOO_MANY_PHOTOS } from '@/constants/limits';
 import { useOneAtATime } from '@/hooks/useOneAtATime';
 import { usePhotoAccess } from '@/hooks/usePhotoAccess';
 import { photoLibrary } from '@/lib/photos/library';
 import { linkPhotos } from '@/lib/photos/links';
 import { readPhotoAccess, recheckPhotos } from '@/lib/photos/state';
+import { canReadPhotos } from '@/lib/photos/types';
 import { counted, reasonOf } from '@/lib/text/plain';
-
-const AT_LIMIT = `A trip holds at most ${LIMITS.photos} photos`;
 
 export function PhotosField() {
   const { value: photos, onChange, error, anchor } = useField('photos');
@@ -32,7 +31,7 @@ export function PhotosField() {
     onChange(linked.photos);
     // Picking a file again can bring back a link that was missing.
     recheckPhotos();
-    if (linked.leftOut > 0) setProblem(`${AT_LIMIT}. Left out: ${linked.leftOut}`);
+    if (linked.leftOut > 0) setProblem(`${TOO_MANY_PHOTOS}. Left out: ${linked.leftOut}`);
     else if (skipped > 0)
       setProblem(`${counted(skipped, 'photo')} could not be linked: only photos in your library can`);
   };
@@ -42,10 +41,10 @@ export function PhotosField() {
   };
   const add = async (): Promise<void> => {
     // The system picker takes a limit of 0 to mean no limit.
-    if (room <= 0) return setProblem(AT_LIMIT);
+    if (room <= 0) return setProblem(TOO_MANY_PHOTOS);
     const granted = await readPhotoAccess(access !== 'limited');
     setTried(true);
-    if (granted !== 'all' && granted !== 'limited') return;
+    if (!canReadPhotos(granted)) return;
     if (chooser.kind === 'grid') return setBrowsing(true);
     const { assetIds, skipped } = await chooser.pick(room);
     link(assetIds, skipped);

@@ -8,7 +8,7 @@ import { AccessOffer } from '@/components/photos/AccessOffer';
 import { LinkedImage } from '@/components/photos/LinkedImage';
 import { Sheet } from '@/components/Sheet';
 import { Tappable } from '@/components/Tappable';
-import { LIMITS } from '@/constants/limits';
+import { TOO_MANY_PHOTOS } from '@/constants/limits';
 import { color, space } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
 import { useLoaded } from '@/hooks/useLoaded';
@@ -72,7 +72,7 @@ export function LibrarySheet({ library, most, onPick, onClose }: Props) {
       <View style={styles.body}>
         <AccessOffer access={access} />
         <Pages key={round} library={library} chosen={chosen} onToggle={toggle} />
-        {chosen.length === most && <Notice message={`A trip holds at most ${LIMITS.photos} photos`} />}
+        {chosen.length === most && <Notice message={TOO_MANY_PHOTOS} />}
         <Button
           kind="primary"
           label={`Add ${counted(chosen.length, 'photo')}`}

@@ -14,12 +14,11 @@ export function isBackupDue(ledger: Ledger): boolean {
   return ledger.revision !== ledger.backedUpRevision && !isBlankStart(ledger);
 }
 
-/** Writes a snapshot under this install's next file number, and returns the file's name. */
-export async function fileSnapshot(database: Database, folder: BackupFolder, snapshot: Snapshot): Promise<string> {
+/** Writes a snapshot under this install's next file number. */
+export async function fileSnapshot(database: Database, folder: BackupFolder, snapshot: Snapshot): Promise<void> {
   const { trips, installId } = snapshot.ledger;
   const name = nameBackup(snapshot.exportedAt, trips, { installId, sequence: await database.write(takeSequence) });
   await folder.write(name, snapshot.parts);
-  return name;
 }
 
 /** Writes a backup, records it, and only then prunes. `onWritten` is not called if there was nothing to write. */

@@ -49,24 +49,19 @@ async function change(id: string, next: (current: Trip | null) => Trip | null, d
 type Save = {
   id: string;
   fields: TripFields;
-  /** The trip as the Editor found it, or null for a new one. Left out, whatever is stored is replaced. */
+  /** The trip as `loadTrip` gave it to the Editor, or null for a new one. Left out, whatever is stored is replaced. */
   base?: Trip | null;
   draft?: DraftKey;
 };
 
 export async function saveTrip({ id, fields, base, draft }: Save): Promise<void> {
   const next = (current: Trip | null): Trip => {
-    if (base !== undefined && canonical(current) !== canonical(base)) throw new StaleTrip(current === null);
+    // Both were read by the same query, so equal trips give equal text.
+    if (base !== undefined && JSON.stringify(current) !== JSON.stringify(base)) throw new StaleTrip(current === null);
     const now = new Date().toISOString();
     return { ...fields, id, createdAt: current?.createdAt ?? now, updatedAt: now };
   };
   await change(id, next, draft);
-}
-
-/** Equal trips give equal text, whatever the order of their keys. */
-function canonical(trip: Trip | null): string {
-  const keys = trip && [...Object.keys(trip), ...Object.keys(trip.place ?? {}), 'assetId'];
-  return JSON.stringify(trip, keys?.filter((key) => key !== 'tripId').sort());
 }
 
 async function amend(id: string, patch: (trip: Trip) => Partial<TripFields>, draft?: DraftKey): Promise<void> {

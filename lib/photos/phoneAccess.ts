@@ -5,7 +5,7 @@ import {
   presentPermissionsPicker,
   requestPermissionsAsync,
 } from 'expo-media-library';
-import type { PhotoAccess, PhotoLibrary } from '@/lib/photos/types';
+import { canReadPhotos, type PhotoAccess, type PhotoLibrary } from '@/lib/photos/types';
 
 function accessOf({ granted, accessPrivileges, status }: PermissionResponse): PhotoAccess {
   if (accessPrivileges === 'limited') return 'limited';
@@ -28,5 +28,5 @@ export const phoneAccess: Omit<PhotoLibrary, 'resolve' | 'chooser'> = {
 export async function whenReadable(lookUp: () => Promise<string | null>): Promise<string | null> {
   const access = await phoneAccess.access();
   // The library throws alike for a deleted photo and for one that is not shared.
-  return access === 'all' || access === 'limited' ? lookUp().catch(() => null) : null;
+  return canReadPhotos(access) ? lookUp().catch(() => null) : null;
 }

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { notifyFailure } from '@/lib/notify';
 import { photoLibrary } from '@/lib/photos/library';
-import type { PhotoAccess } from '@/lib/photos/types';
+import { canReadPhotos, type PhotoAccess } from '@/lib/photos/types';
 
 /** `round` rises whenever photos may have come or gone. Each photo on screen then checks itself again. */
 export const usePhotoState = create<{ access: PhotoAccess | null; round: number }>(() => ({ access: null, round: 0 }));
@@ -16,7 +16,7 @@ export function recheckPhotos(): void {
 export async function readPhotoAccess(ask = false): Promise<PhotoAccess> {
   const access = await (ask ? photoLibrary.requestAccess() : photoLibrary.access());
   usePhotoState.setState({ access });
-  if (access === 'all' || access === 'limited') stopWatching ??= photoLibrary.watch(recheckPhotos);
+  if (canReadPhotos(access)) stopWatching ??= photoLibrary.watch(recheckPhotos);
   if (ask) recheckPhotos();
   return access;
 }

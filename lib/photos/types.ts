@@ -1,5 +1,9 @@
 export type PhotoAccess = 'unasked' | 'all' | 'limited' | 'denied' | 'unsupported';
 
+export function canReadPhotos(access: PhotoAccess): boolean {
+  return access === 'all' || access === 'limited';
+}
+
 /** The device's photos, reached by identifier. Nothing behind this interface keeps a copy of one. */
 export type PhotoLibrary = {
   access(): Promise<PhotoAccess>;

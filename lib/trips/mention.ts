@@ -1,6 +1,7 @@
 import { fold } from '@/lib/text/fold';
+import { withoutMarkers } from '@/lib/trips/notes';
 import type { Trip } from '@/lib/trips/schema';
-import { mentionSources, summarize } from '@/lib/trips/summary';
+import { mentionSources, searchKey } from '@/lib/trips/summary';
 
 export type Mention = { label: string; before: string; match: string; after: string };
 
@@ -16,11 +17,11 @@ function nearMatch(token: string, word: string): string {
 
 /** Where a trip mentions the query words that its title and address lack, each with the words around it. */
 export function findMentions(trip: Trip, words: string[]): Mention[] {
-  const { key } = summarize(trip);
+  const key = searchKey(trip);
   const mentions: Mention[] = [];
   let wanted = words.filter((word) => !key.includes(word));
   for (const [label, text] of mentionSources(trip)) {
-    const tokens = wanted.length ? text.replace(/^(# |- \[[ xX]\] )/gm, '').split(/\s+/) : [];
+    const tokens = wanted.length ? withoutMarkers(text).split(/\s+/) : [];
     for (let index = 0; index < tokens.length && wanted.length; index++) {
       const folded = fold(tokens[index]);
       const word = wanted.find((candidate) => folded.includes(candidate));

@@ -66,3 +66,7 @@ export function insertMarker(notes: string, caret: number, marker: string): { no
     caret: Math.max(start + next.length, caret + next.length - present.length),
   };
 }
+
+export function withoutMarkers(notes: string): string {
+  return notes.replace(new RegExp(ANY_MARKER, 'gm'), '');
+}

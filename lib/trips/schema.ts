@@ -1,5 +1,5 @@
 import { z } from 'zod/v3';
-import { LIMITS } from '@/constants/limits';
+import { LIMITS, TOO_MANY_PHOTOS } from '@/constants/limits';
 import { isDay } from '@/lib/dates/day';
 import { BUDGET_TOO_LARGE, NEGATIVE_BUDGET, TOO_MANY_DECIMALS } from '@/lib/money/amount';
 import { countCharacters, counted, fitsIn, storableText } from '@/lib/text/plain';
@@ -65,7 +65,7 @@ export const fieldRules = {
   place: placeRules.nullable(),
   photos: z
     .array(z.object({ assetId: z.string().min(1), sortIndex: z.number().int().safe().optional() }))
-    .max(LIMITS.photos, `A trip holds at most ${LIMITS.photos} photos`)
+    .max(LIMITS.photos, TOO_MANY_PHOTOS)
     .transform(orderedLinks),
 };
 

@@ -32,10 +32,14 @@ export function addressExtras({ label, street, city, region, country }: Place): 
   );
 }
 
+export function searchKey({ title, place }: Trip): string {
+  return fold(`${title}\n${place ? [place.label, ...addressExtras(place)].join(' ') : ''}`);
+}
+
 /** The database stores summaries, so a change here needs a migration. */
 export function summarize(trip: Trip): TripSummary {
   const { id, title, startDate, endDate, rating, companions, currency, place } = trip;
-  const address = place ? [place.label, ...addressExtras(place)].join(' ') : '';
+
   return {
     id,
     title,
@@ -50,7 +54,7 @@ export function summarize(trip: Trip): TripSummary {
     lon: place?.lon ?? null,
     cover: trip.photos[0]?.assetId ?? null,
     ...checklistProgress(trip.notes),
-    key: fold(`${title}\n${address}`),
+    key: searchKey(trip),
   };
 }
 

@@ -1,12 +1,12 @@
 import { type ErrorBoundaryProps, SplashScreen, Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { DeadEnd } from '@/components/DeadEnd';
+import { ErrorScreen } from '@/components/ErrorScreen';
 import { KeyboardWatcher } from '@/components/FormScroll';
 import { LaunchGate } from '@/components/LaunchGate';
-import { COVERING } from '@/components/Offstage';
+import { COVERING } from '@/components/shell/HiddenWhenCovered';
 import { ToastHost } from '@/components/ToastHost';
 import { color } from '@/constants/theme';
-import { usePreferences } from '@/lib/settings/preferences';
+import { usePreferences } from '@/lib/device/preferences';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -14,7 +14,7 @@ export const unstable_settings = { anchor: '(tabs)' };
 
 export function ErrorBoundary({ error, retry }: ErrorBoundaryProps) {
   const hint = `Your saved trips and drafts are untouched. ${error.message}`;
-  return <DeadEnd title="Something went wrong" hint={hint} action="Try again" onAction={retry} />;
+  return <ErrorScreen title="Something went wrong" hint={hint} action="Try again" onAction={retry} />;
 }
 
 export default function RootLayout() {

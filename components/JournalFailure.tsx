@@ -1,5 +1,5 @@
 import { Platform } from 'react-native';
-import { DeadEnd } from '@/components/DeadEnd';
+import { ErrorScreen } from '@/components/ErrorScreen';
 import { type OpenFailure, openJournal } from '@/lib/journal/store';
 
 /** A browser's database worker stays broken after a failed start, so there the whole page starts again. */
@@ -14,5 +14,5 @@ export function JournalFailure({ kind, reason }: OpenFailure) {
     otherTab: ['The journal is open in another tab', 'Use that tab, or close it and try again here.'],
     unreadable: ['The journal could not be opened', `Nothing has been changed or removed. ${reason}`],
   }[kind];
-  return <DeadEnd title={title} hint={hint} action="Try again" onAction={retry} />;
+  return <ErrorScreen title={title} hint={hint} action="Try again" onAction={retry} />;
 }

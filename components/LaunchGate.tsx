@@ -4,8 +4,8 @@ import { type ReactNode, useEffect } from 'react';
 import { Platform } from 'react-native';
 import { JournalFailure } from '@/components/JournalFailure';
 import { FONT_FILES } from '@/constants/typeScale';
+import { usePreferences } from '@/lib/device/preferences';
 import { useJournal } from '@/lib/journal/store';
-import { usePreferences } from '@/lib/settings/preferences';
 
 /**
  * Holds the splash until the fonts, the palette and the first trips are in. It is a component of its own so that

@@ -2,8 +2,8 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { AccessibilityInfo, Animated, Easing, Platform, StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ChevronLeft } from '@/components/icons';
-import { Offstage } from '@/components/Offstage';
 import { RoundButton } from '@/components/RoundButton';
+import { HiddenWhenCovered } from '@/components/shell/HiddenWhenCovered';
 import { PAGE_ENTER } from '@/constants/motion';
 import { centredColumn, color, size, space } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
@@ -32,12 +32,12 @@ function Rising({ dialog, still, children }: Omit<Props, 'title'>) {
     AccessibilityInfo.isReduceMotionEnabled().then(settle, () => settle(true));
   }, [translateY, still]);
   return (
-    <Offstage style={[styles.canvas, { paddingTop: top }]}>
+    <HiddenWhenCovered style={[styles.canvas, { paddingTop: top }]}>
       <Animated.View aria-hidden={Boolean(dialog)} style={[styles.column, { transform: [{ translateY }] }]}>
         {children}
       </Animated.View>
       {dialog}
-    </Offstage>
+    </HiddenWhenCovered>
   );
 }
 

@@ -2,7 +2,7 @@ import { BlurView } from 'expo-blur';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { Platform, StyleSheet, Text, View } from 'react-native';
 import { CalendarDays, type LucideIcon, Luggage, MapIcon, SettingsIcon } from '@/components/icons';
-import { Offstage } from '@/components/Offstage';
+import { HiddenWhenCovered } from '@/components/shell/HiddenWhenCovered';
 import { Tappable } from '@/components/Tappable';
 import { centredColumn, color, corner, size, space } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
@@ -20,7 +20,7 @@ export function PillTabBar({ state, navigation }: BottomTabBarProps) {
   const { strong, tint } = usePalette();
   const { underBar } = useTabBarSpace();
   return (
-    <Offstage style={[styles.dock, { bottom: underBar }]}>
+    <HiddenWhenCovered style={[styles.dock, { bottom: underBar }]}>
       <View style={styles.pill}>
         {Platform.OS !== 'android' && <BlurView tint="light" intensity={60} style={StyleSheet.absoluteFill} />}
         <View role="tablist" style={styles.tabs}>
@@ -44,7 +44,7 @@ export function PillTabBar({ state, navigation }: BottomTabBarProps) {
           })}
         </View>
       </View>
-    </Offstage>
+    </HiddenWhenCovered>
   );
 }
 

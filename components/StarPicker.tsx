@@ -4,7 +4,7 @@ import { Tappable } from '@/components/Tappable';
 import { LIMITS } from '@/constants/limits';
 import { color, size } from '@/constants/theme';
 import { usePalette } from '@/hooks/usePalette';
-import { counted } from '@/lib/text/plain';
+import { counted } from '@/lib/rules/text/plain';
 
 type Props = { rating: number; onRate: (rating: number) => void };
 

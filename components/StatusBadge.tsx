@@ -2,7 +2,7 @@ import { StyleSheet, Text } from 'react-native';
 import { corner, space, statusTones } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
 import { usePalette } from '@/hooks/usePalette';
-import type { TripStatus } from '@/lib/trips/status';
+import type { TripStatus } from '@/lib/rules/trips/status';
 
 /** The status as a word, so that it never rests on colour alone. */
 export function StatusBadge({ status, testID }: { status: TripStatus; testID?: string }) {

@@ -1,6 +1,6 @@
 import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { PRESSED } from '@/constants/motion';
-import { feelTap } from '@/lib/feel';
+import { vibrateOnTap } from '@/lib/device/haptics';
 
 type Props = Omit<PressableProps, 'style' | 'onPress'> & { style?: StyleProp<ViewStyle>; onPress: () => void };
 
@@ -12,7 +12,7 @@ export function Tappable({ style, onPress, disabled, role = 'button', ...rest }:
       role={role}
       disabled={disabled}
       onPress={() => {
-        feelTap();
+        vibrateOnTap();
         onPress();
       }}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}

@@ -1,7 +1,7 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { DialogCard, type DialogContent } from '@/components/DialogCard';
 import { type LucideIcon, Trash } from '@/components/icons';
-import { breathe } from '@/lib/queue';
+import { yieldToScreen } from '@/lib/device/yieldToScreen';
 
 export type Dialogs = {
   /** Resolves with the label that was chosen, once the dialog has gone. */
@@ -19,7 +19,7 @@ export function useDialog(): [ReactElement | null, Dialogs] {
   const dialogs = useMemo((): Dialogs => {
     const close = (): Promise<void> => {
       setOpen(null);
-      return breathe();
+      return yieldToScreen();
     };
     return {
       close,

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { reasonOf } from '@/lib/text/plain';
+import { reasonOf } from '@/lib/rules/text/plain';
 
 export type Loaded<T> = { value?: T; error?: string; current: boolean };
 

@@ -1,5 +1,5 @@
 import { type Palette, PALETTES } from '@/constants/palettes';
-import { usePreferences } from '@/lib/settings/preferences';
+import { usePreferences } from '@/lib/device/preferences';
 
 export function usePalette(): Palette {
   return usePreferences((preferences) => PALETTES[preferences.palette] ?? PALETTES.blue);

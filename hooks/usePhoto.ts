@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { useLoaded } from '@/hooks/useLoaded';
-import { photoLibrary } from '@/lib/photos/library';
-import { usePhotoState } from '@/lib/photos/state';
+import { photoLibrary } from '@/lib/device/photos/library';
+import { usePhotoState } from '@/lib/device/photos/state';
 
 /** A linked photo's URI: undefined while it is looked up, and null when it is missing. */
 export function usePhoto(assetId: string): string | null | undefined {

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
-import { geocoder } from '@/lib/places/geocoder';
-import { createPlaceSearch, type SearchState } from '@/lib/places/search';
+import { geocoder } from '@/lib/device/places/geocoder';
+import { createPlaceSearch, type SearchState } from '@/lib/device/places/search';
 
 /** Searches as the query changes. `allow` asks for the permission that Android wants first, and searches again. */
 export function usePlaceSearch(query: string): { state: SearchState; allow: () => Promise<void> } {

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useLoaded } from '@/hooks/useLoaded';
 import { loadTrip } from '@/lib/journal/actions';
 import { useJournal } from '@/lib/journal/store';
-import type { Trip } from '@/lib/trips/schema';
+import type { Trip } from '@/lib/rules/trips/schema';
 
 /** A whole trip, kept up to date: undefined while it loads, and null if there is none. */
 export function useTrip(id: string): { trip: Trip | null | undefined; error?: string } {

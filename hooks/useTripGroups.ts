@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
 import { useLoaded } from '@/hooks/useLoaded';
 import { useTrips } from '@/hooks/useTrips';
-import { useClock } from '@/lib/dates/clock';
+import { useClock } from '@/lib/device/clock';
 import { findMentioning } from '@/lib/journal/actions';
 import { useJournal } from '@/lib/journal/store';
-import { groupTrips, type TripGroup } from '@/lib/trips/sections';
+import { groupTrips, type TripGroup } from '@/lib/rules/search/sections';
 
 /**
  * The Trips screen's groups for some search words. Titles and addresses are matched at once, in memory. The long texts

@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { useDeferredValue } from 'react';
 import { useJournal } from '@/lib/journal/store';
-import type { TripSummary } from '@/lib/trips/summary';
+import type { TripSummary } from '@/lib/rules/trips/summary';
 
 /** The journal, for a tab. A tab that is out of view catches up after the screen in front has shown the change. */
 export function useTrips(): TripSummary[] {

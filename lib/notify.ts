@@ -1,7 +1,7 @@
 import { AccessibilityInfo, Platform } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { WAITS } from '@/constants/limits';
-import { reasonOf } from '@/lib/text/plain';
+import { reasonOf } from '@/lib/rules/text/plain';
 
 export type ToastAction = { label: string; run: () => void };
 

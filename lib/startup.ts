@@ -1,12 +1,12 @@
 import { AppState } from 'react-native';
 import { backUpIfDue, backUpSoon } from '@/lib/backup/service';
-import { refreshClock, runClock } from '@/lib/dates/clock';
-import { sweepCache } from '@/lib/files/scratch';
+import { refreshClock, runClock } from '@/lib/device/clock';
+import { sweepCache } from '@/lib/device/files/scratch';
+import { recheckPhotos } from '@/lib/device/photos/state';
+import { loadPreferences, usePreferences } from '@/lib/device/preferences';
 import { flushDrafts } from '@/lib/journal/drafts';
 import { openJournal, useJournal } from '@/lib/journal/store';
 import { notifyFailure } from '@/lib/notify';
-import { recheckPhotos } from '@/lib/photos/state';
-import { loadPreferences, usePreferences } from '@/lib/settings/preferences';
 
 const backupIsOn = (): boolean => usePreferences.getState().backupEnabled && !useJournal.getState().failure;
 

@@ -3,8 +3,8 @@
 import { backUp, isBackupDue } from '@/lib/backup/backUp';
 import { parseBackup } from '@/lib/backup/format';
 import { pruneCopies, replaceJournal } from '@/lib/backup/replaceJournal';
+import { readCounters, recordChange } from '@/lib/db/backupCounters';
 import { createDatabase } from '@/lib/db/database';
-import { readLedger, recordChange } from '@/lib/db/ledger';
 import { insertTrips } from '@/lib/db/tripRows';
 import { connectTo, newDatabase, rows } from './fakes/sqlite';
 import { aTrip, memoryFolder } from './trips';
@@ -34,7 +34,7 @@ class Install {
   launch() {
     this.stepsLeft = Infinity;
     this.database = createDatabase(Promise.resolve(connectTo(this.raw, () => this.step())));
-    return this.database.read(readLedger);
+    return this.database.read(readCounters);
   }
 
   /** Once the app is ended, nothing that it had begun goes on. */
@@ -86,7 +86,7 @@ class Install {
   stored = () => rows(this.raw, 'SELECT id FROM trips ORDER BY rowid').map((row) => row.id);
 
   async backUpIfDue(torn) {
-    if (!isBackupDue(await this.database.read(readLedger))) return;
+    if (!isBackupDue(await this.database.read(readCounters))) return;
     await backUp(this.database, this.folder(torn)).catch((error) => check(error.message === 'torn', error.message));
   }
 

@@ -3,9 +3,9 @@ import { readFileSync } from 'node:fs';
 import { screen } from '@testing-library/react-native';
 import { parseBackup } from '@/lib/backup/format';
 import { takeSnapshot } from '@/lib/backup/snapshot';
-import { readLedger } from '@/lib/db/ledger';
+import { readCounters } from '@/lib/db/backupCounters';
 import { journalDatabase, useJournal } from '@/lib/journal/store';
-import { latestFirst, summarize } from '@/lib/trips/summary';
+import { latestFirst, summarize } from '@/lib/rules/trips/summary';
 import { fill, launch, listed, press, stored, tap } from './app';
 import { newDatabase } from './fakes/sqlite';
 import { phone } from './phone';
@@ -23,7 +23,7 @@ test('a version 1 database opens whole: trips, list, search, drafts and backup s
   await launch();
   expect(JSON.parse((await takeSnapshot(journalDatabase())).parts.join('')).trips).toEqual(trips);
   expect(useJournal.getState().trips).toEqual(trips.map(summarize).sort(latestFirst));
-  expect(await journalDatabase().read(readLedger)).toMatchObject({
+  expect(await journalDatabase().read(readCounters)).toMatchObject({
     revision: 1,
     backedUpRevision: 1,
     restoreMarks: [0],

@@ -10,8 +10,8 @@ import { Sheet } from '@/components/Sheet';
 import { confirmDiscard, useDialog } from '@/components/useDialog';
 import { space } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
-import { geocoder } from '@/lib/places/geocoder';
-import type { Place } from '@/lib/trips/schema';
+import { geocoder } from '@/lib/device/places/geocoder';
+import type { Place } from '@/lib/rules/trips/schema';
 
 type Props = { firstQuery: string; present: Place | null; onChoose: (place: Place) => void; onClose: () => void };
 

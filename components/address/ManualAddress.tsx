@@ -4,7 +4,7 @@ import { Button } from '@/components/Button';
 import { Field, Input } from '@/components/Field';
 import { type } from '@/constants/typeScale';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { type Place, placeRules } from '@/lib/trips/schema';
+import { type Place, placeRules } from '@/lib/rules/trips/schema';
 
 export type TypedAddress = { label: string; city: string; country: string };
 

@@ -9,10 +9,10 @@ import { type } from '@/constants/typeScale';
 import { usePlaceSearch } from '@/hooks/usePlaceSearch';
 import { loadTrip } from '@/lib/journal/actions';
 import { useJournal } from '@/lib/journal/store';
-import { reasonOf } from '@/lib/text/plain';
-import { type Place, placeRules } from '@/lib/trips/schema';
-import { suggestPlaces } from '@/lib/trips/suggestions';
-import { addressExtras } from '@/lib/trips/summary';
+import { reasonOf } from '@/lib/rules/text/plain';
+import { type Place, placeRules } from '@/lib/rules/trips/schema';
+import { suggestPlaces } from '@/lib/rules/trips/suggestions';
+import { addressExtras } from '@/lib/rules/trips/summary';
 
 type Props = { query: string; onChoose: (place: Place) => void };
 

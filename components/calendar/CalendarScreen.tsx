@@ -12,12 +12,12 @@ import { size, space } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
 import { useTabBarSpace } from '@/hooks/useTabBarSpace';
 import { useTrips } from '@/hooks/useTrips';
-import { type DayCell, firstOfMonth, layOutMonth } from '@/lib/calendar/month';
-import { useClock } from '@/lib/dates/clock';
-import { type Day, shiftMonths } from '@/lib/dates/day';
-import { formatDay } from '@/lib/dates/format';
+import { useClock } from '@/lib/device/clock';
 import { useJournal } from '@/lib/journal/store';
 import { openEditor } from '@/lib/navigate';
+import { type DayCell, firstOfMonth, layOutMonth } from '@/lib/rules/calendar/month';
+import { type Day, shiftMonths } from '@/lib/rules/dates/day';
+import { formatDay } from '@/lib/rules/dates/format';
 
 export function CalendarScreen() {
   const { today, locale, firstWeekday } = useClock();

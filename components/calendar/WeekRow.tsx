@@ -4,12 +4,12 @@ import { LIMITS } from '@/constants/limits';
 import { color, corner, statusTones } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
 import { usePalette } from '@/hooks/usePalette';
-import type { DayCell, Week } from '@/lib/calendar/month';
-import { useClock } from '@/lib/dates/clock';
-import type { Day } from '@/lib/dates/day';
-import { formatDay } from '@/lib/dates/format';
-import { counted } from '@/lib/text/plain';
-import { statusOn } from '@/lib/trips/status';
+import { useClock } from '@/lib/device/clock';
+import type { DayCell, Week } from '@/lib/rules/calendar/month';
+import type { Day } from '@/lib/rules/dates/day';
+import { formatDay } from '@/lib/rules/dates/format';
+import { counted } from '@/lib/rules/text/plain';
+import { statusOn } from '@/lib/rules/trips/status';
 
 type Props = { week: Week; month: Day; selected: Day | null; onTap: (cell: DayCell) => void };
 

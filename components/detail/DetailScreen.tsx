@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/Button';
-import { DeadEnd } from '@/components/DeadEnd';
 import { MoreMenu, type TripAction } from '@/components/detail/MoreMenu';
 import { NotesView } from '@/components/detail/NotesView';
 import { PlaceCard } from '@/components/detail/PlaceCard';
 import { QuickNote } from '@/components/detail/QuickNote';
 import { TripFacts } from '@/components/detail/TripFacts';
+import { ErrorScreen } from '@/components/ErrorScreen';
 import { FormScroll } from '@/components/FormScroll';
 import { CopyPlus, Ellipsis, Pencil, Trash } from '@/components/icons';
 import { InnerPage, pageContent } from '@/components/Page';
@@ -21,8 +21,8 @@ import { useTrip } from '@/hooks/useTrip';
 import { deleteTrip } from '@/lib/journal/actions';
 import { goBack, openEditor } from '@/lib/navigate';
 import { notify, notifyFailure } from '@/lib/notify';
-import { checklistProgress } from '@/lib/trips/notes';
-import type { Trip } from '@/lib/trips/schema';
+import { checklistProgress } from '@/lib/rules/notes/notes';
+import type { Trip } from '@/lib/rules/trips/schema';
 
 async function confirmDelete({ id, title }: Trip, dialogs: Dialogs): Promise<void> {
   const answer = await dialogs.ask({
@@ -102,7 +102,7 @@ export function DetailScreen({ id }: { id: string }) {
   if (trip) return <TripPage key={id} trip={trip} />;
   if (trip === undefined && !error) return null;
   return (
-    <DeadEnd
+    <ErrorScreen
       title="This trip is not here"
       hint={error ?? 'It may have been deleted.'}
       action="Back"

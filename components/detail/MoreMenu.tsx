@@ -4,7 +4,7 @@ import type { LucideIcon } from '@/components/icons';
 import { Tappable } from '@/components/Tappable';
 import { cardSurface, centredColumn, color, size, space } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
-import { breathe } from '@/lib/queue';
+import { yieldToScreen } from '@/lib/device/yieldToScreen';
 
 export type TripAction = { label: string; icon: LucideIcon; danger?: boolean; run: () => void };
 
@@ -13,7 +13,7 @@ export function MoreMenu({ actions, onClose }: { actions: TripAction[]; onClose:
   const { top } = useSafeAreaInsets();
   const choose = (action: TripAction): void => {
     onClose();
-    void breathe().then(action.run);
+    void yieldToScreen().then(action.run);
   };
   return (
     <Modal transparent statusBarTranslucent aria-label="More actions" onRequestClose={onClose}>

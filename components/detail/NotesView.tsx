@@ -7,7 +7,7 @@ import { type } from '@/constants/typeScale';
 import { usePalette } from '@/hooks/usePalette';
 import { tickLine } from '@/lib/journal/actions';
 import { notifyFailure } from '@/lib/notify';
-import { noteBlocks } from '@/lib/trips/notes';
+import { noteBlocks } from '@/lib/rules/notes/notes';
 
 type CheckProps = { tripId: string; line: number; text: string; done: boolean };
 

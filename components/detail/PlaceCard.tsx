@@ -6,12 +6,12 @@ import { NavigationIcon } from '@/components/icons';
 import { PinMap } from '@/components/map/PinMap';
 import { Section } from '@/components/Section';
 import { type } from '@/constants/typeScale';
-import { useClock } from '@/lib/dates/clock';
-import { pinsOf } from '@/lib/map/layout';
+import { useClock } from '@/lib/device/clock';
 import { notifyFailure } from '@/lib/notify';
-import { mapsLink } from '@/lib/places/mapsLink';
-import type { Place, Trip } from '@/lib/trips/schema';
-import { addressExtras, summarize } from '@/lib/trips/summary';
+import { pinsOf } from '@/lib/rules/map/layout';
+import { mapsLink } from '@/lib/rules/places/mapsLink';
+import type { Place, Trip } from '@/lib/rules/trips/schema';
+import { addressExtras, summarize } from '@/lib/rules/trips/summary';
 
 function Located({ trip, label, lat, lon }: { trip: Trip; label: string; lat: number; lon: number }) {
   const today = useClock((clock) => clock.today);

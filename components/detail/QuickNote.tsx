@@ -5,13 +5,13 @@ import { NotebookPen } from '@/components/icons';
 import { confirmDiscard, type Dialogs } from '@/components/useDialog';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useOneAtATime } from '@/hooks/useOneAtATime';
-import { useClock } from '@/lib/dates/clock';
-import { formatDay } from '@/lib/dates/format';
-import { feelSaved } from '@/lib/feel';
+import { useClock } from '@/lib/device/clock';
+import { vibrateOnSave } from '@/lib/device/haptics';
 import { addNote } from '@/lib/journal/actions';
 import { dropDraft, findDraft, keepDraft } from '@/lib/journal/drafts';
-import { reasonOf } from '@/lib/text/plain';
-import type { Trip } from '@/lib/trips/schema';
+import { formatDay } from '@/lib/rules/dates/format';
+import { reasonOf } from '@/lib/rules/text/plain';
+import type { Trip } from '@/lib/rules/trips/schema';
 
 type Props = { trip: Trip; dialogs: Dialogs };
 
@@ -34,7 +34,7 @@ export function QuickNote({ trip: { id, title }, dialogs }: Props) {
     if (!text.trim()) return setError('Write a note first');
     try {
       await addNote(id, heading, text);
-      feelSaved();
+      vibrateOnSave();
       change(null);
     } catch (failure) {
       setError(reasonOf(failure));

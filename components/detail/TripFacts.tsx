@@ -6,14 +6,14 @@ import { StarPicker } from '@/components/StarPicker';
 import { StatusBadge } from '@/components/StatusBadge';
 import { space } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
-import { useClock } from '@/lib/dates/clock';
-import { formatDay } from '@/lib/dates/format';
+import { useClock } from '@/lib/device/clock';
 import { rateTrip } from '@/lib/journal/actions';
-import { formatAmount } from '@/lib/money/amount';
 import { notifyFailure } from '@/lib/notify';
-import { counted } from '@/lib/text/plain';
-import type { Trip } from '@/lib/trips/schema';
-import { nightsOf, standingOn, statusOn } from '@/lib/trips/status';
+import { formatDay } from '@/lib/rules/dates/format';
+import { formatAmount } from '@/lib/rules/money/amount';
+import { counted } from '@/lib/rules/text/plain';
+import type { Trip } from '@/lib/rules/trips/schema';
+import { nightsOf, standingOn, statusOn } from '@/lib/rules/trips/status';
 
 /** The top of Detail: the hero, and the card of dates, people and money. */
 export function TripFacts({ trip }: { trip: Trip }) {

@@ -8,7 +8,7 @@ import { ChevronRight, MapPin, Search, X } from '@/components/icons';
 import { Tappable } from '@/components/Tappable';
 import { color, space } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
-import { addressExtras } from '@/lib/trips/summary';
+import { addressExtras } from '@/lib/rules/trips/summary';
 
 export function AddressField() {
   const { value: place, onChange, error, anchor } = useField('place');

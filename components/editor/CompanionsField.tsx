@@ -3,8 +3,8 @@ import { useField } from '@/components/editor/useField';
 import { Field, Input } from '@/components/Field';
 import { Plus, X } from '@/components/icons';
 import { useJournal } from '@/lib/journal/store';
-import { withCompanions } from '@/lib/trips/form';
-import { suggestCompanions } from '@/lib/trips/suggestions';
+import { withCompanions } from '@/lib/rules/trips/form';
+import { suggestCompanions } from '@/lib/rules/trips/suggestions';
 
 export function CompanionsField() {
   const { value: names, onChange, error, anchor } = useField('companions');

@@ -6,15 +6,15 @@ import { Notice } from '@/components/Notice';
 import { StatusBadge } from '@/components/StatusBadge';
 import { space } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
-import { useClock } from '@/lib/dates/clock';
-import type { Day } from '@/lib/dates/day';
-import { formatDay } from '@/lib/dates/format';
-import { parseDay } from '@/lib/dates/parseDay';
+import { useClock } from '@/lib/device/clock';
 import { useJournal } from '@/lib/journal/store';
-import { counted } from '@/lib/text/plain';
-import { endAfter } from '@/lib/trips/form';
-import { nightsOf, type Span, standingOn, statusOn } from '@/lib/trips/status';
-import { tripsDuring } from '@/lib/trips/summary';
+import type { Day } from '@/lib/rules/dates/day';
+import { formatDay } from '@/lib/rules/dates/format';
+import { parseDay } from '@/lib/rules/dates/parseDay';
+import { counted } from '@/lib/rules/text/plain';
+import { endAfter } from '@/lib/rules/trips/form';
+import { nightsOf, type Span, standingOn, statusOn } from '@/lib/rules/trips/status';
+import { tripsDuring } from '@/lib/rules/trips/summary';
 
 const NAMED = 3;
 

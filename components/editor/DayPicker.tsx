@@ -5,7 +5,7 @@ import { CalendarDays } from '@/components/icons';
 import { RoundButton } from '@/components/RoundButton';
 import { space } from '@/constants/theme';
 import { usePalette } from '@/hooks/usePalette';
-import { type Day, dayOf, noonOf } from '@/lib/dates/day';
+import { type Day, dayOf, noonOf } from '@/lib/rules/dates/day';
 
 /** `children` is the text box that the picker's button sits beside. */
 export type DayPickerProps = { label: string; day: Day; onPick: (day: Day) => void; children: ReactNode };

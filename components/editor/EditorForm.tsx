@@ -13,14 +13,14 @@ import { SheetFrame } from '@/components/Sheet';
 import { useDialog } from '@/components/useDialog';
 import { color, size, space } from '@/constants/theme';
 import { useOneAtATime } from '@/hooks/useOneAtATime';
-import { useClock } from '@/lib/dates/clock';
-import { feelSaved } from '@/lib/feel';
+import { useClock } from '@/lib/device/clock';
+import { vibrateOnSave } from '@/lib/device/haptics';
 import type { EditorSession } from '@/lib/journal/editorSession';
 import { goBack } from '@/lib/navigate';
 import { announce } from '@/lib/notify';
-import { reasonOf } from '@/lib/text/plain';
-import { formRules, type TripForm } from '@/lib/trips/form';
-import type { TripFields } from '@/lib/trips/schema';
+import { reasonOf } from '@/lib/rules/text/plain';
+import { formRules, type TripForm } from '@/lib/rules/trips/form';
+import type { TripFields } from '@/lib/rules/trips/schema';
 
 type Saved = (id: string, fields: TripFields) => void;
 type Props = { session: EditorSession; onSaved: Saved; onAddAnother: Saved };
@@ -74,7 +74,7 @@ export function EditorForm({ session, onSaved, onAddAnother }: Props) {
       const id = await saveSession(session, fields, dialogs);
       if (!id) return;
       finish();
-      feelSaved();
+      vibrateOnSave();
       next(id, fields);
     };
     Keyboard.dismiss();

@@ -1,14 +1,14 @@
 import { router, useNavigation } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { Platform } from 'react-native';
-import { DeadEnd } from '@/components/DeadEnd';
 import { EditorForm } from '@/components/editor/EditorForm';
+import { ErrorScreen } from '@/components/ErrorScreen';
 import { ToastHost } from '@/components/ToastHost';
 import { useLoaded } from '@/hooks/useLoaded';
 import { type EditorSession, newTripSession, openSession } from '@/lib/journal/editorSession';
 import { type EditorRequest, goBack, tripHref } from '@/lib/navigate';
 import { notify } from '@/lib/notify';
-import { followUpForm } from '@/lib/trips/form';
+import { followUpForm } from '@/lib/rules/trips/form';
 
 export function EditorScreen({ id, again, start, note }: EditorRequest) {
   const navigation = useNavigation();
@@ -23,7 +23,7 @@ export function EditorScreen({ id, again, start, note }: EditorRequest) {
   };
 
   if (opened.error)
-    return <DeadEnd title="This trip is not here" hint={opened.error} action="Back" onAction={goBack} />;
+    return <ErrorScreen title="This trip is not here" hint={opened.error} action="Back" onAction={goBack} />;
   if (!session) return null;
   return (
     <>

@@ -8,11 +8,11 @@ import { ChevronDown } from '@/components/icons';
 import { Tappable } from '@/components/Tappable';
 import { color, space } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
-import { useClock } from '@/lib/dates/clock';
+import { useClock } from '@/lib/device/clock';
 import { useJournal } from '@/lib/journal/store';
-import { formatAmount, parseAmount } from '@/lib/money/amount';
-import { currencyChoices, regionCurrency } from '@/lib/money/currencies';
-import { suggestCurrencies } from '@/lib/trips/suggestions';
+import { formatAmount, parseAmount } from '@/lib/rules/money/amount';
+import { currencyChoices, regionCurrency } from '@/lib/rules/money/currencies';
+import { suggestCurrencies } from '@/lib/rules/trips/suggestions';
 
 export function BudgetField() {
   const { value, onChange, error, anchor } = useField('budget');

@@ -10,11 +10,11 @@ import { LibrarySheet } from '@/components/photos/LibrarySheet';
 import { LIMITS, TOO_MANY_PHOTOS } from '@/constants/limits';
 import { useOneAtATime } from '@/hooks/useOneAtATime';
 import { usePhotoAccess } from '@/hooks/usePhotoAccess';
-import { photoLibrary } from '@/lib/photos/library';
-import { linkPhotos } from '@/lib/photos/links';
-import { readPhotoAccess, recheckPhotos } from '@/lib/photos/state';
-import { canReadPhotos } from '@/lib/photos/types';
-import { counted, reasonOf } from '@/lib/text/plain';
+import { photoLibrary } from '@/lib/device/photos/library';
+import { readPhotoAccess, recheckPhotos } from '@/lib/device/photos/state';
+import { canReadPhotos } from '@/lib/device/photos/types';
+import { counted, reasonOf } from '@/lib/rules/text/plain';
+import { linkPhotos } from '@/lib/rules/trips/photos';
 
 export function PhotosField() {
   const { value: photos, onChange, error, anchor } = useField('photos');

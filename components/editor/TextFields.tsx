@@ -5,9 +5,9 @@ import { useField } from '@/components/editor/useField';
 import { Field, Input } from '@/components/Field';
 import { HeadingIcon, SquareCheck } from '@/components/icons';
 import { LIMITS } from '@/constants/limits';
-import { countCharacters } from '@/lib/text/plain';
-import { insertMarker, MARKERS } from '@/lib/trips/notes';
-import { overLimit } from '@/lib/trips/schema';
+import { insertMarker, MARKERS } from '@/lib/rules/notes/notes';
+import { countCharacters } from '@/lib/rules/text/plain';
+import { overLimit } from '@/lib/rules/trips/schema';
 
 /** Counts once the limit is near, and flags text over it at once. Text is never cut. */
 function useLimitedText(name: 'title' | 'description' | 'notes', label: string) {

@@ -1,9 +1,9 @@
 import { CircleAlert } from '@/components/icons';
 import type { Dialogs } from '@/components/useDialog';
+import { newId } from '@/lib/device/newId';
 import { saveTrip, StaleTrip } from '@/lib/journal/actions';
 import type { EditorSession } from '@/lib/journal/editorSession';
-import { newId } from '@/lib/newId';
-import type { TripFields } from '@/lib/trips/schema';
+import type { TripFields } from '@/lib/rules/trips/schema';
 
 /** Saves, asking first if the trip has changed or gone meanwhile. Returns the saved id, or null to keep editing. */
 export async function saveSession(

@@ -7,8 +7,8 @@ import { guardBrowserBack } from '@/lib/browserBack';
 import { dropDraft, keepDraft } from '@/lib/journal/drafts';
 import type { EditorSession } from '@/lib/journal/editorSession';
 import { goBack } from '@/lib/navigate';
-import type { TripForm } from '@/lib/trips/form';
-import type { TripFields } from '@/lib/trips/schema';
+import type { TripForm } from '@/lib/rules/trips/form';
+import type { TripFields } from '@/lib/rules/trips/schema';
 
 const asText = (form: TripForm): string => JSON.stringify({ ...form, followNights: null });
 

@@ -1,8 +1,8 @@
 import { createContext, type RefCallback, useContext } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import type { View } from 'react-native';
-import type { TripForm } from '@/lib/trips/form';
-import type { TripFields } from '@/lib/trips/schema';
+import type { TripForm } from '@/lib/rules/trips/form';
+import type { TripFields } from '@/lib/rules/trips/schema';
 
 export type EditorContext = {
   control: Control<TripForm, unknown, TripFields>;

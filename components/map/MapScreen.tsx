@@ -14,12 +14,12 @@ import { space } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
 import { useTabBarSpace } from '@/hooks/useTabBarSpace';
 import { useTrips } from '@/hooks/useTrips';
-import { useClock } from '@/lib/dates/clock';
+import { useClock } from '@/lib/device/clock';
+import { tilesOffered } from '@/lib/device/mapbox';
+import { setPreference, usePreferences } from '@/lib/device/preferences';
 import { useJournal } from '@/lib/journal/store';
-import { pinsOf } from '@/lib/map/layout';
-import { tilesOffered } from '@/lib/map/mapbox';
-import { setPreference, usePreferences } from '@/lib/settings/preferences';
-import { counted } from '@/lib/text/plain';
+import { pinsOf } from '@/lib/rules/map/layout';
+import { counted } from '@/lib/rules/text/plain';
 
 const FILTERS = [
   { label: 'All', status: null },

@@ -5,8 +5,8 @@ import { type MapProps, PlainMap } from '@/components/map/PlainMap';
 import { TileMap } from '@/components/map/TileMap';
 import { cardSurface, color, corner, space } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
-import { tilesOffered } from '@/lib/map/mapbox';
-import { usePreferences } from '@/lib/settings/preferences';
+import { tilesOffered } from '@/lib/device/mapbox';
+import { usePreferences } from '@/lib/device/preferences';
 
 function Surface({ offline, ...map }: MapProps & { offline: boolean }) {
   const agreed = usePreferences((preferences) => preferences.mapTiles);

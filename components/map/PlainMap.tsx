@@ -4,8 +4,8 @@ import { Tappable } from '@/components/Tappable';
 import { color, corner, size, statusTones } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
 import { usePalette } from '@/hooks/usePalette';
-import { type Pin, placeSpots } from '@/lib/map/layout';
-import { counted } from '@/lib/text/plain';
+import { type Pin, placeSpots } from '@/lib/rules/map/layout';
+import { counted } from '@/lib/rules/text/plain';
 
 /** A map without `onPick` is the small one on Detail, which is only looked at. */
 export type MapProps = { pins: Pin[]; onPick?: (tripIds: string[]) => void };

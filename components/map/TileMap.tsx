@@ -5,8 +5,8 @@ import { WAITS } from '@/constants/limits';
 import { color, statusTones } from '@/constants/theme';
 import { useLoaded } from '@/hooks/useLoaded';
 import { usePalette } from '@/hooks/usePalette';
-import { boxAround, PROMINENCE } from '@/lib/map/layout';
-import { loadMapbox } from '@/lib/map/mapbox';
+import { loadMapbox } from '@/lib/device/mapbox';
+import { boxAround, PROMINENCE } from '@/lib/rules/map/layout';
 
 const MARGIN = { paddingTop: 48, paddingRight: 48, paddingBottom: 48, paddingLeft: 48 };
 /** Half the least span shown, in degrees, so that one pin shows a city and not a doorstep. */

@@ -11,7 +11,7 @@ import { Tappable } from '@/components/Tappable';
 import { centredColumn, color, corner, size, space } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
 import { usePalette } from '@/hooks/usePalette';
-import { setPreference } from '@/lib/settings/preferences';
+import { setPreference } from '@/lib/device/preferences';
 
 const CARDS = [
   {

@@ -14,9 +14,9 @@ import { type } from '@/constants/typeScale';
 import { useLoaded } from '@/hooks/useLoaded';
 import { usePalette } from '@/hooks/usePalette';
 import { usePhotoAccess } from '@/hooks/usePhotoAccess';
-import { usePhotoState } from '@/lib/photos/state';
-import type { LibraryGrid } from '@/lib/photos/types';
-import { counted } from '@/lib/text/plain';
+import { usePhotoState } from '@/lib/device/photos/state';
+import type { LibraryGrid } from '@/lib/device/photos/types';
+import { counted } from '@/lib/rules/text/plain';
 
 type Props = { library: LibraryGrid; most: number; onPick: (uris: string[]) => void; onClose: () => void };
 

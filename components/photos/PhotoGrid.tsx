@@ -9,7 +9,7 @@ import { Tappable } from '@/components/Tappable';
 import { usePhotoAccess } from '@/hooks/usePhotoAccess';
 import { recordPhotoCheck } from '@/lib/journal/actions';
 import { notifyFailure } from '@/lib/notify';
-import type { Trip } from '@/lib/trips/schema';
+import type { Trip } from '@/lib/rules/trips/schema';
 
 const FIRST = 9;
 const MORE = 30;

@@ -9,7 +9,7 @@ import { ZoomFrame } from '@/components/photos/ZoomFrame';
 import { RoundButton } from '@/components/RoundButton';
 import { color, space } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
-import type { PhotoLink } from '@/lib/trips/schema';
+import type { PhotoLink } from '@/lib/rules/trips/schema';
 
 type Props = { photos: PhotoLink[]; first: number; onClose: () => void };
 

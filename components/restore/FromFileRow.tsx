@@ -2,7 +2,7 @@ import { FileUp } from '@/components/icons';
 import { OptionRow } from '@/components/OptionRow';
 import { runRestore } from '@/components/restore/runRestore';
 import type { Dialogs } from '@/components/useDialog';
-import { chooseFile } from '@/lib/files/transfer';
+import { chooseFile } from '@/lib/device/files/transfer';
 import { notifyFailure } from '@/lib/notify';
 
 export function FromFileRow({ dialogs }: { dialogs: Dialogs }) {

@@ -13,12 +13,12 @@ import { type Dialogs, useDialog } from '@/components/useDialog';
 import { space } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
 import { useLoaded } from '@/hooks/useLoaded';
-import { destination } from '@/lib/backup/destination';
 import { listBackups, listCopies, type RestoreSource } from '@/lib/backup/restore';
-import { useClock } from '@/lib/dates/clock';
-import { formatMoment } from '@/lib/dates/format';
+import { destination } from '@/lib/device/backupFolder/destination';
+import { useClock } from '@/lib/device/clock';
 import { notifyFailure } from '@/lib/notify';
-import { counted } from '@/lib/text/plain';
+import { formatMoment } from '@/lib/rules/dates/format';
+import { counted } from '@/lib/rules/text/plain';
 
 type ListProps = { title: string; sources: RestoreSource[]; testID: string; dialogs: Dialogs };
 

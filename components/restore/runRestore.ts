@@ -3,7 +3,7 @@ import { CircleAlert, HistoryIcon } from '@/components/icons';
 import type { Dialogs } from '@/components/useDialog';
 import { parseBackup } from '@/lib/backup/format';
 import { countStoredTrips, restoreTrips } from '@/lib/backup/restore';
-import { counted, reasonOf } from '@/lib/text/plain';
+import { counted, reasonOf } from '@/lib/rules/text/plain';
 
 /** The whole restore, from any source: read, check, ask, replace. */
 export async function runRestore(read: () => Promise<string>, dialogs: Dialogs): Promise<void> {

@@ -8,11 +8,11 @@ import { Section } from '@/components/Section';
 import { SwitchRow } from '@/components/settings/SwitchRow';
 import type { Dialogs } from '@/components/useDialog';
 import { space } from '@/constants/theme';
-import { destination } from '@/lib/backup/destination';
 import { backUpNow, refreshUpload, turnBackupOff, turnBackupOn, useBackupStatus } from '@/lib/backup/service';
-import { useClock } from '@/lib/dates/clock';
-import { formatMoment } from '@/lib/dates/format';
-import { usePreferences } from '@/lib/settings/preferences';
+import { destination } from '@/lib/device/backupFolder/destination';
+import { useClock } from '@/lib/device/clock';
+import { usePreferences } from '@/lib/device/preferences';
+import { formatMoment } from '@/lib/rules/dates/format';
 
 const UPLOAD_CHECK_MS = 5000;
 

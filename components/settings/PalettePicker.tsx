@@ -6,7 +6,7 @@ import { type PaletteName, PALETTES } from '@/constants/palettes';
 import { corner, space } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
 import { usePalette } from '@/hooks/usePalette';
-import { setPreference } from '@/lib/settings/preferences';
+import { setPreference } from '@/lib/device/preferences';
 
 export function PalettePicker() {
   const chosen = usePalette();

@@ -6,9 +6,9 @@ import { ACCESS_WORDS } from '@/components/photos/AccessOffer';
 import { Section } from '@/components/Section';
 import { SwitchRow } from '@/components/settings/SwitchRow';
 import { usePhotoAccess } from '@/hooks/usePhotoAccess';
-import { tilesOffered } from '@/lib/map/mapbox';
+import { tilesOffered } from '@/lib/device/mapbox';
+import { setPreference, usePreferences } from '@/lib/device/preferences';
 import { openSystemSettings } from '@/lib/navigate';
-import { setPreference, usePreferences } from '@/lib/settings/preferences';
 
 export function PermissionsCard() {
   const access = usePhotoAccess();

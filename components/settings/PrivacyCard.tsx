@@ -2,9 +2,9 @@ import { Text } from 'react-native';
 import { WHAT_MAPBOX_GETS } from '@/components/map/tileWords';
 import { Section } from '@/components/Section';
 import { type } from '@/constants/typeScale';
-import { destination } from '@/lib/backup/destination';
-import { tilesOffered } from '@/lib/map/mapbox';
-import { geocoder } from '@/lib/places/geocoder';
+import { destination } from '@/lib/device/backupFolder/destination';
+import { tilesOffered } from '@/lib/device/mapbox';
+import { geocoder } from '@/lib/device/places/geocoder';
 
 /** All that can leave this device, in the words of the parts that would send it. */
 export function PrivacyCard() {

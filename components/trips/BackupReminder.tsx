@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { Chip, ChipRow } from '@/components/Chip';
 import { Notice } from '@/components/Notice';
 import { space } from '@/constants/theme';
+import { setPreference, usePreferences } from '@/lib/device/preferences';
 import { useJournal } from '@/lib/journal/store';
-import { setPreference, usePreferences } from '@/lib/settings/preferences';
 
 const FROM_TRIP = 3;
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Button } from '@/components/Button';
 import { TripRow } from '@/components/trips/TripRow';
-import type { TripSummary } from '@/lib/trips/summary';
+import type { TripSummary } from '@/lib/rules/trips/summary';
 
 const STEP = 10;
 

@@ -2,7 +2,7 @@ import { Text } from 'react-native';
 import { type } from '@/constants/typeScale';
 import { usePalette } from '@/hooks/usePalette';
 import { useTrip } from '@/hooks/useTrip';
-import { findMentions } from '@/lib/trips/mention';
+import { findMentions } from '@/lib/rules/search/mention';
 
 /** The matching words of a trip under "Also mentioned in". Only rows on screen read their trip's text. */
 export function MentionLines({ id, words }: { id: string; words: string[] }) {

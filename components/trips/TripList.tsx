@@ -5,9 +5,9 @@ import { TripRow } from '@/components/trips/TripRow';
 import { color, corner, space } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
 import { useTabBarSpace } from '@/hooks/useTabBarSpace';
-import { counted } from '@/lib/text/plain';
-import type { TripGroup } from '@/lib/trips/sections';
-import type { TripSummary } from '@/lib/trips/summary';
+import type { TripGroup } from '@/lib/rules/search/sections';
+import { counted } from '@/lib/rules/text/plain';
+import type { TripSummary } from '@/lib/rules/trips/summary';
 
 type Props = {
   groups: TripGroup[];

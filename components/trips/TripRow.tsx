@@ -7,12 +7,12 @@ import { TripTile } from '@/components/trips/TripTile';
 import { space } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
 import { usePalette } from '@/hooks/usePalette';
-import { useClock } from '@/lib/dates/clock';
-import { formatSpan } from '@/lib/dates/format';
+import { useClock } from '@/lib/device/clock';
 import { openTrip } from '@/lib/navigate';
-import { counted } from '@/lib/text/plain';
-import { standingOn, statusOn } from '@/lib/trips/status';
-import type { TripSummary } from '@/lib/trips/summary';
+import { formatSpan } from '@/lib/rules/dates/format';
+import { counted } from '@/lib/rules/text/plain';
+import { standingOn, statusOn } from '@/lib/rules/trips/status';
+import type { TripSummary } from '@/lib/rules/trips/summary';
 
 type Props = {
   trip: TripSummary;

@@ -4,9 +4,9 @@ import { color, corner } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
 import { usePalette } from '@/hooks/usePalette';
 import { usePhoto } from '@/hooks/usePhoto';
-import { useClock } from '@/lib/dates/clock';
-import { formatDay } from '@/lib/dates/format';
-import type { TripSummary } from '@/lib/trips/summary';
+import { useClock } from '@/lib/device/clock';
+import { formatDay } from '@/lib/rules/dates/format';
+import type { TripSummary } from '@/lib/rules/trips/summary';
 
 function Cover({ assetId }: { assetId: string }) {
   const uri = usePhoto(assetId);

@@ -15,7 +15,7 @@ import { space } from '@/constants/theme';
 import { useTripGroups } from '@/hooks/useTripGroups';
 import { useJournal } from '@/lib/journal/store';
 import { openEditor } from '@/lib/navigate';
-import { queryWords } from '@/lib/text/fold';
+import { queryWords } from '@/lib/rules/text/fold';
 
 function NoTrips() {
   return (

@@ -3,7 +3,7 @@ import { backUp } from '@/lib/backup/backUp';
 import { parseBackup } from '@/lib/backup/format';
 import { pruneCopies, replaceJournal } from '@/lib/backup/replaceJournal';
 import { takeSnapshot } from '@/lib/backup/snapshot';
-import { recordChange } from '@/lib/db/ledger';
+import { recordChange } from '@/lib/db/backupCounters';
 import { eraseTrip } from '@/lib/db/tripRows';
 import { outsideData } from '@/test/outside';
 import { aPlace, aTrip, backupText, databaseWith, linksTo, memoryFolder, someTrips } from '@/test/trips';

@@ -1,8 +1,8 @@
 import { z } from 'zod/v3';
-import type { Progress } from '@/lib/backup/types';
-import { breathe, inBatches } from '@/lib/queue';
-import { reasonOf } from '@/lib/text/plain';
-import { checkAcrossFields, fieldRules, type Trip } from '@/lib/trips/schema';
+import { yieldToScreen } from '@/lib/device/yieldToScreen';
+import { inBatches, type Progress } from '@/lib/rules/queue';
+import { reasonOf } from '@/lib/rules/text/plain';
+import { checkAcrossFields, fieldRules, type Trip } from '@/lib/rules/trips/schema';
 
 export const SCHEMA_VERSION = 1;
 
@@ -81,7 +81,7 @@ export async function parseBackup(text: string, onProgress?: Progress): Promise<
   const check = createTripChecker(exportedAt);
   const trips: Trip[] = [];
   for (const [batch, start] of inBatches(unchecked, BATCH)) {
-    if (start > 0) await breathe();
+    if (start > 0) await yieldToScreen();
     onProgress?.(start / unchecked.length);
     trips.push(...check(batch));
   }

@@ -1,13 +1,13 @@
 import { fileSnapshot } from '@/lib/backup/backUp';
 import { filesToPrune } from '@/lib/backup/rotation';
 import { takeSnapshot } from '@/lib/backup/snapshot';
-import type { BackupFolder, Progress } from '@/lib/backup/types';
+import { readCounters, readRevision, recordRestore } from '@/lib/db/backupCounters';
 import type { Database } from '@/lib/db/database';
-import { readLedger, readRevision, recordRestore } from '@/lib/db/ledger';
 import { eraseAllTrips, insertTrips } from '@/lib/db/tripRows';
-import { inBatches } from '@/lib/queue';
-import { reasonOf } from '@/lib/text/plain';
-import type { Trip } from '@/lib/trips/schema';
+import type { BackupFolder } from '@/lib/device/backupFolder/types';
+import { inBatches, type Progress } from '@/lib/rules/queue';
+import { reasonOf } from '@/lib/rules/text/plain';
+import type { Trip } from '@/lib/rules/trips/schema';
 
 const BATCH = 250;
 
@@ -18,7 +18,7 @@ export async function replaceJournal(
   trips: Trip[],
   onProgress?: Progress,
 ): Promise<void> {
-  const { revision, trips: present } = await database.read(readLedger);
+  const { revision, trips: present } = await database.read(readCounters);
   const copyShare = present / (present + 2 * trips.length || 1);
   // A copy of an empty journal would protect nothing and push out one that does.
   if (present > 0) {
@@ -41,6 +41,6 @@ export async function replaceJournal(
 
 /** Keeps the newest five "Before restore" copies. It runs only after a restore has worked. */
 export async function pruneCopies(database: Database, copies: BackupFolder): Promise<void> {
-  const { installId } = await database.read(readLedger);
+  const { installId } = await database.read(readCounters);
   await copies.prune(filesToPrune(await copies.list(), installId, []));
 }

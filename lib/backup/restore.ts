@@ -1,16 +1,17 @@
-import { destination } from '@/lib/backup/destination';
-import { type BackupName, nameBackup, readBackupName } from '@/lib/backup/names';
 import { pruneCopies, replaceJournal } from '@/lib/backup/replaceJournal';
 import { inTurn } from '@/lib/backup/service';
 import { takeSnapshot } from '@/lib/backup/snapshot';
-import type { BackupFolder, Progress } from '@/lib/backup/types';
-import { readLedger } from '@/lib/db/ledger';
-import { deviceFolder } from '@/lib/files/deviceFolder';
-import { shareFile } from '@/lib/files/transfer';
+import { readCounters } from '@/lib/db/backupCounters';
+import { destination } from '@/lib/device/backupFolder/destination';
+import type { BackupFolder } from '@/lib/device/backupFolder/types';
+import { deviceFolder } from '@/lib/device/files/deviceFolder';
+import { shareFile } from '@/lib/device/files/transfer';
+import { type BackupName, nameBackup, readBackupName } from '@/lib/formats/backup/names';
 import { journalDatabase, reloadAfterRestore } from '@/lib/journal/store';
 import { notify, notifyFailure } from '@/lib/notify';
-import { counted } from '@/lib/text/plain';
-import type { Trip } from '@/lib/trips/schema';
+import type { Progress } from '@/lib/rules/queue';
+import { counted } from '@/lib/rules/text/plain';
+import type { Trip } from '@/lib/rules/trips/schema';
 
 /** A file that can be restored. One that the app did not name has no `facts` until it is opened. */
 export type RestoreSource = { name: string; facts: BackupName | null; read: () => Promise<string> };
@@ -30,7 +31,7 @@ export const listBackups = (): Promise<RestoreSource[]> => sourcesIn(destination
 export const listCopies = (): Promise<RestoreSource[]> => sourcesIn(copies);
 
 export async function countStoredTrips(): Promise<number> {
-  return (await journalDatabase().read(readLedger)).trips;
+  return (await journalDatabase().read(readCounters)).trips;
 }
 
 /** Puts checked trips in place of the journal, and tells the user. */
@@ -45,6 +46,6 @@ export function restoreTrips(trips: Trip[], onProgress: Progress): Promise<void>
 
 /** Prepares the export, and returns the step that hands it over: iOS shows no share sheet on top of a dialog. */
 export async function prepareExport(onProgress: Progress): Promise<() => Promise<void>> {
-  const { parts, exportedAt, ledger } = await takeSnapshot(journalDatabase(), onProgress);
-  return () => shareFile(nameBackup(exportedAt, ledger.trips), parts);
+  const { parts, exportedAt, counters } = await takeSnapshot(journalDatabase(), onProgress);
+  return () => shareFile(nameBackup(exportedAt, counters.trips), parts);
 }

@@ -1,6 +1,6 @@
 import { LIMITS } from '@/constants/limits';
-import { readBackupName } from '@/lib/backup/names';
-import type { FolderEntry } from '@/lib/backup/types';
+import type { FolderEntry } from '@/lib/device/backupFolder/types';
+import { readBackupName } from '@/lib/formats/backup/names';
 
 export type OwnFile = FolderEntry & { sequence: number };
 

@@ -1,15 +1,15 @@
 import { create } from 'zustand';
 import { WAITS } from '@/constants/limits';
 import { backUp, isBackupDue } from '@/lib/backup/backUp';
-import { destination } from '@/lib/backup/destination';
 import { ownFiles } from '@/lib/backup/rotation';
-import { FolderUnavailable, type UploadState } from '@/lib/backup/types';
-import { readLedger, recordBackup } from '@/lib/db/ledger';
+import { readCounters, recordBackup } from '@/lib/db/backupCounters';
+import { destination } from '@/lib/device/backupFolder/destination';
+import { FolderUnavailable, type UploadState } from '@/lib/device/backupFolder/types';
+import { setPreference, usePreferences } from '@/lib/device/preferences';
 import { journalDatabase } from '@/lib/journal/store';
 import { notify, notifyFailure } from '@/lib/notify';
-import { createQueue } from '@/lib/queue';
-import { setPreference, usePreferences } from '@/lib/settings/preferences';
-import { counted, reasonOf } from '@/lib/text/plain';
+import { createQueue } from '@/lib/rules/queue';
+import { counted, reasonOf } from '@/lib/rules/text/plain';
 
 type BackupStatus = {
   /** From 0 to 1 while a backup is being written. */
@@ -36,7 +36,7 @@ function showProblem(error: unknown): void {
 export async function refreshUpload(): Promise<void> {
   if (!isOn()) return;
   try {
-    const { installId } = await journalDatabase().read(readLedger);
+    const { installId } = await journalDatabase().read(readCounters);
     const entries = await inTurn(() => destination.list());
     useBackupStatus.setState({ upload: ownFiles(entries, installId).at(0)?.upload ?? null });
   } catch (error) {
@@ -47,15 +47,15 @@ export async function refreshUpload(): Promise<void> {
 async function write(byHand: boolean): Promise<void> {
   let written: number | undefined;
   try {
-    if (!isOn() || (!byHand && !isBackupDue(await journalDatabase().read(readLedger)))) return;
+    if (!isOn() || (!byHand && !isBackupDue(await journalDatabase().read(readCounters)))) return;
     useBackupStatus.setState({ progress: 0, problem: null });
     await backUp(journalDatabase(), destination, {
       onProgress: (fraction) => {
         if (!isOn()) throw new Error('Backup was turned off');
         useBackupStatus.setState({ progress: Math.floor(fraction * 20) / 20 });
       },
-      onWritten: ({ exportedAt, ledger }) => {
-        written = ledger.trips;
+      onWritten: ({ exportedAt, counters }) => {
+        written = counters.trips;
         setPreference('lastBackupAt', exportedAt);
       },
     });
@@ -99,9 +99,9 @@ export async function turnBackupOn(): Promise<{ othersFound: boolean }> {
   try {
     if (destination.choose && !(await destination.choose())) return { othersFound: false };
     const entries = (await destination.list()).filter(({ name }) => name.endsWith('.json'));
-    const { installId } = await journalDatabase().read(readLedger);
+    const { installId } = await journalDatabase().read(readCounters);
     const isNewFolder = ownFiles(entries, installId).length === 0;
-    // Another account or another folder holds none of the backups that the ledger remembers.
+    // Another account or another folder holds none of the backups that the counters remember.
     if (isNewFolder) await journalDatabase().write((sql) => recordBackup(sql, null));
     setPreference('backupEnabled', true);
     backUpSoon();

@@ -1,12 +1,12 @@
 import { createTripChecker, SCHEMA_VERSION } from '@/lib/backup/format';
-import { refuseOversize } from '@/lib/backup/sizeLimit';
-import type { Progress } from '@/lib/backup/types';
+import { type BackupCounters, readCounters, readRevision } from '@/lib/db/backupCounters';
 import type { Database } from '@/lib/db/database';
-import { type Ledger, readLedger, readRevision } from '@/lib/db/ledger';
 import { readTripPage } from '@/lib/db/tripRows';
+import { refuseOversize } from '@/lib/formats/backup/sizeLimit';
+import type { Progress } from '@/lib/rules/queue';
 
 /** The journal at one revision, as the pieces of a backup file. */
-export type Snapshot = { parts: string[]; exportedAt: string; ledger: Ledger };
+export type Snapshot = { parts: string[]; exportedAt: string; counters: BackupCounters };
 
 /** Few enough trips that checking them fits in a frame. */
 const PAGE = 50;
@@ -17,15 +17,15 @@ const TAIL = '\n]}\n';
  * passes Restore's own checks, so the app never writes a file that it would refuse.
  */
 export async function takeSnapshot(database: Database, onProgress?: Progress): Promise<Snapshot> {
-  const ledger = await database.read(readLedger);
+  const counters = await database.read(readCounters);
   const exportedAt = new Date().toISOString();
   const check = createTripChecker(exportedAt);
   const parts = [`{"schemaVersion":${SCHEMA_VERSION},"exportedAt":"${exportedAt}","trips":[\n`];
   let bytes = parts[0].length + TAIL.length;
   let after = 0;
-  for (let done = 0; done < ledger.trips; done += PAGE) {
+  for (let done = 0; done < counters.trips; done += PAGE) {
     const page = await database.read(async (sql) =>
-      (await readRevision(sql)) === ledger.revision ? readTripPage(sql, after, PAGE) : null,
+      (await readRevision(sql)) === counters.revision ? readTripPage(sql, after, PAGE) : null,
     );
     if (!page) return takeSnapshot(database, onProgress);
     const comma = done ? ',\n' : '';
@@ -34,7 +34,7 @@ export async function takeSnapshot(database: Database, onProgress?: Progress): P
     check(JSON.parse(`[${page.text}]`));
     parts.push(comma + page.text);
     after = page.last;
-    onProgress?.(done / ledger.trips);
+    onProgress?.(done / counters.trips);
   }
-  return { parts: [...parts, TAIL], exportedAt, ledger };
+  return { parts: [...parts, TAIL], exportedAt, counters };
 }

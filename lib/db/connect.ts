@@ -1,6 +1,6 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 import type { Sql } from '@/lib/db/database';
-import { privateDirectory } from '@/lib/files/privateDirectory';
+import { privateDirectory } from '@/lib/device/files/privateDirectory';
 
 /** Opens the journal in expo-sqlite's usual folder, once that folder is out of the system's own backups. */
 export async function connect(): Promise<Sql> {

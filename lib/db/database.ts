@@ -1,6 +1,6 @@
 import type { SQLiteDatabase } from 'expo-sqlite';
 import { MIGRATIONS } from '@/lib/db/migrations';
-import { createQueue } from '@/lib/queue';
+import { createQueue } from '@/lib/rules/queue';
 
 export type Sql = Pick<SQLiteDatabase, 'execAsync' | 'runAsync' | 'getFirstAsync'>;
 type Work<T> = (sql: Sql) => Promise<T>;

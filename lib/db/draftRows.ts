@@ -1,6 +1,6 @@
 import { selectJson, type Sql } from '@/lib/db/database';
-import type { TripForm } from '@/lib/trips/form';
-import type { Trip } from '@/lib/trips/schema';
+import type { TripForm } from '@/lib/rules/trips/form';
+import type { Trip } from '@/lib/rules/trips/schema';
 
 /** Unsaved work in the Editor. `base` is the trip as it was when the work began, or null for a new trip. */
 export type FormDraft = { kind: 'form'; tripId: string; base: Trip | null; form: TripForm };

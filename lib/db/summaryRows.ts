@@ -1,6 +1,6 @@
-import type { Day } from '@/lib/dates/day';
 import { selectJson, type Sql } from '@/lib/db/database';
-import type { TripSummary } from '@/lib/trips/summary';
+import type { Day } from '@/lib/rules/dates/day';
+import type { TripSummary } from '@/lib/rules/trips/summary';
 
 const LATEST_FIRST = 'ORDER BY end_date DESC, start_date DESC, trip_id DESC';
 const AS_ARRAY = `SELECT '[' || coalesce(group_concat(summary, ',' ${LATEST_FIRST}), '') || ']'`;

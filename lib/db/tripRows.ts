@@ -1,7 +1,7 @@
 import { selectJson, type Sql } from '@/lib/db/database';
-import { fold } from '@/lib/text/fold';
-import type { Trip } from '@/lib/trips/schema';
-import { mentionSources, summarize, type TripSummary } from '@/lib/trips/summary';
+import { fold } from '@/lib/rules/text/fold';
+import type { Trip } from '@/lib/rules/trips/schema';
+import { mentionSources, summarize, type TripSummary } from '@/lib/rules/trips/summary';
 
 /**
  * A row of `trips` as JSON. It is the app's Trip and the backup file's trip at once. Some versions of SQLite forget

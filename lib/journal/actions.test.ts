@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { deleteTrip, loadTrip, saveTrip, tickLine } from '@/lib/journal/actions';
 import { openJournal, useJournal } from '@/lib/journal/store';
-import { latestFirst, summarize } from '@/lib/trips/summary';
+import { latestFirst, summarize } from '@/lib/rules/trips/summary';
 import { rows } from '@/test/fakes/sqlite';
 import { phone, uninstall } from '@/test/phone';
 import { aPlace, aTrip, linksTo, someTrips, storeTrips } from '@/test/trips';

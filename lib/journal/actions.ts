@@ -1,15 +1,15 @@
 import { LIMITS } from '@/constants/limits';
+import { recordChange } from '@/lib/db/backupCounters';
 import type { Sql } from '@/lib/db/database';
 import { type DraftKey, eraseDraft } from '@/lib/db/draftRows';
-import { recordChange } from '@/lib/db/ledger';
 import { readIdsMentioning } from '@/lib/db/summaryRows';
 import { eraseTrip, markLink, readTrip, writeTrip } from '@/lib/db/tripRows';
 import { flushDrafts, forgetDraft } from '@/lib/journal/drafts';
 import { journalDatabase, useJournal } from '@/lib/journal/store';
-import { counted, countCharacters, fitsIn, storableText } from '@/lib/text/plain';
-import { appendNote, toggleCheck } from '@/lib/trips/notes';
-import type { Trip, TripFields } from '@/lib/trips/schema';
-import { latestFirst, type TripSummary } from '@/lib/trips/summary';
+import { appendNote, toggleCheck } from '@/lib/rules/notes/notes';
+import { countCharacters, counted, fitsIn, storableText } from '@/lib/rules/text/plain';
+import type { Trip, TripFields } from '@/lib/rules/trips/schema';
+import { latestFirst, type TripSummary } from '@/lib/rules/trips/summary';
 
 /** A save found that its trip is no longer what the Editor began with. */
 export class StaleTrip extends Error {

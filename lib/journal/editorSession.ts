@@ -1,11 +1,11 @@
-import { useClock } from '@/lib/dates/clock';
-import { isDay } from '@/lib/dates/day';
+import { useClock } from '@/lib/device/clock';
+import { newId } from '@/lib/device/newId';
 import { loadTrip } from '@/lib/journal/actions';
 import { dropDraft, findDraft, flushDrafts, keepDraft } from '@/lib/journal/drafts';
 import type { EditorRequest } from '@/lib/navigate';
-import { newId } from '@/lib/newId';
-import { blankForm, formOf, repeatForm, type TripForm } from '@/lib/trips/form';
-import type { Trip } from '@/lib/trips/schema';
+import { isDay } from '@/lib/rules/dates/day';
+import { blankForm, formOf, repeatForm, type TripForm } from '@/lib/rules/trips/form';
+import type { Trip } from '@/lib/rules/trips/schema';
 
 /** One sitting in the Editor. A new trip has its id from the start, so its draft and its save cannot double. */
 export type EditorSession = {

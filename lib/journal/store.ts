@@ -1,12 +1,12 @@
 import { create } from 'zustand';
-import { useClock } from '@/lib/dates/clock';
 import { connect } from '@/lib/db/connect';
 import { createDatabase, type Database, NewerDatabase, type Sql } from '@/lib/db/database';
 import { type Draft, readDrafts } from '@/lib/db/draftRows';
 import { readFirstScreen, readSummariesAfter } from '@/lib/db/summaryRows';
-import { reasonOf } from '@/lib/text/plain';
-import type { Trip } from '@/lib/trips/schema';
-import type { TripSummary } from '@/lib/trips/summary';
+import { useClock } from '@/lib/device/clock';
+import { reasonOf } from '@/lib/rules/text/plain';
+import type { Trip } from '@/lib/rules/trips/schema';
+import type { TripSummary } from '@/lib/rules/trips/summary';
 
 export type OpenFailure = { kind: 'newer' | 'otherTab' | 'unreadable'; reason: string };
 

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { nameBackup } from '@/lib/backup/names';
+import { nameBackup } from '@/lib/formats/backup/names';
 import {
   addTrip,
   appState,

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { photoLibrary } from '@/lib/photos/library';
-import { photoLibrary as androidLibrary } from '@/lib/photos/library.android';
-import { geocoder } from '@/lib/places/geocoder';
+import { photoLibrary } from '@/lib/device/photos/library';
+import { photoLibrary as androidLibrary } from '@/lib/device/photos/library.android';
+import { geocoder } from '@/lib/device/places/geocoder';
 import { button, fill, launch, openTab, openTrip, press, stored, tap, valueOf, wait } from '@/test/app';
 import { phone } from '@/test/phone';
 import { aPlace, aTrip, linksTo } from '@/test/trips';

@@ -1,0 +1,40 @@
+import { getCalendars } from 'expo-localization';
+import { create } from 'zustand';
+import { readRegion, type Region } from '@/lib/device/region';
+import type { Day } from '@/lib/rules/dates/day';
+import { dayInZone } from '@/lib/rules/dates/format';
+
+type Clock = Region & { today: Day; zone: string | undefined };
+
+const MINUTE = 60_000;
+
+/** Hermes keeps the zone that it started in, so the zone is asked of the system each time. */
+function readClock(): Clock {
+  const now = new Date();
+  const zone = getCalendars()[0].timeZone ?? undefined;
+  try {
+    return { ...readRegion(), zone, today: dayInZone(now, zone) };
+  } catch {
+    // Intl refuses a few names that systems report, such as Android's "GMT+05:30".
+    return { ...readRegion(), zone: undefined, today: dayInZone(now, undefined) };
+  }
+}
+
+/** Today and the device's region. Everything that shows a status or a date reads it from here. */
+export const useClock = create<Clock>(readClock);
+
+export function refreshClock(): void {
+  const clock = readClock();
+  if (JSON.stringify(clock) !== JSON.stringify(useClock.getState())) useClock.setState(clock);
+}
+
+/** Refreshes on each whole minute, which meets midnight in every zone and notices a new zone or a reset clock. */
+export function runClock(): () => void {
+  let timer: ReturnType<typeof setTimeout>;
+  const tick = (): void => {
+    timer = setTimeout(tick, MINUTE - (Date.now() % MINUTE));
+    refreshClock();
+  };
+  tick();
+  return () => clearTimeout(timer);
+}

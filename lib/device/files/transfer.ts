@@ -1,0 +1,25 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { readText, removeIfPresent, scratchFile, writeParts } from '@/lib/device/files/scratch';
+
+/** The receiving app may read the file after the sheet closes, so it stays in the cache until the next launch. */
+export async function shareFile(name: string, parts: string[]): Promise<void> {
+  const file = scratchFile(name);
+  await writeParts(file, parts);
+  await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
+}
+
+/** Lets the user pick any file, since providers label JSON in many ways. Returns how to read it, or null on cancel. */
+export async function chooseFile(): Promise<(() => Promise<string>) | null> {
+  const { assets } = await getDocumentAsync({ copyToCacheDirectory: true });
+  if (!assets) return null;
+  return async () => {
+    const copy = new File(assets[0].uri);
+    try {
+      return await readText(copy);
+    } finally {
+      removeIfPresent(copy);
+    }
+  };
+}

@@ -1,0 +1,32 @@
+import {
+  addListener,
+  getPermissionsAsync,
+  type PermissionResponse,
+  presentPermissionsPicker,
+  requestPermissionsAsync,
+} from 'expo-media-library';
+import { canReadPhotos, type PhotoAccess, type PhotoLibrary } from '@/lib/device/photos/types';
+
+function accessOf({ granted, accessPrivileges, status }: PermissionResponse): PhotoAccess {
+  if (accessPrivileges === 'limited') return 'limited';
+  if (granted) return 'all';
+  return status === 'undetermined' ? 'unasked' : 'denied';
+}
+
+/** The half of the photo library that iOS and Android share. Only reading photos is asked for. */
+export const phoneAccess: Omit<PhotoLibrary, 'resolve' | 'chooser'> = {
+  access: async () => accessOf(await getPermissionsAsync(false, ['photo'])),
+  requestAccess: async () => accessOf(await requestPermissionsAsync(false, ['photo'])),
+  shareMore: () => presentPermissionsPicker(['photo']),
+  watch(onChange) {
+    const subscription = addListener(onChange);
+    return () => subscription.remove();
+  },
+};
+
+/** Looking a photo up without access could raise the system's prompt, so access is checked first. */
+export async function whenReadable(lookUp: () => Promise<string | null>): Promise<string | null> {
+  const access = await phoneAccess.access();
+  // The library throws alike for a deleted photo and for one that is not shared.
+  return canReadPhotos(access) ? lookUp().catch(() => null) : null;
+}

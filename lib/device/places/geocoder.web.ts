@@ -1,0 +1,1 @@
+export { localGeocoder as geocoder } from '@/lib/device/places/localGeocoder';

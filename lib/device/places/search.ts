@@ -1,0 +1,56 @@
+import { getNetworkStateAsync } from 'expo-network';
+import { WAITS } from '@/constants/limits';
+import type { Geocoder } from '@/lib/device/places/types';
+import type { PlaceResult } from '@/lib/rules/places/describe';
+import { createQueue } from '@/lib/rules/queue';
+
+export type SearchState =
+  { kind: 'idle' | 'searching' | 'unavailable' | 'needsPermission' } | { kind: 'found'; results: PlaceResult[] };
+
+const SHORTEST = 2;
+
+function withTimeLimit<T>(work: Promise<T>): Promise<T> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => reject(new Error('The search took too long')), WAITS.addressTimeout);
+    work.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}
+
+/**
+ * Paces a geocoder, which cannot be cancelled and throttles heavy use: it waits for a pause in typing, sends one
+ * request at a time, remembers answers, and reports only on the latest query.
+ */
+export function createPlaceSearch(geocoder: Geocoder, report: (state: SearchState) => void) {
+  const enqueue = createQueue();
+  const answers = new Map<string, PlaceResult[]>();
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let latest = 0;
+
+  async function lookUp(query: string): Promise<SearchState> {
+    if ((await getNetworkStateAsync()).isConnected === false) return { kind: 'unavailable' };
+    if (geocoder.permission && !(await geocoder.permission.granted())) return { kind: 'needsPermission' };
+    const results = answers.get(query) ?? (await withTimeLimit(geocoder.search(query)));
+    answers.set(query, results);
+    return { kind: 'found', results };
+  }
+
+  function stop(): void {
+    clearTimeout(timer);
+    latest++;
+  }
+
+  function type(typed: string): void {
+    stop();
+    const [turn, query] = [latest, typed.trim()];
+    if (query.length < SHORTEST) return report({ kind: 'idle' });
+    report({ kind: 'searching' });
+    const send = async (): Promise<void> => {
+      if (turn !== latest) return;
+      const state = await lookUp(query).catch((): SearchState => ({ kind: 'unavailable' }));
+      if (turn === latest) report(state);
+    };
+    timer = setTimeout(() => enqueue(send), WAITS.addressPause);
+  }
+
+  return { type, stop };
+}

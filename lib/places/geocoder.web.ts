@@ -1,1 +1,0 @@
-export { localGeocoder as geocoder } from '@/lib/places/localGeocoder';

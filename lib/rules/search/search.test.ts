@@ -1,0 +1,95 @@
+import { readFileSync } from 'node:fs';
+import * as fc from 'fast-check';
+import { readIdsMentioning } from '@/lib/db/summaryRows';
+import { findMentions } from '@/lib/rules/search/mention';
+import { groupTrips } from '@/lib/rules/search/sections';
+import { queryWords } from '@/lib/rules/text/fold';
+import { latestFirst, summarize } from '@/lib/rules/trips/summary';
+import cases from '@/test/cases/search.json';
+import { outsideData } from '@/test/outside';
+import { aPlace, aTrip, databaseWith } from '@/test/trips';
+
+const TODAY = '2027-01-06';
+const finds = (trip, query) => groupTrips([summarize(trip)], TODAY, queryWords(query)).length > 0;
+
+const everyday = Object.entries({
+  'São Paulo': 'sao',
+  Malaga: 'málaga',
+  Diyarbakır: 'diyarbakir',
+  'Porto, Portugal': 'portugal,porto',
+}).map(([stored, query]) => ({ stored, query, matches: true }));
+
+test.each([...cases, ...everyday])('"$query" in "$stored": $matches', async ({ stored, query, matches }) => {
+  expect(finds(aTrip({ title: stored }), query)).toBe(matches);
+  expect(finds(aTrip({ title: '·', place: aPlace(stored) }), query)).toBe(matches);
+  if (!query.trim()) return;
+  const { database } = await databaseWith([aTrip({ title: '·', notes: stored })]);
+  expect(await database.read((sql) => readIdsMentioning(sql, queryWords(query)))).toHaveLength(Number(matches));
+});
+
+test('words match in any order, across title and address, and all must match', () => {
+  const trip = aTrip({ title: 'Coast weekend', place: aPlace('Hotel Mar', { city: 'Porto' }) });
+  expect(['weekend porto coast', 'coast lisbon'].map((query) => finds(trip, query))).toEqual([true, false]);
+});
+
+const cities = outsideData('cities-accents.csv');
+
+(cities ? test : test.skip)('505 real place names, saved as addresses, are found in either case', async () => {
+  const lines = readFileSync(cities, 'utf8').trim().split('\n').slice(1);
+  const trips = lines.map((line) =>
+    aTrip({ title: '·', place: aPlace(line.match(/^"(.*?)"|^[^,]*/).findLast(Boolean)) }),
+  );
+  const { raw } = await databaseWith(trips);
+  const stored = raw.exec('SELECT summary FROM trip_summaries')[0].values.map(([summary]) => JSON.parse(summary));
+  const missed = trips.filter(({ id, place: { label } }) =>
+    [label, label.toUpperCase(), label.toLowerCase()].some(
+      (query) => !groupTrips(stored, TODAY, queryWords(query))[0]?.trips.some((trip) => trip.id === id),
+    ),
+  );
+  expect([trips.length, missed]).toEqual([505, []]);
+});
+
+test('a mention shows the words as they were written, with their neighbours', () => {
+  const trip = aTrip({
+    title: 'Lisbon',
+    companions: ['Zoë'],
+    notes: '# Day one\n- [ ] Take the tram to Belém early, then lunch by the river',
+  });
+  expect(findMentions(trip, queryWords('lisbon belem zoe 2020'))).toEqual([
+    { label: 'With', before: '', match: 'Zoë', after: '' },
+    { label: 'Notes', before: '…the tram to ', match: 'Belém', after: ' early, then lunch…' },
+    { label: 'Year', before: '', match: '2020', after: '' },
+  ]);
+});
+
+test('a mention deep in a sentence without spaces is still in view', () => {
+  const [{ match }] = findMentions(aTrip({ notes: `${'あ'.repeat(300)}寿司${'い'.repeat(300)}` }), ['寿司']);
+  expect(match.indexOf('寿司')).toBeLessThan(20);
+  expect(match).toContain('寿司');
+});
+
+test('sections and their order do not depend on the order that trips were added in', () => {
+  const spans = [
+    ['ongoing', '2027-01-01', '2027-01-06'],
+    ['soon', '2027-01-07', '2027-03-01'],
+    ['tie a', '2027-02-01', '2027-02-02'],
+    ['tie b', '2027-02-01', '2027-02-02'],
+    ['new year', '2026-12-30', '2027-01-02'],
+    ['long', '2026-01-01', '2026-09-01'],
+    ['short', '2026-08-01', '2026-08-02'],
+  ];
+  const trips = spans.map(([title, startDate, endDate]) => summarize(aTrip({ title, startDate, endDate })));
+  fc.assert(
+    fc.property(fc.shuffledSubarray(trips, { minLength: trips.length }), (shuffled) => {
+      const groups = groupTrips([...shuffled].sort(latestFirst), TODAY, []);
+      expect(
+        groups.map(({ title, year, nights, trips }) => [title, year, nights, trips.map((trip) => trip.title)]),
+      ).toEqual([
+        ['Ongoing', undefined, 0, ['ongoing']],
+        ['Upcoming', undefined, 0, ['soon', 'tie a', 'tie b']],
+        ['Memories', '2027', 3, ['new year']],
+        [undefined, '2026', 244, ['long', 'short']],
+      ]);
+    }),
+  );
+});

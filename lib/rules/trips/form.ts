@@ -1,0 +1,112 @@
+import { z } from 'zod/v3';
+import { type Day, isDay, shiftDays } from '@/lib/rules/dates/day';
+import { parseDay } from '@/lib/rules/dates/parseDay';
+import { formatAmount, parseAmount } from '@/lib/rules/money/amount';
+import { untickAll } from '@/lib/rules/notes/notes';
+import { checkAcrossFields, fieldRules, type Place, type Trip, type TripFields } from '@/lib/rules/trips/schema';
+import { nightsOf } from '@/lib/rules/trips/status';
+import type { Reading } from '@/types/reading';
+
+/** The Editor's values, as typed. Drafts store them, so a change here needs a migration. */
+export type TripForm = {
+  title: string;
+  startDate: string;
+  endDate: string;
+  /** How far the end follows the start, or null once the user has set the end. */
+  followNights: number | null;
+  description: string;
+  notes: string;
+  rating: number;
+  companions: string[];
+  typedCompanion: string;
+  budget: string;
+  currency: string;
+  place: Place | null;
+  photos: string[];
+};
+
+/** The day some nights after another, or nothing past the last day that can be written. */
+export function endAfter(start: Day, nights: number): string {
+  const end = shiftDays(start, nights);
+  return isDay(end) ? end : '';
+}
+
+export function blankForm(start: string): TripForm {
+  return {
+    title: '',
+    startDate: start,
+    endDate: start && endAfter(start, 1),
+    followNights: 1,
+    description: '',
+    notes: '',
+    rating: 0,
+    companions: [],
+    typedCompanion: '',
+    budget: '',
+    currency: '',
+    place: null,
+    photos: [],
+  };
+}
+
+export function formOf(trip: Trip, locale: string): TripForm {
+  const { title, startDate, endDate, description, notes, rating, companions, place } = trip;
+  return {
+    ...blankForm(''),
+    ...{ title, startDate, endDate, description, notes, rating, companions, place },
+    followNights: null,
+    budget: trip.budget === null ? '' : formatAmount(trip.budget, `${locale}-u-nu-latn`, false),
+    currency: trip.currency ?? '',
+    photos: trip.photos.map((photo) => photo.assetId),
+  };
+}
+
+/** "Plan again": the same trip with its dates still to choose, and none of what happened on it. */
+export function repeatForm(trip: Trip, locale: string): TripForm {
+  const undated = { startDate: '', endDate: '', followNights: nightsOf(trip) };
+  return { ...formOf(trip, locale), ...undated, notes: untickAll(trip.notes), rating: 0, photos: [] };
+}
+
+/** "Save and add another": the same people and currency, from the day after. */
+export function followUpForm({ endDate, companions, currency }: TripFields): TripForm {
+  return { ...blankForm(endAfter(endDate, 1)), companions, currency: currency ?? '' };
+}
+
+/** Adds typed names, split at commas, leaving out those already there. */
+export function withCompanions(chosen: string[], typed: string): string[] {
+  const all = [...chosen];
+  for (const name of typed.split(/[,，、،\n]/).map((part) => part.trim())) {
+    if (name && !all.some((other) => other.toLowerCase() === name.toLowerCase())) all.push(name);
+  }
+  return all;
+}
+
+const checkedFields = z.object(fieldRules).superRefine(checkAcrossFields);
+
+/** Turns what was typed into a trip's fields, or into an error for every field that is wrong. */
+export function formRules(locale: string, today: Day): z.ZodType<TripFields, z.ZodTypeDef, TripForm> {
+  return z.custom<TripForm>().transform((form, context) => {
+    function read<T>(field: keyof TripForm, { value, error }: Reading<T>, standIn: T): T {
+      if (error === undefined) return value;
+      context.addIssue({ code: 'custom', path: [field], message: error });
+      return standIn;
+    }
+    const readDay = (field: 'startDate' | 'endDate', whenBlank: string): Day =>
+      read(field, form[field].trim() ? parseDay(form[field], locale, today) : { error: whenBlank }, '');
+
+    const checked = checkedFields.safeParse({
+      ...form,
+      startDate: readDay('startDate', 'Enter a start date'),
+      endDate: readDay('endDate', 'Enter an end date'),
+      companions: withCompanions(form.companions, form.typedCompanion),
+      budget: read('budget', parseAmount(form.budget, locale), 0),
+      currency: form.currency || null,
+      photos: form.photos.map((assetId) => ({ assetId })),
+    });
+    // A field's first error is the one shown, so the reader's message wins over the stand-in's.
+    for (const { path, message } of checked.error?.issues ?? []) {
+      context.addIssue({ code: 'custom', path: path.slice(0, 1), message });
+    }
+    return checked.data ?? z.NEVER;
+  });
+}

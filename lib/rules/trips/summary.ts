@@ -1,0 +1,92 @@
+import { yearOf } from '@/lib/rules/dates/day';
+import { checklistProgress } from '@/lib/rules/notes/notes';
+import { fold } from '@/lib/rules/text/fold';
+import type { Place, Trip } from '@/lib/rules/trips/schema';
+import { nightsOf, type Span } from '@/lib/rules/trips/status';
+
+/** What lists, the calendar, the map and suggestions need of a trip. Only these are held in memory. */
+export type TripSummary = Span &
+  Pick<Trip, 'id' | 'title' | 'rating' | 'companions' | 'currency'> & {
+    nights: number;
+    where: string;
+    lat: number | null;
+    lon: number | null;
+    cover: string | null;
+    done: number;
+    total: number;
+    /** The folded title, then the folded address after a line break. */
+    key: string;
+  };
+
+/** "City, Country", or the address as written when it names no city. */
+export function shortAddress({ label, city, country }: Place): string {
+  const first = city || label;
+  return country && !fold(first).includes(fold(country)) ? `${first}, ${country}` : first;
+}
+
+/** The address parts that the label does not already say. */
+export function addressExtras({ label, street, city, region, country }: Place): string[] {
+  const said = fold(label);
+  return [...new Set([street, city, region, country])].flatMap((part) =>
+    part && !said.includes(fold(part)) ? [part] : [],
+  );
+}
+
+export function searchKey({ title, place }: Trip): string {
+  return fold(`${title}\n${place ? [place.label, ...addressExtras(place)].join(' ') : ''}`);
+}
+
+/** The database stores summaries, so a change here needs a migration. */
+export function summarize(trip: Trip): TripSummary {
+  const { id, title, startDate, endDate, rating, companions, currency, place } = trip;
+
+  return {
+    id,
+    title,
+    startDate,
+    endDate,
+    rating,
+    companions,
+    currency,
+    nights: nightsOf(trip),
+    where: place ? shortAddress(place) : '',
+    lat: place?.lat ?? null,
+    lon: place?.lon ?? null,
+    cover: trip.photos[0]?.assetId ?? null,
+    ...checklistProgress(trip.notes),
+    key: searchKey(trip),
+  };
+}
+
+/** The fields behind "Also mentioned in", each with its label. */
+export function mentionSources(trip: Trip): [label: string, text: string][] {
+  const first = yearOf(trip.startDate);
+  const years = Array.from({ length: yearOf(trip.endDate) - first + 1 }, (_, index) => first + index);
+  return [
+    ['With', trip.companions.join(', ')],
+    ['Description', trip.description],
+    ['Notes', trip.notes],
+    ['Year', years.join(' ')],
+  ];
+}
+
+const compareText = (a: string, b: string): number => Number(a > b) - Number(a < b);
+
+/** The journal's order: latest end first, then latest start. The id settles ties, so rows never swap. */
+export function latestFirst(a: TripSummary, b: TripSummary): number {
+  return compareText(b.endDate, a.endDate) || compareText(b.startDate, a.startDate) || compareText(b.id, a.id);
+}
+
+export function soonestFirst(a: TripSummary, b: TripSummary): number {
+  return compareText(a.startDate, b.startDate) || compareText(a.endDate, b.endDate) || compareText(a.id, b.id);
+}
+
+/** The trips that share a day with a span. The journal is held latest first, so its older part is never read. */
+export function tripsDuring(journal: TripSummary[], { startDate, endDate }: Span): TripSummary[] {
+  const found: TripSummary[] = [];
+  for (const trip of journal) {
+    if (trip.endDate < startDate) break;
+    if (trip.startDate <= endDate) found.push(trip);
+  }
+  return found;
+}

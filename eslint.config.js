@@ -27,13 +27,50 @@ const BARRELS = ['date-fns', 'zod', 'lucide-react-native', 'react-native-keyboar
   message: 'Import the part that you need. The whole package slows the start.',
 }));
 
-/** Imports run downward only. */
-function layer(folder, above) {
-  const patterns = [{ group: above.map((name) => `@/${name}/*`), message: `${folder}/ must not import from above.` }];
+/** From the top down. Each may import only from itself and from those after it. */
+const LAYERS = [
+  'app',
+  'components',
+  'hooks',
+  'lib/startup',
+  'lib/backup',
+  'lib/journal',
+  'lib/db',
+  'lib/device',
+  'modules',
+  'lib/formats',
+  'lib/rules',
+  'constants',
+];
+const PURE = ['lib/formats', 'lib/rules'];
+
+const RELATIVE = { regex: '^\\.', message: 'Import through @/, so that the layers can be checked.' };
+const SHELL = { regex: '^(expo-router|react-native-toast-message)', message: 'lib/ never navigates or shows a toast.' };
+const IMPURE = {
+  regex: '^(@?react|@?expo|@rnmapbox|@shopify|zustand|idb-keyval|uuid)',
+  message: 'This layer is pure.',
+};
+
+const COLOURS = {
+  selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]',
+  message: 'Colours belong in constants/.',
+};
+const CLOCKS = [
+  'NewExpression[callee.name=Date][arguments.length=0]',
+  'MemberExpression[object.name=/^(Date|performance)$/][property.name=now]',
+  'MemberExpression[object.name=Math][property.name=random]',
+  'CallExpression[callee.name=/^set(Timeout|Interval)$/]',
+].map((selector) => ({ selector, message: 'This layer is pure. Take the value as an argument.' }));
+
+function layer(folder, index) {
+  const above = { regex: `^@/(${LAYERS.slice(0, index).join('|')})(/|$)`, message: 'Imports run downward only.' };
+  const patterns = [above, RELATIVE, folder.startsWith('lib/') && SHELL, PURE.includes(folder) && IMPURE];
   return {
-    files: [`${folder}/**/*.{ts,tsx}`],
+    files: [`${folder}/**/*.{ts,tsx}`, `${folder}.ts`],
     ignores: TESTS,
-    rules: { '@typescript-eslint/no-restricted-imports': ['error', { paths: BARRELS, patterns }] },
+    rules: {
+      '@typescript-eslint/no-restricted-imports': ['error', { paths: BARRELS, patterns: patterns.filter(Boolean) }],
+    },
   };
 }
 
@@ -56,17 +93,14 @@ module.exports = defineConfig([
   {
     files: SOURCE,
     ignores: [...TESTS, 'constants/**'],
-    rules: {
-      'no-restricted-syntax': [
-        'error',
-        { selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]', message: 'Colours belong in constants/.' },
-      ],
-    },
+    rules: { 'no-restricted-syntax': ['error', COLOURS] },
   },
-  layer('components', ['app']),
-  layer('hooks', ['app', 'components']),
-  layer('lib', ['app', 'components', 'hooks']),
-  layer('constants', ['app', 'components', 'hooks', 'lib']),
+  {
+    files: PURE.map((folder) => `${folder}/**/*.ts`),
+    ignores: TESTS,
+    rules: { 'no-restricted-syntax': ['error', COLOURS, ...CLOCKS] },
+  },
+  ...LAYERS.map(layer),
   { files: ['*.js', '{scripts,plugins,bench,e2e,test}/**'], languageOptions: { globals: globals.node } },
   { files: TESTS, languageOptions: { globals: globals.jest } },
 ]);

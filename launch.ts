@@ -1,5 +1,5 @@
 import 'expo';
-import { watchBrowserBack } from '@/lib/browserBack';
+import { watchBrowserBack } from '@/components/shell/browserBack';
 import { startApp } from '@/lib/startup';
 
 startApp();

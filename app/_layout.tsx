@@ -2,9 +2,9 @@ import { type ErrorBoundaryProps, SplashScreen, Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { ErrorScreen } from '@/components/ErrorScreen';
 import { KeyboardWatcher } from '@/components/FormScroll';
-import { LaunchGate } from '@/components/LaunchGate';
 import { COVERING } from '@/components/shell/HiddenWhenCovered';
-import { ToastHost } from '@/components/ToastHost';
+import { LaunchGate } from '@/components/shell/LaunchGate';
+import { ToastHost } from '@/components/shell/ToastHost';
 import { color } from '@/constants/theme';
 import { usePreferences } from '@/lib/device/preferences';
 

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { EditorScreen } from '@/components/editor/EditorScreen';
+import type { EditorRequest } from '@/lib/journal/editorSession';
 import { useJournal } from '@/lib/journal/store';
-import type { EditorRequest } from '@/lib/navigate';
 
 export default function EditRoute() {
   const request = useLocalSearchParams<EditorRequest>();

@@ -4,10 +4,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ChevronLeft } from '@/components/icons';
 import { RoundButton } from '@/components/RoundButton';
 import { HiddenWhenCovered } from '@/components/shell/HiddenWhenCovered';
+import { goBack } from '@/components/shell/navigate';
 import { PAGE_ENTER } from '@/constants/motion';
 import { centredColumn, color, size, space } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
-import { goBack } from '@/lib/navigate';
 
 type Props = {
   title: string;

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
+import { notifyFailure } from '@/components/shell/notify';
 import { readPhotoAccess, usePhotoState } from '@/lib/device/photos/state';
 import type { PhotoAccess } from '@/lib/device/photos/types';
-import { notifyFailure } from '@/lib/notify';
 
 /** The present access to the photo library. Reading it never prompts. */
 export function usePhotoAccess(): PhotoAccess | null {

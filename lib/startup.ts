@@ -1,12 +1,12 @@
 import { AppState } from 'react-native';
 import { backUpIfDue, backUpSoon } from '@/lib/backup/service';
 import { refreshClock, runClock } from '@/lib/device/clock';
+import { recordFailure } from '@/lib/device/failures';
 import { sweepCache } from '@/lib/device/files/scratch';
 import { recheckPhotos } from '@/lib/device/photos/state';
 import { loadPreferences, usePreferences } from '@/lib/device/preferences';
 import { flushDrafts } from '@/lib/journal/drafts';
 import { openJournal, useJournal } from '@/lib/journal/store';
-import { notifyFailure } from '@/lib/notify';
 
 const backupIsOn = (): boolean => usePreferences.getState().backupEnabled && !useJournal.getState().failure;
 
@@ -15,7 +15,7 @@ export function startApp(): () => void {
   // The first use of Intl is slow, and in a browser would hold up the start of SQLite's worker, so the clock follows.
   const opened = Promise.all([openJournal(), loadPreferences()]);
   const clock = opened.then(() => runClock());
-  opened.then(sweepThenBackUp).catch(notifyFailure('Temporary files could not be cleared'));
+  opened.then(sweepThenBackUp).catch(recordFailure('Temporary files could not be cleared'));
 
   const stopFollowing = useJournal.subscribe((journal, before) => {
     if (journal.restores > before.restores) recheckPhotos();

@@ -7,7 +7,7 @@ import { FormScroll } from '@/components/FormScroll';
 import { Pencil } from '@/components/icons';
 import { SearchBox } from '@/components/SearchBox';
 import { Sheet } from '@/components/Sheet';
-import { confirmDiscard, useDialog } from '@/components/useDialog';
+import { confirmDiscard, useDialog } from '@/components/shell/useDialog';
 import { space } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
 import { geocoder } from '@/lib/device/places/geocoder';

@@ -14,13 +14,13 @@ import { InnerPage, pageContent } from '@/components/Page';
 import { PhotoGrid } from '@/components/photos/PhotoGrid';
 import { RoundButton } from '@/components/RoundButton';
 import { Section } from '@/components/Section';
-import { type Dialogs, useDialog } from '@/components/useDialog';
+import { goBack, openEditor } from '@/components/shell/navigate';
+import { notify, notifyFailure } from '@/components/shell/notify';
+import { type Dialogs, useDialog } from '@/components/shell/useDialog';
 import { space } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
 import { useTrip } from '@/hooks/useTrip';
 import { deleteTrip } from '@/lib/journal/actions';
-import { goBack, openEditor } from '@/lib/navigate';
-import { notify, notifyFailure } from '@/lib/notify';
 import { checklistProgress } from '@/lib/rules/notes/notes';
 import type { Trip } from '@/lib/rules/trips/schema';
 

@@ -1,12 +1,12 @@
 import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { Check } from '@/components/icons';
+import { notifyFailure } from '@/components/shell/notify';
 import { Tappable } from '@/components/Tappable';
 import { color, size, space } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
 import { usePalette } from '@/hooks/usePalette';
 import { tickLine } from '@/lib/journal/actions';
-import { notifyFailure } from '@/lib/notify';
 import { noteBlocks } from '@/lib/rules/notes/notes';
 
 type CheckProps = { tripId: string; line: number; text: string; done: boolean };

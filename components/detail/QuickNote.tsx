@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Button } from '@/components/Button';
 import { Field, Input } from '@/components/Field';
 import { NotebookPen } from '@/components/icons';
-import { confirmDiscard, type Dialogs } from '@/components/useDialog';
+import { confirmDiscard, type Dialogs } from '@/components/shell/useDialog';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useOneAtATime } from '@/hooks/useOneAtATime';
 import { useClock } from '@/lib/device/clock';

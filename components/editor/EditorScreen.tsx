@@ -3,11 +3,11 @@ import { useCallback, useState } from 'react';
 import { Platform } from 'react-native';
 import { EditorForm } from '@/components/editor/EditorForm';
 import { ErrorScreen } from '@/components/ErrorScreen';
-import { ToastHost } from '@/components/ToastHost';
+import { goBack, tripHref } from '@/components/shell/navigate';
+import { notify } from '@/components/shell/notify';
+import { ToastHost } from '@/components/shell/ToastHost';
 import { useLoaded } from '@/hooks/useLoaded';
-import { type EditorSession, newTripSession, openSession } from '@/lib/journal/editorSession';
-import { type EditorRequest, goBack, tripHref } from '@/lib/navigate';
-import { notify } from '@/lib/notify';
+import { type EditorRequest, type EditorSession, newTripSession, openSession } from '@/lib/journal/editorSession';
 import { followUpForm } from '@/lib/rules/trips/form';
 
 export function EditorScreen({ id, again, start, note }: EditorRequest) {

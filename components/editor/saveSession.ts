@@ -1,5 +1,5 @@
 import { CircleAlert } from '@/components/icons';
-import type { Dialogs } from '@/components/useDialog';
+import type { Dialogs } from '@/components/shell/useDialog';
 import { newId } from '@/lib/device/newId';
 import { saveTrip, StaleTrip } from '@/lib/journal/actions';
 import type { EditorSession } from '@/lib/journal/editorSession';

@@ -2,11 +2,11 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
-import { confirmDiscard, type Dialogs } from '@/components/useDialog';
-import { guardBrowserBack } from '@/lib/browserBack';
+import { guardBrowserBack } from '@/components/shell/browserBack';
+import { goBack } from '@/components/shell/navigate';
+import { confirmDiscard, type Dialogs } from '@/components/shell/useDialog';
 import { dropDraft, keepDraft } from '@/lib/journal/drafts';
 import type { EditorSession } from '@/lib/journal/editorSession';
-import { goBack } from '@/lib/navigate';
 import type { TripForm } from '@/lib/rules/trips/form';
 import type { TripFields } from '@/lib/rules/trips/schema';
 

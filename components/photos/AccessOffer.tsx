@@ -1,8 +1,8 @@
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
+import { openSystemSettings } from '@/components/shell/navigate';
 import { widenPhotoAccess } from '@/lib/device/photos/state';
 import type { PhotoAccess } from '@/lib/device/photos/types';
-import { openSystemSettings } from '@/lib/navigate';
 
 type Words = { state: string; explanation?: string; remedy?: { label: string; run: () => void } };
 

@@ -5,10 +5,10 @@ import { AccessOffer } from '@/components/photos/AccessOffer';
 import { PhotoFace } from '@/components/photos/PhotoFace';
 import { PhotoViewer } from '@/components/photos/PhotoViewer';
 import { Section } from '@/components/Section';
+import { notifyFailure } from '@/components/shell/notify';
 import { Tappable } from '@/components/Tappable';
 import { usePhotoAccess } from '@/hooks/usePhotoAccess';
 import { recordPhotoCheck } from '@/lib/journal/actions';
-import { notifyFailure } from '@/lib/notify';
 import type { Trip } from '@/lib/rules/trips/schema';
 
 const FIRST = 9;

@@ -1,9 +1,9 @@
 import { FileUp } from '@/components/icons';
 import { OptionRow } from '@/components/OptionRow';
 import { runRestore } from '@/components/restore/runRestore';
-import type { Dialogs } from '@/components/useDialog';
+import { notifyFailure } from '@/components/shell/notify';
+import type { Dialogs } from '@/components/shell/useDialog';
 import { chooseFile } from '@/lib/device/files/transfer';
-import { notifyFailure } from '@/lib/notify';
 
 export function FromFileRow({ dialogs }: { dialogs: Dialogs }) {
   const choose = (): Promise<void | null> =>

@@ -9,14 +9,14 @@ import { InnerPage, pageContent } from '@/components/Page';
 import { FromFileRow } from '@/components/restore/FromFileRow';
 import { runRestore } from '@/components/restore/runRestore';
 import { Card, Section } from '@/components/Section';
-import { type Dialogs, useDialog } from '@/components/useDialog';
+import { notifyFailure } from '@/components/shell/notify';
+import { type Dialogs, useDialog } from '@/components/shell/useDialog';
 import { space } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
 import { useLoaded } from '@/hooks/useLoaded';
 import { listBackups, listCopies, type RestoreSource } from '@/lib/backup/restore';
 import { destination } from '@/lib/device/backupFolder/destination';
 import { useClock } from '@/lib/device/clock';
-import { notifyFailure } from '@/lib/notify';
 import { formatMoment } from '@/lib/rules/dates/format';
 import { counted } from '@/lib/rules/text/plain';
 

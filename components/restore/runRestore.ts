@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { CircleAlert, HistoryIcon } from '@/components/icons';
-import type { Dialogs } from '@/components/useDialog';
+import { notify } from '@/components/shell/notify';
+import type { Dialogs } from '@/components/shell/useDialog';
 import { parseBackup } from '@/lib/backup/format';
 import { countStoredTrips, restoreTrips } from '@/lib/backup/restore';
 import { counted, reasonOf } from '@/lib/rules/text/plain';
@@ -20,6 +21,7 @@ export async function runRestore(read: () => Promise<string>, dialogs: Dialogs):
     });
     if (answer !== 'Replace') return;
     await restoreTrips(trips, dialogs.wait(HistoryIcon, 'Restoring'));
+    notify(`Restored ${counted(trips.length, 'trip')}`);
   } catch (error) {
     await dialogs.ask({
       icon: CircleAlert,

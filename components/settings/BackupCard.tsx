@@ -6,13 +6,15 @@ import { Notice } from '@/components/Notice';
 import { OptionRow } from '@/components/OptionRow';
 import { Section } from '@/components/Section';
 import { SwitchRow } from '@/components/settings/SwitchRow';
-import type { Dialogs } from '@/components/useDialog';
+import { notify } from '@/components/shell/notify';
+import type { Dialogs } from '@/components/shell/useDialog';
 import { space } from '@/constants/theme';
 import { backUpNow, refreshUpload, turnBackupOff, turnBackupOn, useBackupStatus } from '@/lib/backup/service';
 import { destination } from '@/lib/device/backupFolder/destination';
 import { useClock } from '@/lib/device/clock';
 import { usePreferences } from '@/lib/device/preferences';
 import { formatMoment } from '@/lib/rules/dates/format';
+import { counted } from '@/lib/rules/text/plain';
 
 const UPLOAD_CHECK_MS = 5000;
 
@@ -27,6 +29,12 @@ async function turnOn(dialogs: Dialogs): Promise<void> {
     choices: [{ label: 'Restore first', kind: 'primary' }, { label: 'Not now' }],
   });
   if (answer === 'Restore first') openRestore();
+}
+
+async function backUpByHand(): Promise<void> {
+  const outcome = await backUpNow();
+  if (outcome === 'blank') notify('Nothing to back up yet');
+  else if (outcome !== undefined) notify(`Backed up ${counted(outcome, 'trip')}`);
 }
 
 export function BackupCard({ dialogs }: { dialogs: Dialogs }) {
@@ -73,7 +81,7 @@ export function BackupCard({ dialogs }: { dialogs: Dialogs }) {
         label="Back up now"
         hint={progress === null ? undefined : `Backing up… ${Math.round(progress * 100)}%`}
         disabled={!on}
-        onPress={backUpNow}
+        onPress={backUpByHand}
       />
       <OptionRow
         byLabel

@@ -5,10 +5,10 @@ import { OptionRow } from '@/components/OptionRow';
 import { ACCESS_WORDS } from '@/components/photos/AccessOffer';
 import { Section } from '@/components/Section';
 import { SwitchRow } from '@/components/settings/SwitchRow';
+import { openSystemSettings } from '@/components/shell/navigate';
 import { usePhotoAccess } from '@/hooks/usePhotoAccess';
 import { tilesOffered } from '@/lib/device/mapbox';
 import { setPreference, usePreferences } from '@/lib/device/preferences';
-import { openSystemSettings } from '@/lib/navigate';
 
 export function PermissionsCard() {
   const access = usePhotoAccess();

@@ -9,11 +9,11 @@ import { BackupCard } from '@/components/settings/BackupCard';
 import { PalettePicker } from '@/components/settings/PalettePicker';
 import { PermissionsCard } from '@/components/settings/PermissionsCard';
 import { PrivacyCard } from '@/components/settings/PrivacyCard';
-import { type Dialogs, useDialog } from '@/components/useDialog';
+import { notifyFailure } from '@/components/shell/notify';
+import { type Dialogs, useDialog } from '@/components/shell/useDialog';
 import { type } from '@/constants/typeScale';
 import { useTabBarSpace } from '@/hooks/useTabBarSpace';
 import { prepareExport } from '@/lib/backup/restore';
-import { notifyFailure } from '@/lib/notify';
 
 function exportJournal(dialogs: Dialogs): void {
   prepareExport(dialogs.wait(ShareIcon, 'Preparing your export'))

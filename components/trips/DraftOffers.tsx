@@ -1,14 +1,14 @@
 import { StyleSheet, Text, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Section';
+import { openEditor, openTrip } from '@/components/shell/navigate';
+import { notify, notifyFailure } from '@/components/shell/notify';
 import { space } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
 import type { Draft } from '@/lib/db/draftRows';
 import { loadTrip } from '@/lib/journal/actions';
 import { dropDraft, flushDrafts, keepDraft } from '@/lib/journal/drafts';
 import { useJournal } from '@/lib/journal/store';
-import { openEditor, openTrip } from '@/lib/navigate';
-import { notify, notifyFailure } from '@/lib/notify';
 
 async function resume({ kind, tripId }: Draft): Promise<void> {
   if (kind === 'form') openEditor({ id: tripId });

@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
 import { Plus } from '@/components/icons';
+import { openEditor } from '@/components/shell/navigate';
 import { Tappable } from '@/components/Tappable';
 import { corner, size, space } from '@/constants/theme';
 import { usePalette } from '@/hooks/usePalette';
 import { useTabBarSpace } from '@/hooks/useTabBarSpace';
-import { openEditor } from '@/lib/navigate';
 
 export function PlusButton() {
   const { accent, onAccent } = usePalette();

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
+import { openTrip } from '@/components/shell/navigate';
 import { StatusBadge } from '@/components/StatusBadge';
 import { Tappable } from '@/components/Tappable';
 import { MentionLines } from '@/components/trips/MentionLines';
@@ -8,7 +9,6 @@ import { space } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
 import { usePalette } from '@/hooks/usePalette';
 import { useClock } from '@/lib/device/clock';
-import { openTrip } from '@/lib/navigate';
 import { formatSpan } from '@/lib/rules/dates/format';
 import { counted } from '@/lib/rules/text/plain';
 import { standingOn, statusOn } from '@/lib/rules/trips/status';

@@ -7,6 +7,7 @@ import { Luggage, Search } from '@/components/icons';
 import { Notice } from '@/components/Notice';
 import { TabPage } from '@/components/Page';
 import { SearchBox } from '@/components/SearchBox';
+import { openEditor } from '@/components/shell/navigate';
 import { BackupReminder } from '@/components/trips/BackupReminder';
 import { DraftOffers } from '@/components/trips/DraftOffers';
 import { PlusButton } from '@/components/trips/PlusButton';
@@ -14,7 +15,6 @@ import { TripList } from '@/components/trips/TripList';
 import { space } from '@/constants/theme';
 import { useTripGroups } from '@/hooks/useTripGroups';
 import { useJournal } from '@/lib/journal/store';
-import { openEditor } from '@/lib/navigate';
 import { queryWords } from '@/lib/rules/text/fold';
 
 function NoTrips() {

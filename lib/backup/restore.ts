@@ -4,13 +4,12 @@ import { takeSnapshot } from '@/lib/backup/snapshot';
 import { readCounters } from '@/lib/db/backupCounters';
 import { destination } from '@/lib/device/backupFolder/destination';
 import type { BackupFolder } from '@/lib/device/backupFolder/types';
+import { recordFailure } from '@/lib/device/failures';
 import { deviceFolder } from '@/lib/device/files/deviceFolder';
 import { shareFile } from '@/lib/device/files/transfer';
 import { type BackupName, nameBackup, readBackupName } from '@/lib/formats/backup/names';
 import { journalDatabase, reloadAfterRestore } from '@/lib/journal/store';
-import { notify, notifyFailure } from '@/lib/notify';
 import type { Progress } from '@/lib/rules/queue';
-import { counted } from '@/lib/rules/text/plain';
 import type { Trip } from '@/lib/rules/trips/schema';
 
 /** A file that can be restored. One that the app did not name has no `facts` until it is opened. */
@@ -34,13 +33,12 @@ export async function countStoredTrips(): Promise<number> {
   return (await journalDatabase().read(readCounters)).trips;
 }
 
-/** Puts checked trips in place of the journal, and tells the user. */
+/** Puts checked trips in place of the journal. */
 export function restoreTrips(trips: Trip[], onProgress: Progress): Promise<void> {
   return inTurn(async () => {
     await replaceJournal(journalDatabase(), copies, trips, onProgress);
     await reloadAfterRestore();
-    notify(`Restored ${counted(trips.length, 'trip')}`);
-    await pruneCopies(journalDatabase(), copies).catch(notifyFailure('Restored, but old copies could not be removed'));
+    await pruneCopies(journalDatabase(), copies).catch(recordFailure('Restored, but old copies could not be removed'));
   });
 }
 

@@ -5,11 +5,11 @@ import { ownFiles } from '@/lib/backup/rotation';
 import { readCounters, recordBackup } from '@/lib/db/backupCounters';
 import { destination } from '@/lib/device/backupFolder/destination';
 import { FolderUnavailable, type UploadState } from '@/lib/device/backupFolder/types';
+import { recordFailure } from '@/lib/device/failures';
 import { setPreference, usePreferences } from '@/lib/device/preferences';
 import { journalDatabase } from '@/lib/journal/store';
-import { notify, notifyFailure } from '@/lib/notify';
 import { createQueue } from '@/lib/rules/queue';
-import { counted, reasonOf } from '@/lib/rules/text/plain';
+import { reasonOf } from '@/lib/rules/text/plain';
 
 type BackupStatus = {
   /** From 0 to 1 while a backup is being written. */
@@ -44,7 +44,10 @@ export async function refreshUpload(): Promise<void> {
   }
 }
 
-async function write(byHand: boolean): Promise<void> {
+/** How many trips a backup held, "blank" if there has been nothing to back up, or undefined if none was written. */
+export type BackupOutcome = number | 'blank' | undefined;
+
+async function write(byHand: boolean): Promise<BackupOutcome> {
   let written: number | undefined;
   try {
     if (!isOn() || (!byHand && !isBackupDue(await journalDatabase().read(readCounters)))) return;
@@ -59,27 +62,27 @@ async function write(byHand: boolean): Promise<void> {
         setPreference('lastBackupAt', exportedAt);
       },
     });
-    if (byHand) notify(written === undefined ? 'Nothing to back up yet' : `Backed up ${counted(written, 'trip')}`);
     void refreshUpload();
+    return written ?? 'blank';
   } catch (error) {
     if (!isOn()) return;
     showProblem(error);
-    notifyFailure(written === undefined ? 'Backup failed' : 'Backed up, but old files could not be removed')(error);
+    recordFailure(written === undefined ? 'Backup failed' : 'Backed up, but old files could not be removed')(error);
   } finally {
     useBackupStatus.setState({ progress: null });
   }
 }
 
-function run(byHand: boolean): Promise<void> {
+function run(byHand: boolean): Promise<BackupOutcome> {
   clearTimeout(timer);
-  const job = (): Promise<void> => inTurn(() => write(byHand));
+  const job = (): Promise<BackupOutcome> => inTurn(() => write(byHand));
   return destination.inBackground?.(job) ?? job();
 }
 
-export const backUpNow = (): Promise<void> => run(true);
+export const backUpNow = (): Promise<BackupOutcome> => run(true);
 
 /** Writes a backup at once if any change has none yet. */
-export const backUpIfDue = (): Promise<void> => run(false);
+export const backUpIfDue = (): Promise<BackupOutcome> => run(false);
 
 /** Each change starts the wait again, so rapid changes make one file. */
 export function backUpSoon(): void {

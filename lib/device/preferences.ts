@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import type { PaletteName } from '@/constants/palettes';
-import { notifyFailure } from '@/lib/notify';
+import { recordFailure } from '@/lib/device/failures';
 
 export type Preferences = {
   palette: PaletteName;
@@ -33,12 +33,12 @@ export async function loadPreferences(): Promise<void> {
     const stored = (await AsyncStorage.multiGet(Object.keys(DEFAULTS))).filter(([, value]) => value !== null);
     usePreferences.setState(Object.fromEntries(stored.map(([key, value]) => [key, JSON.parse(String(value))])));
   } catch (error) {
-    notifyFailure('Your settings could not be read')(error);
+    recordFailure('Your settings could not be read')(error);
   }
   usePreferences.setState({ ready: true });
 }
 
 export function setPreference<Key extends keyof Preferences>(key: Key, value: Preferences[Key]): void {
   usePreferences.setState({ [key]: value });
-  AsyncStorage.setItem(key, JSON.stringify(value)).catch(notifyFailure('This setting could not be stored'));
+  AsyncStorage.setItem(key, JSON.stringify(value)).catch(recordFailure('This setting could not be stored'));
 }

@@ -1,7 +1,7 @@
 import { WAITS } from '@/constants/limits';
 import { type Draft, type DraftKey, eraseDraft, writeDraft } from '@/lib/db/draftRows';
+import { recordFailure } from '@/lib/device/failures';
 import { journalDatabase, useJournal } from '@/lib/journal/store';
-import { notifyFailure } from '@/lib/notify';
 
 const waiting = new Map<string, Draft>();
 let timer: ReturnType<typeof setTimeout> | undefined;
@@ -31,7 +31,7 @@ export function flushDrafts(): void {
     useJournal.setState({ drafts: [...without(draft), draft] });
     journalDatabase()
       .write((sql) => writeDraft(sql, draft))
-      .catch(notifyFailure('Your draft could not be kept'));
+      .catch(recordFailure('Your draft could not be kept'));
   }
   waiting.clear();
 }
@@ -47,5 +47,5 @@ export function dropDraft(key: DraftKey): void {
   forgetDraft(key);
   journalDatabase()
     .write((sql) => eraseDraft(sql, key))
-    .catch(notifyFailure('The draft could not be discarded'));
+    .catch(recordFailure('The draft could not be discarded'));
 }

@@ -2,10 +2,12 @@ import { useClock } from '@/lib/device/clock';
 import { newId } from '@/lib/device/newId';
 import { loadTrip } from '@/lib/journal/actions';
 import { dropDraft, findDraft, flushDrafts, keepDraft } from '@/lib/journal/drafts';
-import type { EditorRequest } from '@/lib/navigate';
 import { isDay } from '@/lib/rules/dates/day';
 import { blankForm, formOf, repeatForm, type TripForm } from '@/lib/rules/trips/form';
 import type { Trip } from '@/lib/rules/trips/schema';
+
+/** What the Editor opens with: a trip or its draft, a trip to plan again, a first day, or a note that lost its trip. */
+export type EditorRequest = { id?: string; again?: string; start?: string; note?: string };
 
 /** One sitting in the Editor. A new trip has its id from the start, so its draft and its save cannot double. */
 export type EditorSession = {

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
+import { recordFailure } from '@/lib/device/failures';
 import { photoLibrary } from '@/lib/device/photos/library';
 import { canReadPhotos, type PhotoAccess } from '@/lib/device/photos/types';
-import { notifyFailure } from '@/lib/notify';
 
 /** `round` rises whenever photos may have come or gone. Each photo on screen then checks itself again. */
 export const usePhotoState = create<{ access: PhotoAccess | null; round: number }>(() => ({ access: null, round: 0 }));
@@ -23,5 +23,5 @@ export async function readPhotoAccess(ask = false): Promise<PhotoAccess> {
 
 export function widenPhotoAccess(): void {
   const asking = usePhotoState.getState().access === 'limited' ? photoLibrary.shareMore() : readPhotoAccess(true);
-  asking.then(recheckPhotos, notifyFailure('Photo access could not be changed'));
+  asking.then(recheckPhotos, recordFailure('Photo access could not be changed'));
 }

@@ -1,9 +1,7 @@
 import { openSettings } from 'expo-linking';
 import { router } from 'expo-router';
-import { notifyFailure } from '@/lib/notify';
-
-/** What the Editor opens with: a trip or its draft, a trip to plan again, a first day, or a note that lost its trip. */
-export type EditorRequest = { id?: string; again?: string; start?: string; note?: string };
+import { notifyFailure } from '@/components/shell/notify';
+import type { EditorRequest } from '@/lib/journal/editorSession';
 
 // `navigate` and not `push`, so that a double tap opens one screen.
 export function openEditor(request: EditorRequest = {}): void {

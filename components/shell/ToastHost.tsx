@@ -1,10 +1,12 @@
+import { useEffect } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { notifyFailure, type ToastAction } from '@/components/shell/notify';
 import { Tappable } from '@/components/Tappable';
 import { color, corner, size, space } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
 import { useTabBarSpace } from '@/hooks/useTabBarSpace';
-import type { ToastAction } from '@/lib/notify';
+import { useFailure } from '@/lib/device/failures';
 
 function Note({ isVisible, text1, text2, hide, props: { action } }: ToastConfigParams<{ action?: ToastAction }>) {
   // The library only slides a toast away, which would leave its button for keyboards and screen readers to find.
@@ -32,6 +34,12 @@ function Note({ isVisible, text1, text2, hide, props: { action } }: ToastConfigP
 const config: ToastConfig = { success: Note };
 
 export function ToastHost() {
+  const { failure } = useFailure();
+  useEffect(() => {
+    if (!failure) return;
+    notifyFailure(failure.what)(failure.error);
+    useFailure.setState({ failure: null });
+  }, [failure]);
   return <Toast config={config} position="bottom" bottomOffset={useTabBarSpace().overPlus} />;
 }
 

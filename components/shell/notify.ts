@@ -1,14 +1,9 @@
-import { AccessibilityInfo, Platform } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { WAITS } from '@/constants/limits';
+import { announce } from '@/lib/device/announce';
 import { reasonOf } from '@/lib/rules/text/plain';
 
 export type ToastAction = { label: string; run: () => void };
-
-/** iOS has no live regions, so messages are spoken there. Elsewhere their live region does it. */
-export function announce(message: string): void {
-  if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
-}
 
 export function notify(message: string, action?: ToastAction): void {
   Toast.show({ text1: message, props: { action }, visibilityTime: action ? WAITS.undo : WAITS.toast });

@@ -1,6 +1,6 @@
 import { type ReactElement, useMemo, useState } from 'react';
-import { DialogCard, type DialogContent } from '@/components/DialogCard';
 import { type LucideIcon, Trash } from '@/components/icons';
+import { DialogCard, type DialogContent } from '@/components/shell/DialogCard';
 import { yieldToScreen } from '@/lib/device/yieldToScreen';
 
 export type Dialogs = {

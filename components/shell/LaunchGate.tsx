@@ -2,7 +2,7 @@ import { useFonts } from 'expo-font';
 import { SplashScreen } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 import { Platform } from 'react-native';
-import { JournalFailure } from '@/components/JournalFailure';
+import { JournalFailure } from '@/components/shell/JournalFailure';
 import { FONT_FILES } from '@/constants/typeScale';
 import { usePreferences } from '@/lib/device/preferences';
 import { useJournal } from '@/lib/journal/store';

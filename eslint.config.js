@@ -27,6 +27,15 @@ const BARRELS = ['date-fns', 'zod', 'lucide-react-native', 'react-native-keyboar
   message: 'Import the part that you need. The whole package slows the start.',
 }));
 
+const UNSAFE = [
+  { name: 'react-native', importNames: ['Modal'], message: 'iOS may refuse one Modal after another. Use showOverlay.' },
+  {
+    name: 'react',
+    importNames: ['useDeferredValue', 'useTransition', 'startTransition'],
+    message: 'FlashList does not survive a render that is thrown away.',
+  },
+];
+
 /** From the top down. Each may import only from itself and from those after it. */
 const LAYERS = [
   'app',
@@ -69,7 +78,10 @@ function layer(folder, index) {
     files: [`${folder}/**/*.{ts,tsx}`, `${folder}.ts`],
     ignores: TESTS,
     rules: {
-      '@typescript-eslint/no-restricted-imports': ['error', { paths: BARRELS, patterns: patterns.filter(Boolean) }],
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        { paths: [...BARRELS, ...UNSAFE], patterns: patterns.filter(Boolean) },
+      ],
     },
   };
 }

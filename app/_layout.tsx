@@ -2,15 +2,18 @@ import { type ErrorBoundaryProps, SplashScreen, Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { ErrorScreen } from '@/components/ErrorScreen';
 import { KeyboardWatcher } from '@/components/FormScroll';
+import { AppShell } from '@/components/shell/AppShell';
 import { COVERING } from '@/components/shell/HiddenWhenCovered';
 import { LaunchGate } from '@/components/shell/LaunchGate';
-import { ToastHost } from '@/components/shell/ToastHost';
 import { color } from '@/constants/theme';
 import { usePreferences } from '@/lib/device/preferences';
 
 void SplashScreen.preventAutoHideAsync();
 
 export const unstable_settings = { anchor: '(tabs)' };
+
+/** Not the system's own sheet, which overlays and toasts could not cover. */
+const SHEET = { animation: 'slide_from_bottom' } as const;
 
 export function ErrorBoundary({ error, retry }: ErrorBoundaryProps) {
   const hint = `Your saved trips and drafts are untouched. ${error.message}`;
@@ -22,20 +25,21 @@ export default function RootLayout() {
   return (
     <KeyboardWatcher>
       <StatusBar style="dark" />
-      <LaunchGate>
-        <Stack screenOptions={{ ...COVERING, headerShown: false, contentStyle: { backgroundColor: color.canvas } }}>
-          <Stack.Protected guard={onboarded}>
-            <Stack.Screen name="(tabs)" />
-            <Stack.Screen name="trip/[id]" />
-            <Stack.Screen name="edit" options={{ presentation: 'modal', ...COVERING }} />
-            <Stack.Screen name="restore" />
-          </Stack.Protected>
-          <Stack.Protected guard={!onboarded}>
-            <Stack.Screen name="onboarding" />
-          </Stack.Protected>
-        </Stack>
-      </LaunchGate>
-      <ToastHost />
+      <AppShell>
+        <LaunchGate>
+          <Stack screenOptions={{ ...COVERING, headerShown: false, contentStyle: { backgroundColor: color.canvas } }}>
+            <Stack.Protected guard={onboarded}>
+              <Stack.Screen name="(tabs)" />
+              <Stack.Screen name="trip/[id]" />
+              <Stack.Screen name="edit" options={SHEET} />
+              <Stack.Screen name="restore" />
+            </Stack.Protected>
+            <Stack.Protected guard={!onboarded}>
+              <Stack.Screen name="onboarding" />
+            </Stack.Protected>
+          </Stack>
+        </LaunchGate>
+      </AppShell>
     </KeyboardWatcher>
   );
 }

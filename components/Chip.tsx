@@ -15,9 +15,10 @@ type Props = {
   filled?: boolean;
   /** Makes the chip one of a set of choices, checked when it is filled. */
   choice?: boolean;
+  steady?: boolean;
 };
 
-export function Chip({ label, onPress, name, icon: Icon, filled, choice }: Props) {
+export function Chip({ label, onPress, name, icon: Icon, filled, choice, steady }: Props) {
   const palette = usePalette();
   const ink = filled ? palette.strong : color.secondary;
   return (
@@ -25,6 +26,7 @@ export function Chip({ label, onPress, name, icon: Icon, filled, choice }: Props
       role={choice ? 'radio' : 'button'}
       aria-checked={choice ? Boolean(filled) : undefined}
       aria-label={name}
+      steady={steady}
       onPress={onPress}
       style={styles.target}
     >

@@ -13,14 +13,12 @@ type Props = {
   title: string;
   /** Buttons at the right of the title. */
   actions?: ReactNode;
-  /** An open dialog, which hides the page from screen readers. */
-  dialog?: ReactNode;
   /** For the page that the app opens on, which is there from the first frame. */
   still?: boolean;
   children: ReactNode;
 };
 
-function Rising({ dialog, still, children }: Omit<Props, 'title'>) {
+function Rising({ still, children }: Omit<Props, 'title'>) {
   const { top } = useSafeAreaInsets();
   const [translateY] = useState(() => new Animated.Value(still ? 0 : PAGE_ENTER.rise));
   useEffect(() => {
@@ -33,10 +31,7 @@ function Rising({ dialog, still, children }: Omit<Props, 'title'>) {
   }, [translateY, still]);
   return (
     <HiddenWhenCovered style={[styles.canvas, { paddingTop: top }]}>
-      <Animated.View aria-hidden={Boolean(dialog)} style={[styles.column, { transform: [{ translateY }] }]}>
-        {children}
-      </Animated.View>
-      {dialog}
+      <Animated.View style={[styles.column, { transform: [{ translateY }] }]}>{children}</Animated.View>
     </HiddenWhenCovered>
   );
 }

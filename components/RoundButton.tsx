@@ -3,12 +3,19 @@ import type { LucideIcon } from '@/components/icons';
 import { Tappable } from '@/components/Tappable';
 import { color, corner, size } from '@/constants/theme';
 
-type Props = { label: string; icon: LucideIcon; onPress: () => void; bare?: boolean; disabled?: boolean };
+type Props = {
+  label: string;
+  icon: LucideIcon;
+  onPress: () => void;
+  bare?: boolean;
+  disabled?: boolean;
+  steady?: boolean;
+};
 
 /** An icon in a 38-point circle, inside a 44-point target. */
-export function RoundButton({ label, icon: Icon, onPress, bare, disabled }: Props) {
+export function RoundButton({ label, icon: Icon, bare, ...tappable }: Props) {
   return (
-    <Tappable aria-label={label} onPress={onPress} disabled={disabled} style={styles.target}>
+    <Tappable aria-label={label} {...tappable} style={styles.target}>
       <View style={!bare && styles.circle}>
         <Icon size={20} color={color.text} />
       </View>

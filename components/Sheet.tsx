@@ -1,21 +1,20 @@
 import type { ReactNode } from 'react';
-import { Modal, Platform, StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { X } from '@/components/icons';
 import { RoundButton } from '@/components/RoundButton';
+import { Overlay } from '@/components/shell/Overlay';
 import { centredColumn, color, corner, space } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
 
-type Props = { title: string; closeLabel?: string; onClose: () => void; covered?: boolean; children: ReactNode };
+type Props = { title: string; closeLabel?: string; onClose: () => void; children: ReactNode };
 
-const SYSTEM_SHEET = Platform.OS === 'ios';
-
-/** A form sheet's surface and title. iOS draws the sheet itself; elsewhere it is drawn here. */
-export function SheetFrame({ title, closeLabel = 'Close', onClose, covered, children }: Props) {
+/** A form sheet's surface and title, for a screen that is one. */
+export function SheetFrame({ title, closeLabel = 'Close', onClose, children }: Props) {
   const insets = useSafeAreaInsets();
   return (
-    <View aria-hidden={covered} style={[styles.behind, !SYSTEM_SHEET && { paddingTop: insets.top + space.sm }]}>
-      <View style={[styles.sheet, !SYSTEM_SHEET && styles.rounded, { paddingBottom: insets.bottom }]}>
+    <View style={[styles.behind, { paddingTop: insets.top + space.sm }]}>
+      <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
         <View style={styles.header}>
           <Text role="heading" maxFontSizeMultiplier={1.5} style={[type.sheet, styles.title]}>
             {title}
@@ -28,26 +27,24 @@ export function SheetFrame({ title, closeLabel = 'Close', onClose, covered, chil
   );
 }
 
-/** A sheet over the present screen. */
+/** A sheet over the present screen, for `showOverlay`. */
 export function Sheet(props: Props) {
   return (
-    <Modal
-      aria-label={props.title}
-      presentationStyle={SYSTEM_SHEET ? 'pageSheet' : undefined}
-      animationType={SYSTEM_SHEET ? 'slide' : 'none'}
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={props.onClose}
-    >
+    <Overlay label={props.title} onClose={props.onClose}>
       <SheetFrame {...props} />
-    </Modal>
+    </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
   behind: { flex: 1, backgroundColor: color.outline },
-  sheet: { ...centredColumn, flex: 1, backgroundColor: color.card },
-  rounded: { borderTopLeftRadius: corner.sheet, borderTopRightRadius: corner.sheet },
+  sheet: {
+    ...centredColumn,
+    flex: 1,
+    borderTopLeftRadius: corner.sheet,
+    borderTopRightRadius: corner.sheet,
+    backgroundColor: color.card,
+  },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -3,10 +3,13 @@ export const LIMITS = {
   title: 80,
   description: 2000,
   notes: 10000,
+  dayText: 10000,
+  days: 2000,
   companions: 20,
   companionName: 40,
   addressPart: 300,
   photos: 200,
+  assetId: 1024,
   stars: 5,
   budget: 999_999_999_999.99,
   placeResults: 5,
@@ -16,6 +19,7 @@ export const LIMITS = {
 } as const;
 
 export const TOO_MANY_PHOTOS = `A trip holds at most ${LIMITS.photos} photos`;
+export const TOO_MANY_DAYS = 'A trip holds at most 2,000 written days';
 
 /** Waits, in milliseconds. */
 export const WAITS = {

@@ -7,6 +7,7 @@ const tripsIn = (path) => JSON.parse(readFileSync(path, 'utf8')).trips;
 
 for (const [name, path] of [
   ['the version 1 fixture', 'test/fixtures/backup-v1.json'],
+  ['the version 2 fixture', 'test/fixtures/backup-v2.json'],
   ['a file of 120 real journeys', outsideData('real-trips.backup.json')],
 ]) {
   test(`${name} restores, and exports again equal field for field`, async ({ app }) => {
@@ -79,7 +80,7 @@ test('bad files are refused by cause, and the journal stays', async ({ app }, te
   for (const [file, cause] of [
     [text.slice(0, 500), 'not valid JSON'],
     ['[]', 'not a journal backup'],
-    ['{"schemaVersion":2}', 'Update the app to restore this backup'],
+    ['{"schemaVersion":3}', 'Update the app to restore this backup'],
     [Buffer.from(text, 'latin1'), 'UTF-8'],
     [{ path: huge }, 'at most 64 MiB'],
   ]) {

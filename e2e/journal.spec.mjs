@@ -70,10 +70,10 @@ test('drafts of a trip, a new trip and a note survive the page closing mid-edit'
   await app.tap('Continue draft');
   await expect(app.field('Notes')).toHaveValue(notes);
   await app.tap('Save');
-  await app.tap('Save as new trip');
+  await app.tap('Keep both');
   await expect(app.id('notes')).toContainText('Día uno 🏖️ <b>');
   app = await closeAndReopen(app);
-  await expect(app.id('trip-row')).toHaveCount(2);
+  await expect(app.id('trip-row')).toHaveCount(1);
   await expect(app.button('Continue draft')).toHaveCount(0);
 });
 

@@ -88,6 +88,7 @@ export async function tour(app, stop) {
   await app.tap('Enter address manually');
   await stop('manual-address');
   await app.tap('Close');
+  await app.tap('Discard');
   await app.save();
   await app.button('Photo 1 of 3').scrollIntoViewIfNeeded();
   await stop('photos');

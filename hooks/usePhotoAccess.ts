@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { notifyFailure } from '@/components/shell/notify';
+import { recordFailure } from '@/lib/device/failures';
 import { readPhotoAccess, usePhotoState } from '@/lib/device/photos/state';
 import type { PhotoAccess } from '@/lib/device/photos/types';
 
@@ -7,7 +7,7 @@ import type { PhotoAccess } from '@/lib/device/photos/types';
 export function usePhotoAccess(): PhotoAccess | null {
   const { access, round } = usePhotoState();
   useEffect(() => {
-    readPhotoAccess().catch(notifyFailure('Photo access could not be read'));
+    readPhotoAccess().catch(recordFailure('Photo access could not be read'));
   }, [round]);
   return access;
 }

@@ -53,6 +53,12 @@ export async function press(element) {
   await settle();
 }
 
+/** A finger on an element, at a point of the screen. */
+export async function touch(element, pageX, pageY) {
+  fireEvent.press(element, { nativeEvent: { pageX, pageY } });
+  await settle();
+}
+
 export const tap = (name, role) => press(button(name, role));
 export const openTab = (name) => tap(name, 'tab');
 export const openTrip = (title) => tap(new RegExp(title));
@@ -70,6 +76,22 @@ export async function addTrip(fields) {
   await tap('Add trip');
   await fill(fields);
   await tap('Save');
+}
+
+export async function deleteOpenTrip() {
+  await tap('More actions');
+  await tap('Delete', 'menuitem');
+  await tap('Delete');
+}
+
+/** As the system's picker does, this keeps the time of day of its value, in its own zone or else the phone's. */
+export async function pickDay(day) {
+  const { value, timeZoneName } = screen.UNSAFE_getByProps({ display: 'inline' }).props;
+  const shown = value.toLocaleDateString('sv', { timeZone: timeZoneName ?? phone.zone });
+  const timestamp = value.getTime() + Date.parse(day) - Date.parse(shown);
+  fireEvent(screen.getByTestId('day-picker'), 'change', { nativeEvent: { timestamp } });
+  await settle();
+  return shown;
 }
 
 export async function pickCurrency(code) {

@@ -1,7 +1,7 @@
 // Two devices share one folder and run the real backup and restore code through random histories. The model beside
 // them is a list of promises: journals that a user would expect to be able to get back.
 import { backUp, isBackupDue } from '@/lib/backup/backUp';
-import { parseBackup } from '@/lib/backup/format';
+import { parseBackup } from '@/lib/backup/parseBackup';
 import { pruneCopies, replaceJournal } from '@/lib/backup/replaceJournal';
 import { readCounters, recordChange } from '@/lib/db/backupCounters';
 import { createDatabase } from '@/lib/db/database';

@@ -1,27 +1,33 @@
 // What a released version stored must open, whole, in every later one. The fixtures are never edited or made anew.
 import { readFileSync } from 'node:fs';
 import { screen } from '@testing-library/react-native';
-import { parseBackup } from '@/lib/backup/format';
+import { parseBackup } from '@/lib/backup/parseBackup';
 import { takeSnapshot } from '@/lib/backup/snapshot';
 import { readCounters } from '@/lib/db/backupCounters';
 import { journalDatabase, useJournal } from '@/lib/journal/store';
 import { latestFirst, summarize } from '@/lib/rules/trips/summary';
-import { fill, launch, listed, press, stored, tap } from './app';
+import { button, fill, launch, listed, openTab, press, stored, tap } from './app';
 import { newDatabase } from './fakes/sqlite';
 import { phone } from './phone';
 
 const backup = readFileSync('test/fixtures/backup-v1.json', 'utf8');
 const { trips } = JSON.parse(backup);
 
+const exported = async () => JSON.parse((await takeSnapshot(journalDatabase())).parts.join('')).trips;
+
+async function installVersion1() {
+  phone.database = await newDatabase(readFileSync('test/fixtures/database-v1.sqlite'));
+}
+
 test('a version 1 backup is read whole', async () => {
   const withoutTripId = JSON.parse(backup, (key, value) => (key === 'tripId' ? undefined : value));
-  expect(await parseBackup(backup)).toEqual(withoutTripId.trips);
+  expect(await parseBackup(backup)).toEqual(withoutTripId.trips.map((trip) => ({ ...trip, days: [] })));
 });
 
 test('a version 1 database opens whole: trips, list, search, drafts and backup state', async () => {
-  phone.database = await newDatabase(readFileSync('test/fixtures/database-v1.sqlite'));
+  await installVersion1();
   await launch();
-  expect(JSON.parse((await takeSnapshot(journalDatabase())).parts.join('')).trips).toEqual(trips);
+  expect(await exported()).toEqual(trips);
   expect(useJournal.getState().trips).toEqual(trips.map(summarize).sort(latestFirst));
   expect(await journalDatabase().read(readCounters)).toMatchObject({
     revision: 1,
@@ -37,4 +43,36 @@ test('a version 1 database opens whole: trips, list, search, drafts and backup s
   await press(screen.getAllByText('Continue draft')[0]);
   await tap('Save');
   expect(stored("SELECT title FROM trips WHERE currency = 'NOK'")).toEqual([{ title: 'Cabin, second try' }]);
+});
+
+test.each(['backup-row', 'copy-row'])('settings and a %s from version 1 are there after the update', async (row) => {
+  const name = 'journal_2027-01-06_201500Z_3-trips_3fa85f64b2c1-17.json';
+  phone.iCloud.files.set(name, { text: backup, uploaded: true, downloaded: true });
+  phone.files.set(`file:///app/Documents/before-restore/${name}`, { text: backup });
+  phone.preferences.set('palette', '"coral"');
+  await launch();
+  await openTab('Settings');
+  expect(button('Coral', 'radio')).toBeChecked();
+  await tap('Restore');
+  await press(screen.getByTestId(row));
+  await tap('Replace');
+  expect(await exported()).toEqual(trips);
+});
+
+test.each([
+  [
+    'ids that differ only in case',
+    `INSERT INTO trips SELECT upper(id), title, start_date, end_date, 0, '[]', NULL, NULL, created_at, updated_at, '', '' FROM trips`,
+  ],
+  [
+    'an empty photo identifier',
+    `INSERT INTO photo_links (trip_id, asset_id, sort_index, added_at) SELECT id, '', 9, '' FROM trips`,
+  ],
+  ['a time in the year 10000', `UPDATE trips SET updated_at = '+010000-01-01T00:00:00.000Z'`],
+])('a version 1 database with %s can be backed up', async (_, statement) => {
+  await installVersion1();
+  phone.database.run(statement);
+  const titles = stored('SELECT title, notes FROM trips');
+  await launch();
+  expect(await exported()).toMatchObject(titles);
 });

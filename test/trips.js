@@ -22,6 +22,7 @@ export function aTrip(fields = {}) {
     updatedAt: '2020-01-01T00:00:00.000Z',
     place: null,
     photos: [],
+    days: [],
     ...fields,
   };
 }
@@ -46,8 +47,17 @@ export function aPlace(label, fields = {}) {
 
 export const linksTo = (assetIds) => assetIds.map((assetId, sortIndex) => ({ assetId, sortIndex }));
 
+/** Trips as a backup file holds them. */
+export function asInFile(trips) {
+  return trips.map(({ days, place, ...trip }) => ({
+    ...trip,
+    place: place && { ...place, tripId: trip.id },
+    ...(days.length > 0 && { days }),
+  }));
+}
+
 export function backupText(trips, fields = {}) {
-  return JSON.stringify({ schemaVersion: 1, exportedAt: '2026-12-01T10:00:00.000Z', trips, ...fields });
+  return JSON.stringify({ schemaVersion: 2, exportedAt: '2026-12-01T10:00:00.000Z', trips, ...fields });
 }
 
 /** A migrated database holding some trips, with the raw one behind it. */

@@ -1,57 +1,59 @@
 import { useState } from 'react';
 import { StyleSheet, Text } from 'react-native';
-import { ManualAddress, type TypedAddress } from '@/components/address/ManualAddress';
-import { OwnPlaces, PlaceResults } from '@/components/address/PlaceResults';
+import { ManualAddress } from '@/components/address/ManualAddress';
+import { OwnPlaces } from '@/components/address/OwnPlaces';
+import { PlaceResults } from '@/components/address/PlaceResults';
 import { Button } from '@/components/Button';
 import { FormScroll } from '@/components/FormScroll';
 import { Pencil } from '@/components/icons';
 import { SearchBox } from '@/components/SearchBox';
 import { Sheet } from '@/components/Sheet';
-import { confirmDiscard, useDialog } from '@/components/shell/useDialog';
+import { confirmDiscard } from '@/components/shell/dialogs';
 import { space } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
 import { geocoder } from '@/lib/device/places/geocoder';
+import { type AddressWork, chosenPlace, hasTypedWords, toManualEntry } from '@/lib/rules/places/addressWork';
 import type { Place } from '@/lib/rules/trips/schema';
 
-type Props = { firstQuery: string; present: Place | null; onChoose: (place: Place) => void; onClose: () => void };
+type Props = {
+  first: AddressWork;
+  /** Told of every change, for the draft. */
+  onWork: (work: AddressWork) => void;
+  onFinish: (chosen?: Place) => void;
+};
 
-/** Address Search, with manual entry one tap away. */
-export function AddressSheet({ firstQuery, present, onChoose, onClose }: Props) {
-  const [query, setQuery] = useState(firstQuery);
-  const [manual, setManual] = useState<{ typed: TypedAddress; edited: boolean }>();
-  const [dialog, dialogs] = useDialog();
-
-  const enterManually = (): void => {
-    const from = query === firstQuery ? present : null;
-    setManual({
-      typed: { label: from?.label ?? query, city: from?.city ?? '', country: from?.country ?? '' },
-      edited: false,
-    });
+/** Address Search and manual entry, each one tap from the other. */
+export function AddressSheet({ first, onWork, onFinish }: Props) {
+  const [work, setWork] = useState(first);
+  const change = (next: AddressWork): void => {
+    setWork(next);
+    onWork(next);
   };
   const close = async (): Promise<void> => {
-    if (!manual?.edited || (await confirmDiscard(dialogs, 'Discard this address?'))) onClose();
+    if (!hasTypedWords(work) || (await confirmDiscard('Discard this address?'))) onFinish();
   };
 
   return (
     <Sheet title="Where is it?" onClose={close}>
       <FormScroll contentContainerStyle={styles.content}>
-        {manual ? (
-          <ManualAddress
-            typed={manual.typed}
-            onType={(typed) => setManual({ typed, edited: true })}
-            onChoose={onChoose}
-          />
+        {work.step === 'manual' ? (
+          <ManualAddress work={work} onWork={change} onChoose={onFinish} />
         ) : (
           <>
-            <SearchBox autoFocus label="Search address" value={query} onChange={setQuery} />
-            <Button icon={Pencil} label="Enter address manually" onPress={enterManually} />
-            <PlaceResults query={query} onChoose={onChoose} />
-            <OwnPlaces query={query} onChoose={onChoose} />
+            <SearchBox
+              autoFocus
+              label="Search address"
+              value={work.query}
+              onChange={(query) => change({ ...work, query })}
+            />
+            <Button icon={Pencil} label="Enter address manually" onPress={() => change(toManualEntry(work))} />
+            {work.step === 'pin' && <Text style={type.caption}>Pick a place for the pin. What you typed stays.</Text>}
+            <PlaceResults query={work.query} onChoose={(found) => onFinish(chosenPlace(work, found))} />
+            <OwnPlaces work={work} onChoose={onFinish} />
             <Text style={type.hint}>{geocoder.about}</Text>
           </>
         )}
       </FormScroll>
-      {dialog}
     </Sheet>
   );
 }

@@ -1,18 +1,13 @@
-import { useState } from 'react';
 import { Text } from 'react-native';
 import { Button } from '@/components/Button';
-import { HistoryIcon, MapPin } from '@/components/icons';
+import { MapPin } from '@/components/icons';
 import { Notice } from '@/components/Notice';
 import { OptionRow } from '@/components/OptionRow';
-import { Card, Section } from '@/components/Section';
+import { Card } from '@/components/Section';
 import { type } from '@/constants/typeScale';
 import { usePlaceSearch } from '@/hooks/usePlaceSearch';
-import { loadTrip } from '@/lib/journal/actions';
-import { useJournal } from '@/lib/journal/store';
-import { reasonOf } from '@/lib/rules/text/plain';
-import { type Place, placeRules } from '@/lib/rules/trips/schema';
-import { suggestPlaces } from '@/lib/rules/trips/suggestions';
-import { addressExtras } from '@/lib/rules/trips/summary';
+import { addressExtras } from '@/lib/rules/places/address';
+import type { Place } from '@/lib/rules/trips/schema';
 
 type Props = { query: string; onChoose: (place: Place) => void };
 
@@ -46,36 +41,5 @@ export function PlaceResults({ query, onChoose }: Props) {
         );
       })}
     </Card>
-  );
-}
-
-/** Places from the user's own trips, which need no network. */
-export function OwnPlaces({ query, onChoose }: Props) {
-  const trips = suggestPlaces(
-    useJournal((journal) => journal.trips),
-    query,
-  );
-  const [error, setError] = useState<string>();
-  if (trips.length === 0) return null;
-  const choose = (id: string): Promise<void> =>
-    loadTrip(id)
-      .then((trip) => onChoose(placeRules.parse(trip?.place)))
-      .catch((failure) => setError(reasonOf(failure)));
-  return (
-    <>
-      <Section flush title="From your trips">
-        {trips.map(({ id, where, title }) => (
-          <OptionRow
-            key={id}
-            testID="own-place"
-            icon={HistoryIcon}
-            label={where}
-            hint={title}
-            onPress={() => choose(id)}
-          />
-        ))}
-      </Section>
-      {error && <Notice error message={error} />}
-    </>
   );
 }

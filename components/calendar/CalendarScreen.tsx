@@ -42,14 +42,20 @@ export function CalendarScreen() {
   const spill = width - 2 * (space.lg + space.xs + 1) < 7 * size.touch && styles.spill;
 
   return (
-    <TabPage title="Calendar" actions={<Chip label="Today" onPress={() => turn(null)} />}>
+    <TabPage title="Calendar" actions={<Chip steady label="Today" onPress={() => turn(null)} />}>
       <ScrollView ref={scroll} contentContainerStyle={[pageContent, styles.content, { paddingBottom: overBar }]}>
         <View style={styles.selector}>
-          <RoundButton bare label="Previous month" icon={ChevronLeft} onPress={() => turn(shiftMonths(month, -1))} />
+          <RoundButton
+            bare
+            steady
+            label="Previous month"
+            icon={ChevronLeft}
+            onPress={() => turn(shiftMonths(month, -1))}
+          />
           <Text role="heading" aria-live="polite" style={[type.section, styles.centred]}>
             {formatDay(month, locale, 'monthAndYear')}
           </Text>
-          <RoundButton bare label="Next month" icon={ChevronRight} onPress={() => turn(shiftMonths(month, 1))} />
+          <RoundButton bare steady label="Next month" icon={ChevronRight} onPress={() => turn(shiftMonths(month, 1))} />
         </View>
         <Card flush style={[styles.grid, spill]}>
           <View aria-hidden style={styles.weekdays}>

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/Button';
@@ -14,9 +13,12 @@ import { InnerPage, pageContent } from '@/components/Page';
 import { PhotoGrid } from '@/components/photos/PhotoGrid';
 import { RoundButton } from '@/components/RoundButton';
 import { Section } from '@/components/Section';
+import { ask } from '@/components/shell/dialogs';
 import { goBack, openEditor } from '@/components/shell/navigate';
-import { notify, notifyFailure } from '@/components/shell/notify';
-import { type Dialogs, useDialog } from '@/components/shell/useDialog';
+import { notifyFailure } from '@/components/shell/notify';
+import { showOverlay } from '@/components/shell/overlays';
+import { offerUndo } from '@/components/shell/undoOffers';
+import { DraftOffers } from '@/components/trips/DraftOffers';
 import { space } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
 import { useTrip } from '@/hooks/useTrip';
@@ -24,8 +26,8 @@ import { deleteTrip } from '@/lib/journal/actions';
 import { checklistProgress } from '@/lib/rules/notes/notes';
 import type { Trip } from '@/lib/rules/trips/schema';
 
-async function confirmDelete({ id, title }: Trip, dialogs: Dialogs): Promise<void> {
-  const answer = await dialogs.ask({
+async function confirmDelete({ id, title }: Trip): Promise<void> {
+  const answer = await ask({
     icon: Trash,
     title: 'Delete this trip?',
     message: `"${title}" will be removed. Its photos stay in your library.`,
@@ -33,17 +35,11 @@ async function confirmDelete({ id, title }: Trip, dialogs: Dialogs): Promise<voi
   });
   if (answer !== 'Delete') return;
   goBack();
-  const undo = await deleteTrip(id);
-  notify('Trip deleted', {
-    label: 'Undo',
-    run: () => undo().catch(notifyFailure('The trip could not be brought back')),
-  });
+  offerUndo('Trip deleted', title, await deleteTrip(id));
 }
 
 function TripPage({ trip }: { trip: Trip }) {
   const { bottom } = useSafeAreaInsets();
-  const [dialog, dialogs] = useDialog();
-  const [menuOpen, setMenuOpen] = useState(false);
   const { done, total } = checklistProgress(trip.notes);
   const actions: TripAction[] = [
     { label: 'Plan again', icon: CopyPlus, run: () => openEditor({ again: trip.id }) },
@@ -51,21 +47,25 @@ function TripPage({ trip }: { trip: Trip }) {
       label: 'Delete',
       icon: Trash,
       danger: true,
-      run: () => confirmDelete(trip, dialogs).catch(notifyFailure('The trip was not deleted')),
+      run: () => confirmDelete(trip).catch(notifyFailure('The trip was not deleted')),
     },
   ];
   return (
     <InnerPage
       title="Trip"
-      dialog={dialog ?? (menuOpen && <MoreMenu actions={actions} onClose={() => setMenuOpen(false)} />)}
       actions={
         <>
           <RoundButton label="Edit" icon={Pencil} onPress={() => openEditor({ id: trip.id })} />
-          <RoundButton label="More actions" icon={Ellipsis} onPress={() => setMenuOpen(true)} />
+          <RoundButton
+            label="More actions"
+            icon={Ellipsis}
+            onPress={() => showOverlay((close) => <MoreMenu actions={actions} onClose={close} />)}
+          />
         </>
       }
     >
       <FormScroll contentContainerStyle={[pageContent, { paddingBottom: bottom + space.xl }]}>
+        <DraftOffers tripId={trip.id} />
         <TripFacts trip={trip} />
         {trip.description.trim() !== '' && (
           <Section title="Description">
@@ -78,7 +78,7 @@ function TripPage({ trip }: { trip: Trip }) {
         {trip.photos.length > 0 && <PhotoGrid trip={trip} />}
         <Section title={total > 0 ? `Notes · ${done} of ${total} done` : 'Notes'}>
           {trip.notes.trim() !== '' && <NotesView tripId={trip.id} notes={trip.notes} />}
-          <QuickNote trip={trip} dialogs={dialogs} />
+          <QuickNote trip={trip} />
         </Section>
         <View style={styles.actions}>
           {actions.map(({ label, icon, danger, run }) => (

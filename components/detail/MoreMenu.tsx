@@ -1,10 +1,11 @@
-import { Modal, Pressable, StyleSheet, Text, View } from 'react-native';
+import { Pressable, StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { LucideIcon } from '@/components/icons';
+import { Overlay } from '@/components/shell/Overlay';
+import { shieldSpot } from '@/components/shell/TapShield';
 import { Tappable } from '@/components/Tappable';
 import { cardSurface, centredColumn, color, size, space } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
-import { yieldToScreen } from '@/lib/device/yieldToScreen';
 
 export type TripAction = { label: string; icon: LucideIcon; danger?: boolean; run: () => void };
 
@@ -13,14 +14,17 @@ export function MoreMenu({ actions, onClose }: { actions: TripAction[]; onClose:
   const { top } = useSafeAreaInsets();
   const choose = (action: TripAction): void => {
     onClose();
-    void yieldToScreen().then(action.run);
+    action.run();
   };
   return (
-    <Modal transparent statusBarTranslucent aria-label="More actions" onRequestClose={onClose}>
+    <Overlay label="More actions" onClose={onClose}>
       <Pressable
         role="button"
         aria-label="Close menu"
-        onPress={onClose}
+        onPress={(event) => {
+          shieldSpot(event);
+          onClose();
+        }}
         style={[StyleSheet.absoluteFill, styles.veil]}
       />
       <View style={styles.column}>
@@ -36,7 +40,7 @@ export function MoreMenu({ actions, onClose }: { actions: TripAction[]; onClose:
           })}
         </View>
       </View>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -9,9 +9,10 @@ import { notifyFailure } from '@/components/shell/notify';
 import { type } from '@/constants/typeScale';
 import { useClock } from '@/lib/device/clock';
 import { pinsOf } from '@/lib/rules/map/layout';
+import { addressExtras } from '@/lib/rules/places/address';
 import { mapsLink } from '@/lib/rules/places/mapsLink';
 import type { Place, Trip } from '@/lib/rules/trips/schema';
-import { addressExtras, summarize } from '@/lib/rules/trips/summary';
+import { summarize } from '@/lib/rules/trips/summary';
 
 function Located({ trip, label, lat, lon }: { trip: Trip; label: string; lat: number; lon: number }) {
   const today = useClock((clock) => clock.today);

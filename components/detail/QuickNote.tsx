@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Button } from '@/components/Button';
 import { Field, Input } from '@/components/Field';
 import { NotebookPen } from '@/components/icons';
-import { confirmDiscard, type Dialogs } from '@/components/shell/useDialog';
+import { confirmDiscard } from '@/components/shell/dialogs';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useOneAtATime } from '@/hooks/useOneAtATime';
 import { useClock } from '@/lib/device/clock';
@@ -13,12 +13,12 @@ import { formatDay } from '@/lib/rules/dates/format';
 import { reasonOf } from '@/lib/rules/text/plain';
 import type { Trip } from '@/lib/rules/trips/schema';
 
-type Props = { trip: Trip; dialogs: Dialogs };
+type Props = { trip: Trip };
 
 /** "Add note": a few lines under today's date, kept as a draft until they are saved or discarded. */
-export function QuickNote({ trip: { id, title }, dialogs }: Props) {
+export function QuickNote({ trip: { id, title } }: Props) {
   const heading = useClock(({ today, locale }) => formatDay(today, locale, 'full'));
-  const [text, setText] = useState(() => findDraft('note', id)?.text ?? null);
+  const [text, setText] = useState(() => findDraft({ kind: 'note', tripId: id })?.text ?? null);
   const [error, setError] = useState<string>();
   const once = useOneAtATime();
   useAnnouncement(error);
@@ -27,7 +27,7 @@ export function QuickNote({ trip: { id, title }, dialogs }: Props) {
   const change = (next: string | null): void => {
     setText(next);
     setError(undefined);
-    if (next?.trim()) keepDraft({ kind: 'note', tripId: id, title, text: next });
+    if (next?.trim()) keepDraft({ kind: 'note', tripId: id, title, base: '', text: next });
     else dropDraft({ kind: 'note', tripId: id });
   };
   const save = async (): Promise<void> => {
@@ -41,7 +41,7 @@ export function QuickNote({ trip: { id, title }, dialogs }: Props) {
     }
   };
   const cancel = async (): Promise<void> => {
-    if (!text.trim() || (await confirmDiscard(dialogs, 'Discard this note?'))) change(null);
+    if (!text.trim() || (await confirmDiscard('Discard this note?'))) change(null);
   };
   return (
     <>

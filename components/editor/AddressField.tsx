@@ -1,25 +1,45 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { AddressSheet } from '@/components/address/AddressSheet';
 import { Chip, ChipRow } from '@/components/Chip';
 import { useField } from '@/components/editor/useField';
 import { Field, inputSurface } from '@/components/Field';
 import { ChevronRight, MapPin, Search, X } from '@/components/icons';
+import { showOverlay } from '@/components/shell/overlays';
 import { Tappable } from '@/components/Tappable';
 import { color, space } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
-import { addressExtras } from '@/lib/rules/trips/summary';
+import { fullAddress } from '@/lib/rules/places/address';
+import { type AddressWork, beginAddress, toPinSearch, withoutPin } from '@/lib/rules/places/addressWork';
+import type { Place } from '@/lib/rules/trips/schema';
 
 export function AddressField() {
   const { value: place, onChange, error, anchor } = useField('place');
-  const [query, setQuery] = useState<string | null>(null);
-  const written = place && [place.label, ...addressExtras(place)].join(', ');
+  const work = useField('addressWork');
+  const written = place && fullAddress(place);
+
+  const open = (first: AddressWork): void => {
+    const finish = (chosen?: Place): void => {
+      if (chosen) onChange(chosen);
+      work.onChange(null);
+      close();
+    };
+    const close = showOverlay(() => <AddressSheet first={first} onWork={work.onChange} onFinish={finish} />);
+  };
+  const resumeDraft = useEffectEvent(() => work.value && open(work.value));
+  useEffect(() => void resumeDraft(), []);
+
   return (
-    <Field ref={anchor} label="Address" aside={place?.lat === null ? 'Not on the map' : undefined} error={error}>
+    <Field
+      ref={anchor}
+      label="Address"
+      aside={place ? (place.lat === null ? 'Not on the map' : 'On the map') : undefined}
+      error={error}
+    >
       <Tappable
         aria-label="Address"
         accessibilityHint={written ?? undefined}
-        onPress={() => setQuery('')}
+        onPress={() => open(beginAddress(place))}
         style={[inputSurface, styles.row]}
       >
         <MapPin size={18} color={color.muted} />
@@ -28,20 +48,13 @@ export function AddressField() {
       </Tappable>
       {place && (
         <ChipRow>
-          {place.lat === null && <Chip icon={Search} label="Find on map" onPress={() => setQuery(written)} />}
+          {place.lat === null ? (
+            <Chip icon={Search} label="Find on map" onPress={() => open(toPinSearch(beginAddress(place)))} />
+          ) : (
+            <Chip icon={X} label="Remove pin" onPress={() => onChange(withoutPin(place))} />
+          )}
           <Chip icon={X} label="Remove place" onPress={() => onChange(null)} />
         </ChipRow>
-      )}
-      {query !== null && (
-        <AddressSheet
-          firstQuery={query}
-          present={place}
-          onClose={() => setQuery(null)}
-          onChoose={(chosen) => {
-            onChange(chosen);
-            setQuery(null);
-          }}
-        />
       )}
     </Field>
   );

@@ -11,7 +11,6 @@ import { FormScroll } from '@/components/FormScroll';
 import { Notice } from '@/components/Notice';
 import { SheetFrame } from '@/components/Sheet';
 import { goBack } from '@/components/shell/navigate';
-import { useDialog } from '@/components/shell/useDialog';
 import { color, size, space } from '@/constants/theme';
 import { useOneAtATime } from '@/hooks/useOneAtATime';
 import { announce } from '@/lib/device/announce';
@@ -20,10 +19,11 @@ import { vibrateOnSave } from '@/lib/device/haptics';
 import type { EditorSession } from '@/lib/journal/editorSession';
 import { reasonOf } from '@/lib/rules/text/plain';
 import { formRules, type TripForm } from '@/lib/rules/trips/form';
+import type { Edit } from '@/lib/rules/trips/merge';
 import type { TripFields } from '@/lib/rules/trips/schema';
 
 type Saved = (id: string, fields: TripFields) => void;
-type Props = { session: EditorSession; onSaved: Saved; onAddAnother: Saved };
+type Props = { session: EditorSession; onSaved: Saved; onAddAnother: Saved; onOverfull: (edit: Edit) => void };
 
 /** Fields whose error can be mended from another field. */
 const MENDS: Partial<Record<string, keyof TripForm>> = {
@@ -32,7 +32,7 @@ const MENDS: Partial<Record<string, keyof TripForm>> = {
   typedCompanion: 'companions',
 };
 
-export function EditorForm({ session, onSaved, onAddAnother }: Props) {
+export function EditorForm({ session, onSaved, onAddAnother, onOverfull }: Props) {
   const { today, locale } = useClock();
   const resolver = useMemo(() => zodResolver(formRules(locale, today)), [locale, today]);
   const form = useForm<TripForm, unknown, TripFields>({
@@ -41,8 +41,7 @@ export function EditorForm({ session, onSaved, onAddAnother }: Props) {
     shouldFocusError: false,
   });
   const editor = useMemo((): EditorContext => ({ control: form.control, anchors: new Map() }), [form.control]);
-  const [dialog, dialogs] = useDialog();
-  const finish = useDraftGuard(session, form, dialogs);
+  const finish = useDraftGuard(session, form);
   const once = useOneAtATime();
   const [failure, setFailure] = useState<string>();
   const scroll = useRef<ScrollView>(null);
@@ -71,11 +70,12 @@ export function EditorForm({ session, onSaved, onAddAnother }: Props) {
 
   const submit = (next: Saved): void => {
     const save = async (fields: TripFields): Promise<void> => {
-      const id = await saveSession(session, fields, dialogs);
-      if (!id) return;
+      const { savedId, overfull } = await saveSession(session, fields);
+      if (overfull) onOverfull(overfull);
+      if (!savedId) return;
       finish();
       vibrateOnSave();
-      next(id, fields);
+      next(savedId, fields);
     };
     Keyboard.dismiss();
     setFailure(undefined);
@@ -85,28 +85,20 @@ export function EditorForm({ session, onSaved, onAddAnother }: Props) {
   };
 
   return (
-    <>
-      <SheetFrame
-        title={session.base ? 'Edit trip' : 'New trip'}
-        closeLabel="Cancel"
-        onClose={goBack}
-        covered={dialog !== null}
-      >
-        <FormScroll ref={scroll}>
-          <View ref={content} collapsable={false} style={styles.fields}>
-            <Editor value={editor}>
-              <EditorFields session={session} />
-            </Editor>
-          </View>
-        </FormScroll>
-        <View style={[styles.footer, session.base && styles.lone]}>
-          {failure && <Notice error message={failure} />}
-          <Button kind="primary" label="Save" onPress={() => submit(onSaved)} style={styles.save} />
-          {!session.base && <Button kind="link" label="Save and add another" onPress={() => submit(onAddAnother)} />}
+    <SheetFrame title={session.base ? 'Edit trip' : 'New trip'} closeLabel="Cancel" onClose={goBack}>
+      <FormScroll ref={scroll}>
+        <View ref={content} collapsable={false} style={styles.fields}>
+          <Editor value={editor}>
+            <EditorFields session={session} />
+          </Editor>
         </View>
-      </SheetFrame>
-      {dialog}
-    </>
+      </FormScroll>
+      <View style={[styles.footer, session.base && styles.lone]}>
+        {failure && <Notice error message={failure} />}
+        <Button kind="primary" label="Save" onPress={() => submit(onSaved)} style={styles.save} />
+        {!session.base && <Button kind="link" label="Save and add another" onPress={() => submit(onAddAnother)} />}
+      </View>
+    </SheetFrame>
   );
 }
 

@@ -1,19 +1,30 @@
 import { router, useNavigation } from 'expo-router';
-import { useCallback, useState } from 'react';
-import { Platform } from 'react-native';
+import { useCallback, useReducer } from 'react';
 import { EditorForm } from '@/components/editor/EditorForm';
 import { ErrorScreen } from '@/components/ErrorScreen';
 import { goBack, tripHref } from '@/components/shell/navigate';
 import { notify } from '@/components/shell/notify';
-import { ToastHost } from '@/components/shell/ToastHost';
 import { useLoaded } from '@/hooks/useLoaded';
-import { type EditorRequest, type EditorSession, newTripSession, openSession } from '@/lib/journal/editorSession';
+import {
+  type EditorRequest,
+  type EditorSession,
+  mergedSession,
+  newTripSession,
+  openSession,
+} from '@/lib/journal/editorSession';
 import { followUpForm } from '@/lib/rules/trips/form';
+
+type Sittings = { sitting: number; following?: EditorSession };
+
+const nextSitting = ({ sitting }: Sittings, following: EditorSession): Sittings => ({
+  sitting: sitting + 1,
+  following,
+});
 
 export function EditorScreen({ id, again, start, note }: EditorRequest) {
   const navigation = useNavigation();
   const opened = useLoaded(useCallback(() => openSession({ id, again, start, note }), [id, again, start, note]));
-  const [following, setFollowing] = useState<EditorSession>();
+  const [{ following, sitting }, goOnWith] = useReducer(nextSitting, { sitting: 0 });
   const session = following ?? opened.value;
 
   const showDetail = (savedId: string): void => {
@@ -26,18 +37,18 @@ export function EditorScreen({ id, again, start, note }: EditorRequest) {
     return <ErrorScreen title="This trip is not here" hint={opened.error} action="Back" onAction={goBack} />;
   if (!session) return null;
   return (
-    <>
-      <EditorForm
-        key={session.tripId}
-        session={session}
-        onSaved={showDetail}
-        onAddAnother={(_, fields) => {
-          notify(`Saved "${fields.title}"`);
-          setFollowing(newTripSession(followUpForm(fields)));
-        }}
-      />
-      {/* The app's own toast would be behind this native sheet. */}
-      {Platform.OS === 'ios' && <ToastHost />}
-    </>
+    <EditorForm
+      key={`${session.tripId} ${sitting}`}
+      session={session}
+      onSaved={showDetail}
+      onAddAnother={(_, fields) => {
+        notify(`Saved "${fields.title}"`);
+        goOnWith(newTripSession(followUpForm(fields)));
+      }}
+      onOverfull={(edit) => {
+        notify('Both are here, and are too long together. Shorten them, then save.');
+        goOnWith(mergedSession(session.tripId, edit));
+      }}
+    />
   );
 }

@@ -7,12 +7,13 @@ import { Images } from '@/components/icons';
 import { Notice } from '@/components/Notice';
 import { AccessOffer } from '@/components/photos/AccessOffer';
 import { LibrarySheet } from '@/components/photos/LibrarySheet';
+import { showOverlay } from '@/components/shell/overlays';
 import { LIMITS, TOO_MANY_PHOTOS } from '@/constants/limits';
 import { useOneAtATime } from '@/hooks/useOneAtATime';
 import { usePhotoAccess } from '@/hooks/usePhotoAccess';
 import { photoLibrary } from '@/lib/device/photos/library';
 import { readPhotoAccess, recheckPhotos } from '@/lib/device/photos/state';
-import { canReadPhotos } from '@/lib/device/photos/types';
+import { canReadPhotos, type LibraryGrid } from '@/lib/device/photos/types';
 import { counted, reasonOf } from '@/lib/rules/text/plain';
 import { linkPhotos } from '@/lib/rules/trips/photos';
 
@@ -21,7 +22,6 @@ export function PhotosField() {
   const access = usePhotoAccess();
   const once = useOneAtATime();
   const [tried, setTried] = useState(false);
-  const [browsing, setBrowsing] = useState(false);
   const [problem, setProblem] = useState<string>();
   const { chooser } = photoLibrary;
   const room = LIMITS.photos - photos.length;
@@ -39,13 +39,22 @@ export function PhotosField() {
     setProblem(undefined);
     once(work).catch((failure) => setProblem(`No photos were added. ${reasonOf(failure)}`));
   };
+  const browse = (library: LibraryGrid): void => {
+    const onPick = (uris: string[]): void => {
+      close();
+      attempt(async () => link(await Promise.all(uris.map(library.identify))));
+    };
+    const close = showOverlay((onClose) => (
+      <LibrarySheet library={library} most={room} onPick={onPick} onClose={onClose} />
+    ));
+  };
   const add = async (): Promise<void> => {
     // The system picker takes a limit of 0 to mean no limit.
     if (room <= 0) return setProblem(TOO_MANY_PHOTOS);
     const granted = await readPhotoAccess(access !== 'limited');
     setTried(true);
     if (!canReadPhotos(granted)) return;
-    if (chooser.kind === 'grid') return setBrowsing(true);
+    if (chooser.kind === 'grid') return browse(chooser);
     const { assetIds, skipped } = await chooser.pick(room);
     link(assetIds, skipped);
   };
@@ -61,17 +70,6 @@ export function PhotosField() {
       <Button icon={Images} label="Add photos" onPress={() => attempt(add)} />
       {problem && <Notice error message={problem} />}
       {tried && <AccessOffer access={access} />}
-      {browsing && chooser.kind === 'grid' && (
-        <LibrarySheet
-          library={chooser}
-          most={room}
-          onClose={() => setBrowsing(false)}
-          onPick={(uris) => {
-            setBrowsing(false);
-            attempt(async () => link(await Promise.all(uris.map(chooser.identify))));
-          }}
-        />
-      )}
     </Field>
   );
 }

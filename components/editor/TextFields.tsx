@@ -70,8 +70,8 @@ export function NotesField() {
         }}
       />
       <ChipRow>
-        <Chip icon={HeadingIcon} label="Heading" onPress={() => mark(MARKERS.heading)} />
-        <Chip icon={SquareCheck} label="Checkbox" onPress={() => mark(MARKERS.check)} />
+        <Chip steady icon={HeadingIcon} label="Heading" onPress={() => mark(MARKERS.heading)} />
+        <Chip steady icon={SquareCheck} label="Checkbox" onPress={() => mark(MARKERS.check)} />
       </ChipRow>
     </Field>
   );

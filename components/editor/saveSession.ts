@@ -1,35 +1,41 @@
+import { askAboutClash } from '@/components/editor/askAboutClash';
 import { CircleAlert } from '@/components/icons';
-import type { Dialogs } from '@/components/shell/useDialog';
+import { ask } from '@/components/shell/dialogs';
 import { newId } from '@/lib/device/newId';
-import { saveTrip, StaleTrip } from '@/lib/journal/actions';
+import { FieldClash, type Save, saveTrip } from '@/lib/journal/actions';
+import { TripGone } from '@/lib/journal/change';
 import type { EditorSession } from '@/lib/journal/editorSession';
-import type { TripFields } from '@/lib/rules/trips/schema';
+import { BLANK_FIELDS } from '@/lib/rules/trips/blank';
+import type { Edit } from '@/lib/rules/trips/merge';
+import { checkedFields, type TripFields } from '@/lib/rules/trips/schema';
 
-/** Saves, asking first if the trip has changed or gone meanwhile. Returns the saved id, or null to keep editing. */
-export async function saveSession(
-  { tripId, base }: EditorSession,
-  fields: TripFields,
-  dialogs: Dialogs,
-): Promise<string | null> {
-  const draft = { kind: 'form', tripId } as const;
+/** `overfull` is an edit that holds both sides of a clash and is too long for it. With neither, editing goes on. */
+export type SaveOutcome = { savedId?: string; overfull?: Edit };
+
+async function attempt(save: Save): Promise<SaveOutcome> {
   try {
-    await saveTrip({ id: tripId, fields, base, draft });
-    return tripId;
+    await saveTrip(save);
+    return { savedId: save.id };
   } catch (error) {
-    if (!(error instanceof StaleTrip)) throw error;
-    const answer = await dialogs.ask({
+    if (error instanceof FieldClash) {
+      const edit = await askAboutClash({ base: save.base ?? BLANK_FIELDS, fields: save.fields }, error);
+      if (!edit) return {};
+      return checkedFields.innerType().safeParse(edit.fields).success
+        ? attempt({ ...save, ...edit })
+        : { overfull: edit };
+    }
+    if (!(error instanceof TripGone)) throw error;
+    const answer = await ask({
       icon: CircleAlert,
       title: error.message,
-      message: `That happened after you began this draft. Replace ${error.gone ? 'brings it back with' : 'overwrites it with'} what is here.`,
-      choices: [
-        { label: 'Save as new trip', kind: 'primary' },
-        { label: 'Replace', kind: 'danger' },
-        { label: 'Keep editing' },
-      ],
+      message: 'That happened after you began this draft.',
+      choices: [{ label: 'Save as new trip', kind: 'primary' }, { label: 'Keep editing' }],
     });
-    if (answer === 'Keep editing') return null;
-    const id = answer === 'Replace' ? tripId : newId();
-    await saveTrip({ id, fields, draft });
-    return id;
+    return answer === 'Keep editing' ? {} : attempt({ ...save, id: newId(), base: null });
   }
+}
+
+/** Saves, and asks about whatever stands in the way. */
+export function saveSession({ tripId, base }: EditorSession, fields: TripFields): Promise<SaveOutcome> {
+  return attempt({ id: tripId, fields, base, draft: { kind: 'form', tripId } });
 }

@@ -66,6 +66,7 @@ export function IntroScreen() {
         {CARDS.map((_, index) => (
           <Tappable
             key={index}
+            steady
             aria-label={`Card ${index + 1} of ${CARDS.length}`}
             aria-current={index === shown}
             onPress={() => carousel.current?.scrollTo({ index })}

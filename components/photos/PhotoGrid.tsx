@@ -6,6 +6,7 @@ import { PhotoFace } from '@/components/photos/PhotoFace';
 import { PhotoViewer } from '@/components/photos/PhotoViewer';
 import { Section } from '@/components/Section';
 import { notifyFailure } from '@/components/shell/notify';
+import { showOverlay } from '@/components/shell/overlays';
 import { Tappable } from '@/components/Tappable';
 import { usePhotoAccess } from '@/hooks/usePhotoAccess';
 import { recordPhotoCheck } from '@/lib/journal/actions';
@@ -21,7 +22,6 @@ function MissingHelp() {
 /** Detail's photos. Only those shown are mounted and looked up, a few at first. */
 export function PhotoGrid({ trip: { id, photos } }: { trip: Trip }) {
   const [shown, setShown] = useState(FIRST);
-  const [viewing, setViewing] = useState<number | null>(null);
   const [missing, setMissing] = useState<string[]>([]);
   const onChecked = useCallback(
     (assetId: string, gone: boolean) => {
@@ -41,7 +41,7 @@ export function PhotoGrid({ trip: { id, photos } }: { trip: Trip }) {
           <Tappable
             key={assetId}
             aria-label={`Photo ${isMissing(assetId) ? 'unavailable, ' : ''}${index + 1} of ${photos.length}`}
-            onPress={() => setViewing(index)}
+            onPress={() => showOverlay((close) => <PhotoViewer photos={photos} first={index} onClose={close} />)}
             style={styles.cell}
           >
             <PhotoFace assetId={assetId} onChecked={onChecked} />
@@ -50,7 +50,6 @@ export function PhotoGrid({ trip: { id, photos } }: { trip: Trip }) {
       </View>
       {photos.length > shown && <Button label="Show more photos" onPress={() => setShown(shown + MORE)} />}
       {photos.some(({ assetId }) => isMissing(assetId)) && <MissingHelp />}
-      {viewing !== null && <PhotoViewer photos={photos} first={viewing} onClose={() => setViewing(null)} />}
     </Section>
   );
 }

@@ -1,12 +1,13 @@
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
-import { Modal, StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ChevronLeft, ChevronRight, X } from '@/components/icons';
 import { PhotoFace } from '@/components/photos/PhotoFace';
 import { ZoomFrame } from '@/components/photos/ZoomFrame';
 import { RoundButton } from '@/components/RoundButton';
+import { Overlay } from '@/components/shell/Overlay';
 import { color, space } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
 import type { PhotoLink } from '@/lib/rules/trips/schema';
@@ -21,7 +22,7 @@ export function PhotoViewer({ photos, first, onClose }: Props) {
   const turn = (step: number): void => setIndex(Math.max(0, Math.min(last, index + step)));
   const { assetId } = photos[index];
   return (
-    <Modal aria-label="Photo viewer" statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+    <Overlay label="Photo viewer" onClose={onClose}>
       <StatusBar style="light" />
       <GestureHandlerRootView style={[styles.dark, { paddingTop: top, paddingBottom: bottom }]}>
         <View style={[styles.bar, styles.closeBar]}>
@@ -31,12 +32,24 @@ export function PhotoViewer({ photos, first, onClose }: Props) {
           <PhotoFace whole assetId={assetId} />
         </ZoomFrame>
         <View style={styles.bar}>
-          <RoundButton label="Previous photo" icon={ChevronLeft} disabled={index === 0} onPress={() => turn(-1)} />
+          <RoundButton
+            steady
+            label="Previous photo"
+            icon={ChevronLeft}
+            disabled={index === 0}
+            onPress={() => turn(-1)}
+          />
           <Text aria-live="polite" style={[type.button, styles.count]}>{`${index + 1} of ${photos.length}`}</Text>
-          <RoundButton label="Next photo" icon={ChevronRight} disabled={index === last} onPress={() => turn(1)} />
+          <RoundButton
+            steady
+            label="Next photo"
+            icon={ChevronRight}
+            disabled={index === last}
+            onPress={() => turn(1)}
+          />
         </View>
       </GestureHandlerRootView>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -2,12 +2,11 @@ import { FileUp } from '@/components/icons';
 import { OptionRow } from '@/components/OptionRow';
 import { runRestore } from '@/components/restore/runRestore';
 import { notifyFailure } from '@/components/shell/notify';
-import type { Dialogs } from '@/components/shell/useDialog';
 import { chooseFile } from '@/lib/device/files/transfer';
 
-export function FromFileRow({ dialogs }: { dialogs: Dialogs }) {
+export function FromFileRow() {
   const choose = (): Promise<void | null> =>
-    chooseFile().then((read) => read && runRestore(read, dialogs), notifyFailure('The file could not be opened'));
+    chooseFile().then((read) => read && runRestore(read), notifyFailure('The file could not be opened'));
   return (
     <OptionRow
       byLabel

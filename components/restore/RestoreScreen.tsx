@@ -10,7 +10,6 @@ import { FromFileRow } from '@/components/restore/FromFileRow';
 import { runRestore } from '@/components/restore/runRestore';
 import { Card, Section } from '@/components/Section';
 import { notifyFailure } from '@/components/shell/notify';
-import { type Dialogs, useDialog } from '@/components/shell/useDialog';
 import { space } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
 import { useLoaded } from '@/hooks/useLoaded';
@@ -20,9 +19,9 @@ import { useClock } from '@/lib/device/clock';
 import { formatMoment } from '@/lib/rules/dates/format';
 import { counted } from '@/lib/rules/text/plain';
 
-type ListProps = { title: string; sources: RestoreSource[]; testID: string; dialogs: Dialogs };
+type ListProps = { title: string; sources: RestoreSource[]; testID: string };
 
-function SourceList({ title, sources, testID, dialogs }: ListProps) {
+function SourceList({ title, sources, testID }: ListProps) {
   const { locale, zone } = useClock();
   if (sources.length === 0) return null;
   return (
@@ -34,7 +33,7 @@ function SourceList({ title, sources, testID, dialogs }: ListProps) {
           icon={HistoryIcon}
           label={facts ? formatMoment(facts.exportedAt, locale, zone) : name}
           hint={facts ? counted(facts.trips, 'trip') : 'Not named by this app'}
-          onPress={() => runRestore(read, dialogs)}
+          onPress={() => runRestore(read)}
         />
       ))}
     </Section>
@@ -43,7 +42,6 @@ function SourceList({ title, sources, testID, dialogs }: ListProps) {
 
 export function RestoreScreen() {
   const { bottom } = useSafeAreaInsets();
-  const [dialog, dialogs] = useDialog();
   const [looks, setLooks] = useState(0);
   const lookAgain = (): void => setLooks(looks + 1);
   // eslint-disable-next-line react-hooks/exhaustive-deps -- each look lists the folder anew
@@ -52,7 +50,7 @@ export function RestoreScreen() {
   const none = backups.error ?? (backups.value?.length === 0 && destination.words.empty);
 
   return (
-    <InnerPage title="Restore" dialog={dialog}>
+    <InnerPage title="Restore">
       <ScrollView contentContainerStyle={[pageContent, { paddingBottom: bottom + space.xl }]}>
         {!backups.current && <Text style={[type.caption, styles.centred]}>Looking for backups…</Text>}
         {backups.current && none && (
@@ -60,8 +58,8 @@ export function RestoreScreen() {
             <Button label="Look again" onPress={lookAgain} />
           </Notice>
         )}
-        <SourceList title="Backups" sources={backups.value ?? []} testID="backup-row" dialogs={dialogs} />
-        <SourceList title="Before restore" sources={copies.value ?? []} testID="copy-row" dialogs={dialogs} />
+        <SourceList title="Backups" sources={backups.value ?? []} testID="backup-row" />
+        <SourceList title="Before restore" sources={copies.value ?? []} testID="copy-row" />
         {copies.error && <Notice error message={`The "Before restore" copies could not be listed. ${copies.error}`} />}
         <Card flush>
           {destination.choose && (
@@ -72,7 +70,7 @@ export function RestoreScreen() {
               onPress={() => destination.choose?.().then(lookAgain, notifyFailure('The folder could not be chosen'))}
             />
           )}
-          <FromFileRow dialogs={dialogs} />
+          <FromFileRow />
         </Card>
       </ScrollView>
     </InnerPage>

@@ -6,8 +6,8 @@ import { Notice } from '@/components/Notice';
 import { OptionRow } from '@/components/OptionRow';
 import { Section } from '@/components/Section';
 import { SwitchRow } from '@/components/settings/SwitchRow';
+import { ask } from '@/components/shell/dialogs';
 import { notify } from '@/components/shell/notify';
-import type { Dialogs } from '@/components/shell/useDialog';
 import { space } from '@/constants/theme';
 import { backUpNow, refreshUpload, turnBackupOff, turnBackupOn, useBackupStatus } from '@/lib/backup/service';
 import { destination } from '@/lib/device/backupFolder/destination';
@@ -20,9 +20,9 @@ const UPLOAD_CHECK_MS = 5000;
 
 const openRestore = (): void => router.navigate('/restore');
 
-async function turnOn(dialogs: Dialogs): Promise<void> {
+async function turnOn(): Promise<void> {
   if (!(await turnBackupOn()).othersFound) return;
-  const answer = await dialogs.ask({
+  const answer = await ask({
     icon: HistoryIcon,
     title: 'There are backups here already',
     message: 'You can bring one back before you go on. New backups never remove them.',
@@ -37,7 +37,7 @@ async function backUpByHand(): Promise<void> {
   else if (outcome !== undefined) notify(`Backed up ${counted(outcome, 'trip')}`);
 }
 
-export function BackupCard({ dialogs }: { dialogs: Dialogs }) {
+export function BackupCard() {
   const on = usePreferences((preferences) => preferences.backupEnabled);
   const lastAt = usePreferences((preferences) => preferences.lastBackupAt);
   const { locale, zone } = useClock();
@@ -64,7 +64,7 @@ export function BackupCard({ dialogs }: { dialogs: Dialogs }) {
         label="Backup"
         hint={destination.words.about}
         on={on}
-        onChange={(wanted) => (wanted ? turnOn(dialogs) : turnBackupOff())}
+        onChange={(wanted) => (wanted ? turnOn() : turnBackupOff())}
       />
       {(trouble || !on) && (
         <View style={styles.notices}>

@@ -9,36 +9,32 @@ import { BackupCard } from '@/components/settings/BackupCard';
 import { PalettePicker } from '@/components/settings/PalettePicker';
 import { PermissionsCard } from '@/components/settings/PermissionsCard';
 import { PrivacyCard } from '@/components/settings/PrivacyCard';
+import { withProgress } from '@/components/shell/dialogs';
 import { notifyFailure } from '@/components/shell/notify';
-import { type Dialogs, useDialog } from '@/components/shell/useDialog';
 import { type } from '@/constants/typeScale';
 import { useTabBarSpace } from '@/hooks/useTabBarSpace';
-import { prepareExport } from '@/lib/backup/restore';
+import { exportJournal } from '@/lib/backup/restore';
 
-function exportJournal(dialogs: Dialogs): void {
-  prepareExport(dialogs.wait(ShareIcon, 'Preparing your export'))
-    .finally(dialogs.close)
-    .then((share) => share())
-    .catch(notifyFailure('The journal was not exported'));
+function runExport(): void {
+  withProgress(ShareIcon, 'Preparing your export', exportJournal).catch(notifyFailure('The journal was not exported'));
 }
 
 export function SettingsScreen() {
-  const [dialog, dialogs] = useDialog();
   const { overBar } = useTabBarSpace();
   return (
-    <TabPage title="Settings" dialog={dialog}>
+    <TabPage title="Settings">
       <ScrollView contentContainerStyle={[pageContent, { paddingBottom: overBar }]}>
         <PalettePicker />
-        <BackupCard dialogs={dialogs} />
+        <BackupCard />
         <Section flush title="Files">
           <OptionRow
             byLabel
             icon={ShareIcon}
             label="Export journal"
             hint="One file with every trip, yours to keep"
-            onPress={() => exportJournal(dialogs)}
+            onPress={runExport}
           />
-          <FromFileRow dialogs={dialogs} />
+          <FromFileRow />
         </Section>
         <PermissionsCard />
         <PrivacyCard />

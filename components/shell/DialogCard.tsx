@@ -1,7 +1,9 @@
-import { Modal, ScrollView, StyleSheet, Text, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, Text, View } from 'react-native';
 import { Button, type ButtonKind } from '@/components/Button';
 import type { LucideIcon } from '@/components/icons';
 import { IconWell } from '@/components/IconWell';
+import { Overlay } from '@/components/shell/Overlay';
 import { cardSurface, color, corner, space } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
 import { usePalette } from '@/hooks/usePalette';
@@ -12,18 +14,16 @@ export type DialogContent<Label extends string = string> = {
   message?: string;
   /** The last one is the safe way out, which the system's back action also takes. */
   choices: readonly { label: Label; kind?: ButtonKind }[];
-  /** From 0 to 1, for work that the user has to wait for. */
-  progress?: number;
+  children?: ReactNode;
 };
 
-type Props = DialogContent & { onChoose: (label: string) => void };
+type Props<Label extends string> = DialogContent<Label> & { onChoose?: (label: Label) => void };
 
-export function DialogCard({ icon, title, message, choices, progress, onChoose }: Props) {
+export function DialogCard<Label extends string>({ icon, title, message, choices, children, onChoose }: Props<Label>) {
   const { strong, tint } = usePalette();
-  const percent = Math.round((progress ?? 0) * 100);
   const wayOut = choices.at(-1);
   return (
-    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={() => wayOut && onChoose(wayOut.label)}>
+    <Overlay label={title} onClose={() => wayOut && onChoose?.(wayOut.label)}>
       <ScrollView style={styles.scrim} contentContainerStyle={styles.centre}>
         <View style={styles.card}>
           <IconWell icon={icon} side={48} ink={strong} ground={tint} />
@@ -35,27 +35,15 @@ export function DialogCard({ icon, title, message, choices, progress, onChoose }
               {message}
             </Text>
           )}
-          {progress !== undefined && (
-            <View
-              accessible
-              role="progressbar"
-              aria-label={title}
-              aria-valuenow={percent}
-              aria-valuemin={0}
-              aria-valuemax={100}
-              style={styles.track}
-            >
-              <View style={[styles.bar, { width: `${Math.max(4, percent)}%`, backgroundColor: strong }]} />
-            </View>
-          )}
+          {children}
           <View style={styles.choices}>
             {choices.map(({ label, kind }) => (
-              <Button key={label} label={label} kind={kind} onPress={() => onChoose(label)} />
+              <Button key={label} label={label} kind={kind} onPress={() => onChoose?.(label)} />
             ))}
           </View>
         </View>
       </ScrollView>
-    </Modal>
+    </Overlay>
   );
 }
 
@@ -73,6 +61,4 @@ const styles = StyleSheet.create({
   },
   words: { textAlign: 'center', alignSelf: 'stretch' },
   choices: { alignSelf: 'stretch', gap: space.sm },
-  track: { alignSelf: 'stretch', height: 8, borderRadius: corner.pill, backgroundColor: color.well },
-  bar: { height: 8, borderRadius: corner.pill },
 });

@@ -2,6 +2,10 @@ import { useFonts } from 'expo-font';
 import { SplashScreen } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 import { Platform } from 'react-native';
+import { CentredPage } from '@/components/CentredPage';
+import { EmptyCard } from '@/components/EmptyCard';
+import { BookOpen } from '@/components/icons';
+import { ProgressTrack } from '@/components/ProgressTrack';
 import { JournalFailure } from '@/components/shell/JournalFailure';
 import { FONT_FILES } from '@/constants/typeScale';
 import { usePreferences } from '@/lib/device/preferences';
@@ -17,12 +21,21 @@ export function LaunchGate({ children }: { children: ReactNode }) {
   const fontsSettled = Platform.OS === 'web' || fontsLoaded || fontError !== null;
   const ready = usePreferences((preferences) => preferences.ready) && fontsSettled;
   const failure = useJournal((journal) => journal.failure);
-  const opened = useJournal((journal) => journal.loaded !== 'none') || failure !== null;
+  const preparing = useJournal((journal) => journal.preparing);
+  const opened = useJournal((journal) => journal.loaded !== 'none') || failure !== null || preparing !== null;
 
   useEffect(() => {
     if (ready && opened) void SplashScreen.hideAsync();
   }, [ready, opened]);
 
   if (!ready) return null;
-  return failure ? <JournalFailure {...failure} /> : children;
+  if (failure) return <JournalFailure {...failure} />;
+  if (preparing === null) return children;
+  return (
+    <CentredPage>
+      <EmptyCard icon={BookOpen} title="Updating your journal" hint="This happens once after an update.">
+        <ProgressTrack label="Updating your journal" fraction={preparing} />
+      </EmptyCard>
+    </CentredPage>
+  );
 }

@@ -1,49 +1,67 @@
-import { useEffect } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
-import { notifyFailure, type ToastAction } from '@/components/shell/notify';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { notifyFailure } from '@/components/shell/notify';
+import { useUndoOffers, withdrawUndoOffers } from '@/components/shell/undoOffers';
 import { Tappable } from '@/components/Tappable';
 import { color, corner, size, space } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
 import { useTabBarSpace } from '@/hooks/useTabBarSpace';
 import { useFailure } from '@/lib/device/failures';
+import { useJournal } from '@/lib/journal/store';
 
-function Note({ isVisible, text1, text2, hide, props: { action } }: ToastConfigParams<{ action?: ToastAction }>) {
-  // The library only slides a toast away, which would leave its button for keyboards and screen readers to find.
-  if (!isVisible) return null;
-  const act = (): void => {
-    hide();
-    action?.run();
-  };
+type NoteProps = { message?: string; detail?: string; raisedBy?: number; children?: ReactNode };
+
+function Note({ message, detail, raisedBy, children }: NoteProps) {
   return (
-    <View style={[styles.toast, !action && styles.untouchable]}>
+    <View style={[styles.toast, { marginBottom: raisedBy }]}>
       <View role="alert" aria-live="polite" style={styles.words}>
-        <Text style={[type.strong, styles.ink]}>{text1}</Text>
-        {text2 && <Text style={[type.caption, styles.ink]}>{text2}</Text>}
+        <Text style={[type.strong, styles.ink]}>{message}</Text>
+        {Boolean(detail) && <Text style={[type.caption, styles.ink]}>{detail}</Text>}
       </View>
-      {action && (
-        <Tappable onPress={act} style={styles.action}>
-          <Text style={[type.button, styles.ink, styles.underlined]}>{action.label}</Text>
-        </Tappable>
-      )}
+      {children}
     </View>
   );
 }
 
-/** "success" is the library's default kind, and the only one used. */
-const config: ToastConfig = { success: Note };
-
+/** Offers to undo stand apart from the library's one toast, which the next replaces and whose swipe steals taps. */
 export function ToastHost() {
+  const bottom = useTabBarSpace().overPlus;
+  const { offers } = useUndoOffers();
   const { failure } = useFailure();
+  const restores = useJournal((journal) => journal.restores);
+  const [height, setHeight] = useState(0);
+
   useEffect(() => {
     if (!failure) return;
     notifyFailure(failure.what)(failure.error);
     useFailure.setState({ failure: null });
   }, [failure]);
-  return <Toast config={config} position="bottom" bottomOffset={useTabBarSpace().overPlus} />;
+  // What an offer would undo happened to another journal.
+  useEffect(() => withdrawUndoOffers, [restores]);
+
+  // "success" is the library's default kind. It only slides a toast away, where screen readers would still find it.
+  const config: ToastConfig = {
+    success: ({ isVisible, text1, text2 }) => isVisible && <Note message={text1} detail={text2} raisedBy={height} />,
+  };
+  return (
+    <>
+      <View onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)} style={[styles.offers, { bottom }]}>
+        {offers.map(({ id, what, subject, take }) => (
+          <Note key={id} message={what} detail={subject}>
+            <Tappable accessibilityHint={`${what}: ${subject}`} onPress={take} style={styles.action}>
+              <Text style={[type.button, styles.ink, styles.underlined]}>Undo</Text>
+            </Tappable>
+          </Note>
+        ))}
+      </View>
+      <Toast config={config} position="bottom" bottomOffset={bottom} />
+    </>
+  );
 }
 
 const styles = StyleSheet.create({
+  offers: { position: 'absolute', left: 0, right: 0, alignItems: 'center', pointerEvents: 'box-none' },
   toast: {
     width: '90%',
     maxWidth: 420,
@@ -51,10 +69,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: space.lg,
     borderRadius: corner.lg,
+    marginTop: space.xs,
     backgroundColor: color.night,
+    pointerEvents: 'box-none',
   },
-  untouchable: { pointerEvents: 'none' },
-  words: { flex: 1, gap: 2, paddingVertical: space.md },
+  words: { flex: 1, gap: 2, paddingVertical: space.md, pointerEvents: 'none' },
   ink: { color: color.onDark },
   underlined: { textDecorationLine: 'underline' },
   action: { minHeight: size.touch, justifyContent: 'center', paddingLeft: space.lg },

@@ -1,13 +1,16 @@
 import { Platform } from 'react-native';
 
-type Guard = { applies: () => boolean; onBack: () => void };
+type Guard = { applies: () => boolean; onBack: () => void; overlay?: boolean };
 
-let guard: Guard | undefined;
+/** The topmost overlay's first, and a screen's last. */
+let guards: Guard[] = [];
 
 /** Takes over the browser's Back for as long as the guard applies. Returns how to let go. */
-export function guardBrowserBack(next: Guard): () => void {
-  guard = next;
-  return () => (guard = undefined);
+export function guardBrowserBack(guard: Guard): () => void {
+  guards = guard.overlay ? [guard, ...guards] : [...guards, guard];
+  return () => {
+    guards = guards.filter((other) => other !== guard);
+  };
 }
 
 /**
@@ -16,12 +19,13 @@ export function guardBrowserBack(next: Guard): () => void {
  */
 export function watchBrowserBack(): void {
   if (Platform.OS !== 'web') return;
-  let returning = false;
+  let returningTo: Guard | undefined;
   window.addEventListener('popstate', (event) => {
-    if (!guard?.applies()) return;
+    const guard = returningTo ?? guards.find(({ applies }) => applies());
+    if (!guard) return;
     event.stopImmediatePropagation();
-    returning = !returning;
-    if (returning) history.forward();
+    returningTo = returningTo ? undefined : guard;
+    if (returningTo) history.forward();
     else guard.onBack();
   });
 }

@@ -16,6 +16,11 @@ export function openTrip(id: string): void {
   router.navigate(tripHref(id));
 }
 
+export function showTrips(): void {
+  if (router.canDismiss()) router.dismissAll();
+  router.navigate('/');
+}
+
 /** A screen opened from a link may have nothing behind it. */
 export function goBack(): void {
   if (router.canGoBack()) router.back();

@@ -2,12 +2,13 @@ import { StyleSheet, Text, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Section';
 import { openEditor, openTrip } from '@/components/shell/navigate';
-import { notify, notifyFailure } from '@/components/shell/notify';
+import { notifyFailure } from '@/components/shell/notify';
+import { offerUndo } from '@/components/shell/undoOffers';
 import { space } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
-import type { Draft } from '@/lib/db/draftRows';
+import type { Draft } from '@/lib/formats/draft';
 import { loadTrip } from '@/lib/journal/actions';
-import { dropDraft, flushDrafts, keepDraft } from '@/lib/journal/drafts';
+import { dropDraft, findDraft, flushDrafts, keepDraft, nameOfDraft } from '@/lib/journal/drafts';
 import { useJournal } from '@/lib/journal/store';
 
 async function resume({ kind, tripId }: Draft): Promise<void> {
@@ -18,24 +19,25 @@ async function resume({ kind, tripId }: Draft): Promise<void> {
 
 function discard(draft: Draft): void {
   dropDraft(draft);
-  const run = (): void => {
+  offerUndo('Draft discarded', describe(draft)[1], async () => {
+    if (findDraft(draft)) throw new Error('There is a newer draft in its place');
     keepDraft(draft);
     flushDrafts();
-  };
-  notify('Draft discarded', { label: 'Undo', run });
+  });
 }
 
 function describe(draft: Draft): [what: string, title: string] {
-  if (draft.kind === 'note') return ['Unsaved note', draft.title];
+  if (draft.kind !== 'form') return ['Unsaved note', draft.title];
   return [draft.base ? 'Unsaved changes' : 'Unsaved new trip', draft.form.title.trim() || 'Untitled'];
 }
 
-/** Every piece of unsaved work, above the list. */
-export function DraftOffers() {
-  return useJournal((journal) => journal.drafts).map((draft) => {
+/** Every piece of unsaved work, or those of one trip. */
+export function DraftOffers({ tripId }: { tripId?: string }) {
+  const drafts = useJournal((journal) => journal.drafts).filter((draft) => !tripId || draft.tripId === tripId);
+  return drafts.map((draft) => {
     const [what, title] = describe(draft);
     return (
-      <Card key={draft.kind + draft.tripId} style={styles.card}>
+      <Card key={nameOfDraft(draft)} style={styles.card}>
         <View>
           <Text style={type.label}>{what}</Text>
           <Text numberOfLines={2} style={type.strong}>

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
+import { LIMITS } from '@/constants/limits';
 import { backUp } from '@/lib/backup/backUp';
-import { parseBackup } from '@/lib/backup/format';
+import { parseBackup } from '@/lib/backup/parseBackup';
 import { pruneCopies, replaceJournal } from '@/lib/backup/replaceJournal';
 import { takeSnapshot } from '@/lib/backup/snapshot';
 import { recordChange } from '@/lib/db/backupCounters';
@@ -8,7 +9,8 @@ import { eraseTrip } from '@/lib/db/tripRows';
 import { outsideData } from '@/test/outside';
 import { aPlace, aTrip, backupText, databaseWith, linksTo, memoryFolder, someTrips } from '@/test/trips';
 
-const exported = async (database) => JSON.parse((await takeSnapshot(database)).parts.join('')).trips;
+const fileOf = async (database) => (await takeSnapshot(database)).parts.join('');
+const exported = async (database) => parseBackup(await fileOf(database));
 const rome = aTrip({ title: 'Rome' });
 const withTrip = (fields) => backupText([aTrip(), { ...rome, ...fields }]);
 
@@ -19,7 +21,7 @@ test.each([
   ['[]', '[]', 'no valid schemaVersion'],
   ['null', 'null', 'no valid schemaVersion'],
   ['without trips', '{"schemaVersion":1}', 'no list of trips'],
-  ['newer', backupText('anything', { schemaVersion: 2 }), 'Update the app to restore this backup'],
+  ['newer', backupText('anything', { schemaVersion: 3 }), 'Update the app to restore this backup'],
   ['with a duplicate id', backupText([rome, aTrip(), rome]), 'Trip 3 ("Rome"), id: Duplicate of trip 1'],
   [
     'with an impossible date',
@@ -36,9 +38,30 @@ test.each([
     'photos: A trip holds at most 200',
   ],
   ['with a photo that is no link', withTrip({ photos: [{ assetId: 7 }] }), 'Trip 2 ("Rome"), photos'],
+  [
+    'with a photo identifier that is empty once cleaned',
+    withTrip({ photos: linksTo(['\0']) }),
+    'photos.0.assetId: Give',
+  ],
+  ['with an endless photo identifier', withTrip({ photos: linksTo(['x'.repeat(1025)]) }), 'at most 1,024 characters'],
+  [
+    'with a day twice',
+    withTrip({ days: Array(2).fill({ date: '2020-05-01', plan: 'Go' }) }),
+    '2020-05-01 is listed twice',
+  ],
   ['with a number for a trip', backupText([7]), 'Trip 1 is not a trip'],
 ])('a file that is %s is refused', async (_, text, cause) => {
   await expect(parseBackup(text)).rejects.toThrow(cause);
+});
+
+test('a file that would be too large once it is written in full is refused', async () => {
+  const limit = jest.replaceProperty(LIMITS, 'backupBytes', 2000);
+  const terse = backupText(
+    [...'abcdefghij'].map((id) => ({ id, title: id, startDate: '2020-01-01', endDate: '2020-01-01' })),
+  );
+  expect(terse.length).toBeLessThan(1000);
+  await expect(parseBackup(terse)).rejects.toThrow('at most 64 MiB');
+  limit.restore();
 });
 
 test('a file that went through an editor restores the same', async () => {
@@ -62,7 +85,7 @@ const real = outsideData('real-trips.backup.json');
   const { database } = await databaseWith(someTrips(3));
   await replaceJournal(database, memoryFolder(), await parseBackup(text));
   expect(await exported(database)).toHaveLength(120);
-  expect(await exported(database)).toEqual(JSON.parse(text).trips);
+  expect(JSON.parse(await fileOf(database)).trips).toEqual(JSON.parse(text).trips);
 });
 
 test('a failure at any one step of a restore leaves the old journal whole', async () => {
@@ -104,12 +127,17 @@ test('a snapshot that is overtaken by a change holds the journal after it', asyn
   const { parts } = await takeSnapshot(database, () => {
     changed ||= database.write((sql) => eraseTrip(sql, trips[0].id).then(() => recordChange(sql)));
   });
-  expect(JSON.parse(parts.join('')).trips).toEqual(trips.slice(1));
+  expect(await parseBackup(parts.join(''))).toEqual(trips.slice(1));
 });
 
 test.each([
   ['holds a trip that Restore would refuse', "UPDATE trips SET title = ''", 'title: Enter a title'],
-  ['would pass 64 MiB', "UPDATE trips SET notes = printf('%.*c', 68000000, 'x')", 'at most 64 MiB'],
+  [
+    'would pass 64 MiB',
+    `WITH RECURSIVE days (n) AS (SELECT 1 UNION SELECT n + 1 FROM days LIMIT 1200), text (long) AS (SELECT printf('%.*c', 10000, '語'))
+    INSERT INTO trip_days SELECT id, date(2450000 + n), long, long FROM trips, days, text`,
+    'at most 64 MiB',
+  ],
 ])('a backup that %s fails and prunes nothing', async (_, damage, cause) => {
   const { raw, database } = await databaseWith(someTrips(1));
   const folder = memoryFolder();

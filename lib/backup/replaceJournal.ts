@@ -7,7 +7,7 @@ import { eraseAllTrips, insertTrips } from '@/lib/db/tripRows';
 import type { BackupFolder } from '@/lib/device/backupFolder/types';
 import { inBatches, type Progress } from '@/lib/rules/queue';
 import { reasonOf } from '@/lib/rules/text/plain';
-import type { Trip } from '@/lib/rules/trips/schema';
+import type { WholeTrip } from '@/lib/rules/trips/schema';
 
 const BATCH = 250;
 
@@ -15,7 +15,7 @@ const BATCH = 250;
 export async function replaceJournal(
   database: Database,
   copies: BackupFolder,
-  trips: Trip[],
+  trips: WholeTrip[],
   onProgress?: Progress,
 ): Promise<void> {
   const { revision, trips: present } = await database.read(readCounters);

@@ -10,7 +10,7 @@ import { shareFile } from '@/lib/device/files/transfer';
 import { type BackupName, nameBackup, readBackupName } from '@/lib/formats/backup/names';
 import { journalDatabase, reloadAfterRestore } from '@/lib/journal/store';
 import type { Progress } from '@/lib/rules/queue';
-import type { Trip } from '@/lib/rules/trips/schema';
+import type { WholeTrip } from '@/lib/rules/trips/schema';
 
 /** A file that can be restored. One that the app did not name has no `facts` until it is opened. */
 export type RestoreSource = { name: string; facts: BackupName | null; read: () => Promise<string> };
@@ -34,7 +34,7 @@ export async function countStoredTrips(): Promise<number> {
 }
 
 /** Puts checked trips in place of the journal. */
-export function restoreTrips(trips: Trip[], onProgress: Progress): Promise<void> {
+export function restoreTrips(trips: WholeTrip[], onProgress: Progress): Promise<void> {
   return inTurn(async () => {
     await replaceJournal(journalDatabase(), copies, trips, onProgress);
     await reloadAfterRestore();
@@ -42,8 +42,7 @@ export function restoreTrips(trips: Trip[], onProgress: Progress): Promise<void>
   });
 }
 
-/** Prepares the export, and returns the step that hands it over: iOS shows no share sheet on top of a dialog. */
-export async function prepareExport(onProgress: Progress): Promise<() => Promise<void>> {
+export async function exportJournal(onProgress: Progress): Promise<void> {
   const { parts, exportedAt, counters } = await takeSnapshot(journalDatabase(), onProgress);
-  return () => shareFile(nameBackup(exportedAt, counters.trips), parts);
+  await shareFile(nameBackup(exportedAt, counters.trips), parts);
 }

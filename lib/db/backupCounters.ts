@@ -1,4 +1,4 @@
-import { selectJson, type Sql } from '@/lib/db/database';
+import { selectJson, type Sql } from '@/lib/db/sql';
 
 /** What backup knows of this install. It is in the database so that it changes in the same transaction as the trips. */
 export type BackupCounters = {
@@ -15,30 +15,30 @@ export function readCounters(sql: Sql): Promise<BackupCounters> {
   return selectJson(
     sql,
     `SELECT json_object('installId', install_id, 'revision', revision, 'backedUpRevision', backed_up_revision,
-      'restoreMarks', json(restore_marks), 'trips', (SELECT count(*) FROM trips)) FROM ledger`,
+      'restoreMarks', json(restore_marks), 'trips', (SELECT count(*) FROM trips)) FROM backup_counters`,
   );
 }
 
 export function readRevision(sql: Sql): Promise<number> {
-  return selectJson(sql, 'SELECT revision FROM ledger');
+  return selectJson(sql, 'SELECT revision FROM backup_counters');
 }
 
 export function recordChange(sql: Sql): Promise<void> {
-  return sql.execAsync('UPDATE ledger SET revision = revision + 1');
+  return sql.execAsync('UPDATE backup_counters SET revision = revision + 1');
 }
 
 export function recordRestore(sql: Sql): Promise<void> {
   return sql.execAsync(
-    `UPDATE ledger SET revision = revision + 1, restore_marks = json_insert(restore_marks, '$[#]', last_sequence)`,
+    `UPDATE backup_counters SET revision = revision + 1, restore_marks = json_insert(restore_marks, '$[#]', last_sequence)`,
   );
 }
 
 export async function recordBackup(sql: Sql, revision: number | null): Promise<void> {
-  await sql.runAsync('UPDATE ledger SET backed_up_revision = ?', [revision]);
+  await sql.runAsync('UPDATE backup_counters SET backed_up_revision = ?', [revision]);
 }
 
 /** The next file number. It is stored before the file is written, so no number is ever used twice. */
 export async function takeSequence(sql: Sql): Promise<number> {
-  await sql.execAsync('UPDATE ledger SET last_sequence = last_sequence + 1');
-  return selectJson(sql, 'SELECT last_sequence FROM ledger');
+  await sql.execAsync('UPDATE backup_counters SET last_sequence = last_sequence + 1');
+  return selectJson(sql, 'SELECT last_sequence FROM backup_counters');
 }

@@ -1,5 +1,5 @@
 import { createDatabase, NewerDatabase } from '@/lib/db/database';
-import { eraseTrip, readTrip, writeTrip } from '@/lib/db/tripRows';
+import { eraseTrip, readWholeTrip, writeTrip } from '@/lib/db/tripRows';
 import { connectTo, newDatabase, rows } from '@/test/fakes/sqlite';
 import { aPlace, aTrip, databaseWith, linksTo } from '@/test/trips';
 
@@ -26,10 +26,7 @@ test('text stays text, and numbers come back digit for digit', async () => {
     photos: linksTo(['12', '{}']),
   });
   const { database } = await databaseWith([trip]);
-  expect(await database.read((sql) => readTrip(sql, trip.id))).toEqual({
-    ...trip,
-    place: { ...trip.place, tripId: trip.id },
-  });
+  expect(await database.read((sql) => readWholeTrip(sql, trip.id))).toEqual(trip);
 });
 
 test('a photo link has a UUID, which it keeps when the trip is saved again', async () => {

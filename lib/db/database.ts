@@ -1,9 +1,8 @@
-import type { SQLiteDatabase } from 'expo-sqlite';
-import { MIGRATIONS } from '@/lib/db/migrations';
-import { createQueue } from '@/lib/rules/queue';
-
-export type Sql = Pick<SQLiteDatabase, 'execAsync' | 'runAsync' | 'getFirstAsync'>;
-type Work<T> = (sql: Sql) => Promise<T>;
+import { toVersion1 } from '@/lib/db/migrations/toVersion1';
+import { toVersion2 } from '@/lib/db/migrations/toVersion2';
+import { rebuildCache } from '@/lib/db/rebuildCache';
+import { type Sql, transaction, type Work } from '@/lib/db/sql';
+import { createQueue, type Progress } from '@/lib/rules/queue';
 
 /** One connection behind one queue. expo-sqlite's own transaction helpers let other queries join in or roll back. */
 export type Database = {
@@ -20,41 +19,29 @@ const PRAGMAS = `
   PRAGMA temp_store = MEMORY;
   PRAGMA cache_size = -32000;`;
 
-async function transaction<T>(sql: Sql, work: Work<T>): Promise<T> {
-  await sql.execAsync('BEGIN IMMEDIATE');
-  try {
-    const result = await work(sql);
-    await sql.execAsync('COMMIT');
-    return result;
-  } catch (error) {
-    // After a full disk SQLite has rolled back already and refuses this. The first error is the one that explains.
-    await sql.execAsync('ROLLBACK').catch(() => undefined);
-    throw error;
-  }
-}
+/** Entry n takes the database from `user_version` n to n + 1. A released entry is never edited: add another. */
+const MIGRATIONS: Work<void>[] = [toVersion1, toVersion2];
 
-async function migrate(sql: Sql): Promise<Sql> {
+async function prepare(sql: Sql, onProgress?: Progress): Promise<Sql> {
   await sql.execAsync(PRAGMAS);
   const found = (await sql.getFirstAsync<{ user_version: number }>('PRAGMA user_version'))?.user_version ?? 0;
   if (found > MIGRATIONS.length) throw new NewerDatabase(`The journal has format ${found}`);
   for (let version = found; version < MIGRATIONS.length; version++) {
-    await transaction(sql, () => sql.execAsync(`${MIGRATIONS[version]}; PRAGMA user_version = ${version + 1}`));
+    await transaction(sql, async () => {
+      await MIGRATIONS[version](sql);
+      await sql.execAsync(`PRAGMA user_version = ${version + 1}`);
+    });
   }
+  await rebuildCache(sql, onProgress);
   return sql;
 }
 
 /** Work given before the connection is ready waits for it, and fails with its error if it never is. */
-export function createDatabase(connection: Promise<Sql>): Database {
-  const ready = connection.then(migrate);
+export function createDatabase(connection: Promise<Sql>, onPreparing?: Progress): Database {
+  const ready = connection.then((sql) => prepare(sql, onPreparing));
   const enqueue = createQueue();
   return {
     read: (work) => enqueue(async () => work(await ready)),
     write: (work) => enqueue(async () => transaction(await ready, work)),
   };
-}
-
-/** Runs a query whose one value is JSON. A single text crosses the bridge far faster than rows do. */
-export async function selectJson<T>(sql: Sql, query: string, ...params: (string | number)[]): Promise<T> {
-  const row = await sql.getFirstAsync<{ json: string | null }>(`SELECT (${query}) AS json`, params);
-  return JSON.parse(row?.json ?? 'null');
 }

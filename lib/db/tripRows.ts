@@ -1,110 +1,95 @@
-import { selectJson, type Sql } from '@/lib/db/database';
-import { fold } from '@/lib/rules/text/fold';
-import type { Trip } from '@/lib/rules/trips/schema';
-import { mentionSources, summarize, type TripSummary } from '@/lib/rules/trips/summary';
+import { CACHE_TABLES, cacheTrips } from '@/lib/db/cacheRows';
+import { insertRows, orUpdate, selectJson, type Sql } from '@/lib/db/sql';
+import type { Trip, WholeTrip } from '@/lib/rules/trips/schema';
+import type { TripSummary } from '@/lib/rules/trips/summary';
 
-/**
- * A row of `trips` as JSON. It is the app's Trip and the backup file's trip at once. Some versions of SQLite forget
- * that a subquery gave JSON, hence the json() around each.
- */
-const TRIP_JSON = `json_object(
+const LINK = `'assetId', asset_id, 'sortIndex', sort_index`;
+
+/** A row of `trips` as the app's Trip. Some versions of SQLite forget that a subquery gave JSON, hence each json(). */
+const TRIP = `
   'id', id, 'title', title, 'description', description, 'notes', notes,
   'startDate', start_date, 'endDate', end_date, 'rating', rating, 'companions', json(companions),
   'budget', json(budget), 'currency', currency, 'createdAt', created_at, 'updatedAt', updated_at,
   'place', json((
-    SELECT json_object('tripId', trip_id, 'label', label, 'street', street, 'city', city, 'region', region,
+    SELECT json_object('label', label, 'street', street, 'city', city, 'region', region,
       'country', country, 'countryCode', country_code, 'lat', json(lat), 'lon', json(lon), 'source', source)
     FROM places WHERE trip_id = trips.id)),
   'photos', json((
-    SELECT json_group_array(json_object('assetId', asset_id, 'sortIndex', sort_index) ORDER BY sort_index, asset_id)
-    FROM photo_links WHERE trip_id = trips.id)))`;
+    SELECT json_group_array(
+      iif(coalesce(taken_at, width, height) IS NULL, json_object(${LINK}),
+        json_patch('{}', json_object(${LINK}, 'takenAt', taken_at, 'width', width, 'height', height)))
+      ORDER BY sort_index, asset_id)
+    FROM photo_links WHERE trip_id = trips.id))`;
 
-const DERIVED_TABLES = ['places', 'trip_summaries', 'trip_words'];
-const CHILD_TABLES = [...DERIVED_TABLES, 'photo_links'];
+const WHOLE_TRIP = `${TRIP}, 'days', json((
+  SELECT json_group_array(json_object('date', date, 'plan', plan, 'diary', diary) ORDER BY date)
+  FROM trip_days WHERE trip_id = trips.id))`;
+
+const CHILD_TABLES = [...CACHE_TABLES, 'places', 'photo_links', 'trip_days'];
 
 export function readTrip(sql: Sql, id: string): Promise<Trip | null> {
-  return selectJson(sql, `SELECT ${TRIP_JSON} FROM trips WHERE id = ?`, id);
+  return selectJson(sql, `SELECT json_object(${TRIP}) FROM trips WHERE id = ?`, id);
 }
 
-export type TripPage = { text: string; bytes: number; last: number };
+export function readWholeTrip(sql: Sql, id: string): Promise<WholeTrip | null> {
+  return selectJson(sql, `SELECT json_object(${WHOLE_TRIP}) FROM trips WHERE id = ?`, id);
+}
 
-/** The trips after a position, in the order they were added, as JSON objects with commas between them. */
-export function readTripPage(sql: Sql, after: number, size: number): Promise<TripPage | null> {
-  return sql.getFirstAsync<TripPage>(
-    `SELECT text, octet_length(text) AS bytes, last FROM (
-      SELECT group_concat(trip, ',' || char(10) ORDER BY position) AS text, max(position) AS last
-      FROM (SELECT rowid AS position, ${TRIP_JSON} AS trip FROM trips WHERE rowid > ? ORDER BY rowid LIMIT ?)
-    ) WHERE last IS NOT NULL`,
-    [after, size],
+/** The trips after a position, in the order they were added, and the position of the last. */
+export function readTripPage(sql: Sql, after: number, size: number): Promise<{ trips: WholeTrip[]; last: number }> {
+  return selectJson(
+    sql,
+    `SELECT printf('{"last":%d,"trips":[%s]}', max(position), group_concat(trip, ',' ORDER BY position))
+    FROM (SELECT rowid AS position, json_object(${WHOLE_TRIP}) AS trip FROM trips WHERE rowid > ? ORDER BY rowid LIMIT ?)`,
+    after,
+    size,
   );
 }
 
-type Cell = string | number | null;
-
-/** Inserts any number of rows with one statement. They travel as one bound JSON text, never as SQL. */
-async function insert(sql: Sql, table: string, columns: string, rows: Cell[][], onConflict = ''): Promise<void> {
-  if (rows.length === 0) return;
-  const cells = columns.split(', ').map((_, index) => `value ->> ${index}`);
-  const statement = `INSERT INTO ${table} (${columns}) SELECT ${cells} FROM json_each(?) WHERE true ${onConflict}`;
-  await sql.runAsync(statement, [JSON.stringify(rows)]);
-}
-
 const TRIP_COLUMNS =
-  'id, title, start_date, end_date, rating, companions, budget, currency, created_at, updated_at, description, notes';
-const UPDATE_TRIP = `ON CONFLICT (id) DO UPDATE SET ${TRIP_COLUMNS.replace('id, ', '').replace(/\w+/g, '$& = excluded.$&')}`;
+  'title, start_date, end_date, rating, companions, budget, currency, created_at, updated_at, description, notes';
+const PLACE_COLUMNS = 'trip_id, label, street, city, region, country, country_code, lat, lon, source';
+const LINK_COLUMNS = 'trip_id, asset_id, sort_index, added_at, taken_at, width, height';
 
 const digits = (number: number | null): string | null => (number === null ? null : String(number));
 
-/** Writes trips that have no place, summary or words stored yet, and returns their summaries. */
-export async function insertTrips(sql: Sql, trips: Trip[]): Promise<TripSummary[]> {
-  const summaries = trips.map(summarize);
+/** Writes trips that have no place, summary or days stored yet, and returns their summaries. */
+export async function insertTrips(sql: Sql, trips: WholeTrip[]): Promise<TripSummary[]> {
   const tripRows = trips.map((trip) => [
     ...[trip.id, trip.title, trip.startDate, trip.endDate, trip.rating, JSON.stringify(trip.companions)],
     ...[digits(trip.budget), trip.currency, trip.createdAt, trip.updatedAt, trip.description, trip.notes],
   ]);
-  await insert(sql, 'trips', TRIP_COLUMNS, tripRows, UPDATE_TRIP);
+  await insertRows(sql, 'trips', `id, ${TRIP_COLUMNS}`, tripRows, orUpdate(TRIP_COLUMNS));
 
   const placeRows = trips.flatMap(({ id, place }) => {
     if (!place) return [];
     const { label, street, city, region, country, countryCode, lat, lon, source } = place;
     return [[id, label, street, city, region, country, countryCode, digits(lat), digits(lon), source]];
   });
-  await insert(
-    sql,
-    'places',
-    'trip_id, label, street, city, region, country, country_code, lat, lon, source',
-    placeRows,
-  );
+  await insertRows(sql, 'places', PLACE_COLUMNS, placeRows);
 
   const linkRows = trips.flatMap(({ id, photos, updatedAt }) =>
-    photos.map(({ assetId, sortIndex }) => [id, assetId, sortIndex, updatedAt]),
+    photos.map((link) => [id, link.assetId, link.sortIndex, updatedAt, link.takenAt, link.width, link.height]),
   );
-  const keepLink = 'ON CONFLICT DO UPDATE SET sort_index = excluded.sort_index';
-  await insert(sql, 'photo_links', 'trip_id, asset_id, sort_index, added_at', linkRows, keepLink);
+  await insertRows(sql, 'photo_links', LINK_COLUMNS, linkRows, orUpdate('sort_index'));
 
-  const summaryRows = summaries.map((trip) => [trip.endDate, trip.startDate, trip.id, JSON.stringify(trip)]);
-  await insert(sql, 'trip_summaries', 'end_date, start_date, trip_id, summary', summaryRows);
-
-  const wordRows = trips.map((trip, index) => [
-    trip.id,
-    [summaries[index].key, ...mentionSources(trip).map(([, text]) => fold(text))].join('\n'),
-  ]);
-  await insert(sql, 'trip_words', 'trip_id, words', wordRows);
-  return summaries;
+  const dayRows = trips.flatMap(({ id, days }) => days.map(({ date, plan, diary }) => [id, date, plan, diary]));
+  await insertRows(sql, 'trip_days', 'trip_id, date, plan, diary', dayRows);
+  return cacheTrips(sql, trips);
 }
 
 async function deleteFrom(sql: Sql, tables: string[], id: string): Promise<void> {
   for (const table of tables) await sql.runAsync(`DELETE FROM ${table} WHERE trip_id = ?`, [id]);
 }
 
-/** Adds or rewrites one trip. Photo links that stay keep their id and the time they were added. */
+/** Adds or rewrites one trip, and leaves its days alone. Photo links that stay keep all but their place in the order. */
 export async function writeTrip(sql: Sql, trip: Trip): Promise<TripSummary> {
-  await deleteFrom(sql, DERIVED_TABLES, trip.id);
+  await deleteFrom(sql, ['places', 'trip_summaries'], trip.id);
   await sql.runAsync('DELETE FROM photo_links WHERE trip_id = ? AND asset_id NOT IN (SELECT value FROM json_each(?))', [
     trip.id,
     JSON.stringify(trip.photos.map((photo) => photo.assetId)),
   ]);
-  return (await insertTrips(sql, [trip]))[0];
+  return (await insertTrips(sql, [{ ...trip, days: [] }]))[0];
 }
 
 export async function eraseTrip(sql: Sql, id: string): Promise<void> {

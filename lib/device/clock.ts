@@ -8,9 +8,18 @@ type Clock = Region & { today: Day; zone: string | undefined };
 
 const MINUTE = 60_000;
 
+const [EARLIEST, LATEST] = [Date.UTC(1000, 1, 1), Date.UTC(9999, 10, 1)];
+
+/** The device's clock, held within the years that a day and a backup file can be written in. */
+function readInstant(): Date {
+  return new Date(Math.min(Math.max(Date.now(), EARLIEST), LATEST));
+}
+
+export const timestamp = (): string => readInstant().toISOString();
+
 /** Hermes keeps the zone that it started in, so the zone is asked of the system each time. */
 function readClock(): Clock {
-  const now = new Date();
+  const now = readInstant();
   const zone = getCalendars()[0].timeZone ?? undefined;
   try {
     return { ...readRegion(), zone, today: dayInZone(now, zone) };

@@ -20,10 +20,7 @@ const step = fc.oneof(
   { weight: 4, arbitrary: fc.record({ kind: fc.constantFrom('tick', 'delete', 'undo', 'restart'), id }) },
 );
 
-const content = ({ createdAt, updatedAt, place, ...trip }) => ({
-  ...trip,
-  place: place && { ...place, tripId: undefined },
-});
+const content = ({ createdAt, updatedAt, days, ...trip }) => trip;
 const count = (table) => rows(phone.database, `SELECT count(*) AS count FROM ${table}`)[0].count;
 
 test('any saves, edits, ticks, deletes, undos and restarts leave what a plain map would hold, and no orphans', async () => {
@@ -70,7 +67,7 @@ test('a save changes as many rows in a long journal as in a short one', async ()
     await storeTrips(trips);
     await openJournal();
     const before = rows(phone.database, 'SELECT total_changes() AS rows')[0].rows;
-    await saveTrip({ id: trips[0].id, fields: { ...trips[0], title: 'Renamed' } });
+    await saveTrip({ id: trips[0].id, fields: { ...trips[0], title: 'Renamed' }, base: trips[0] });
     return rows(phone.database, 'SELECT total_changes() AS rows')[0].rows - before;
   };
   expect(await changedBySave(someTrips(500))).toBe(await changedBySave(someTrips(2)));

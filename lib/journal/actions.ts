@@ -1,75 +1,57 @@
 import { LIMITS } from '@/constants/limits';
-import { recordChange } from '@/lib/db/backupCounters';
-import type { Sql } from '@/lib/db/database';
-import { type DraftKey, eraseDraft } from '@/lib/db/draftRows';
-import { readIdsMentioning } from '@/lib/db/summaryRows';
-import { eraseTrip, markLink, readTrip, writeTrip } from '@/lib/db/tripRows';
-import { flushDrafts, forgetDraft } from '@/lib/journal/drafts';
+import { readIdsMentioning } from '@/lib/db/cacheRows';
+import type { Sql } from '@/lib/db/sql';
+import { eraseTrip, insertTrips, markLink, readTrip, readWholeTrip, writeTrip } from '@/lib/db/tripRows';
+import { timestamp } from '@/lib/device/clock';
+import type { DraftKey } from '@/lib/formats/draft';
+import { type Changed, changeTrip, requireTrip } from '@/lib/journal/change';
 import { journalDatabase, useJournal } from '@/lib/journal/store';
 import { appendNote, toggleCheck } from '@/lib/rules/notes/notes';
 import { countCharacters, counted, fitsIn, storableText } from '@/lib/rules/text/plain';
+import { BLANK_FIELDS } from '@/lib/rules/trips/blank';
+import { type FieldName, mergeEdit } from '@/lib/rules/trips/merge';
 import type { Trip, TripFields } from '@/lib/rules/trips/schema';
-import { latestFirst, type TripSummary } from '@/lib/rules/trips/summary';
 
-/** A save found that its trip is no longer what the Editor began with. */
-export class StaleTrip extends Error {
-  constructor(readonly gone: boolean) {
-    super(gone ? 'This trip has been deleted' : 'This trip has changed');
+/** A save found that fields which it would change have been changed since its edit began. */
+export class FieldClash extends Error {
+  constructor(
+    readonly names: FieldName[],
+    readonly saved: Trip,
+  ) {
+    super('This trip has changed');
   }
 }
 
-function show(id: string, trip: Trip | null, summary?: TripSummary): void {
-  const { trips: before, changes } = useJournal.getState();
-  const trips = before.filter((other) => other.id !== id);
-  if (summary) {
-    const next = trips.findIndex((other) => latestFirst(summary, other) < 0);
-    trips.splice(next < 0 ? trips.length : next, 0, summary);
-  }
-  useJournal.setState({ trips, lastSaved: trip, changes: changes + 1 });
+async function store(sql: Sql, trip: Trip): Promise<Changed> {
+  return { trip, summary: await writeTrip(sql, trip) };
 }
 
-/** Every change to a trip: one transaction that reads it, writes it, clears its draft and raises the revision. */
-async function change(id: string, next: (current: Trip | null) => Trip | null, draft?: DraftKey): Promise<Trip | null> {
-  // A draft write that is still waiting would otherwise land after the row is erased.
-  if (draft) flushDrafts();
-  const { before, after, summary } = await journalDatabase().write(async (sql: Sql) => {
-    const before = await readTrip(sql, id);
-    const after = next(before);
-    const summary = after ? await writeTrip(sql, after) : undefined;
-    if (!after) await eraseTrip(sql, id);
-    if (draft) await eraseDraft(sql, draft);
-    await recordChange(sql);
-    return { before, after, summary };
-  });
-  if (draft) forgetDraft(draft);
-  show(id, after, summary);
-  return before;
-}
+/** `base` is the trip as the edit found it, or null for a new one. */
+export type Save = { id: string; fields: TripFields; base: TripFields | null; draft?: DraftKey };
 
-type Save = {
-  id: string;
-  fields: TripFields;
-  /** The trip as `loadTrip` gave it to the Editor, or null for a new one. Left out, whatever is stored is replaced. */
-  base?: Trip | null;
-  draft?: DraftKey;
-};
-
+/** Writes the fields that an edit changed onto the trip as it is now. */
 export async function saveTrip({ id, fields, base, draft }: Save): Promise<void> {
-  const next = (current: Trip | null): Trip => {
-    // Both were read by the same query, so equal trips give equal text.
-    if (base !== undefined && JSON.stringify(current) !== JSON.stringify(base)) throw new StaleTrip(current === null);
-    const now = new Date().toISOString();
-    return { ...fields, id, createdAt: current?.createdAt ?? now, updatedAt: now };
+  const save = async (sql: Sql): Promise<Changed> => {
+    const now = timestamp();
+    const saved = (await (base ? requireTrip : readTrip)(sql, id)) ?? {
+      ...BLANK_FIELDS,
+      id,
+      createdAt: now,
+      updatedAt: now,
+    };
+    const { merged, clash } = mergeEdit({ base: base ?? BLANK_FIELDS, fields }, saved);
+    if (clash.length > 0) throw new FieldClash(clash, saved);
+    return store(sql, { ...saved, ...merged, updatedAt: now });
   };
-  await change(id, next, draft);
+  await changeTrip(id, save, draft);
 }
 
 async function amend(id: string, patch: (trip: Trip) => Partial<TripFields>, draft?: DraftKey): Promise<void> {
-  const next = (current: Trip | null): Trip => {
-    if (!current) throw new StaleTrip(true);
-    return { ...current, ...patch(current), updatedAt: new Date().toISOString() };
+  const save = async (sql: Sql): Promise<Changed> => {
+    const trip = await requireTrip(sql, id);
+    return store(sql, { ...trip, ...patch(trip), updatedAt: timestamp() });
   };
-  await change(id, next, draft);
+  await changeTrip(id, save, draft);
 }
 
 export function tickLine(id: string, line: number): Promise<void> {
@@ -93,11 +75,18 @@ export function addNote(id: string, heading: string, text: string): Promise<void
 /** Deletes for good, and returns the only way back: a function that holds the trip until it is let go of. */
 export async function deleteTrip(id: string): Promise<() => Promise<void>> {
   const { restores } = useJournal.getState();
-  const deleted = await change(id, () => null);
+  const { deleted } = await changeTrip(id, async (sql) => {
+    const whole = await readWholeTrip(sql, id);
+    await eraseTrip(sql, id);
+    return { trip: null, summary: null, deleted: whole };
+  });
   return async () => {
-    await change(id, (current) => {
+    if (!deleted) return;
+    await changeTrip(id, async (sql) => {
       if (useJournal.getState().restores !== restores) throw new Error('The journal has been restored since');
-      return current ?? deleted;
+      const current = await readTrip(sql, id);
+      if (current) return store(sql, current);
+      return { trip: deleted, summary: (await insertTrips(sql, [deleted]))[0] };
     });
   };
 }

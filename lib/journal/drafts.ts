@@ -1,26 +1,27 @@
 import { WAITS } from '@/constants/limits';
-import { type Draft, type DraftKey, eraseDraft, writeDraft } from '@/lib/db/draftRows';
+import { eraseDraft, writeDraft } from '@/lib/db/draftRows';
 import { recordFailure } from '@/lib/device/failures';
+import type { Draft, DraftKey, FormDraft, TextDraft } from '@/lib/formats/draft';
 import { journalDatabase, useJournal } from '@/lib/journal/store';
 
 const waiting = new Map<string, Draft>();
 let timer: ReturnType<typeof setTimeout> | undefined;
 
-const nameOf = ({ kind, tripId }: DraftKey): string => `${kind} ${tripId}`;
+export const nameOfDraft = ({ kind, tripId, date = '' }: DraftKey): string => `${kind} ${tripId} ${date}`;
 
 function without(key: DraftKey): Draft[] {
-  return useJournal.getState().drafts.filter((draft) => nameOf(draft) !== nameOf(key));
+  return useJournal.getState().drafts.filter((draft) => nameOfDraft(draft) !== nameOfDraft(key));
 }
 
-export function findDraft<Kind extends Draft['kind']>(kind: Kind, tripId: string) {
-  const name = nameOf({ kind, tripId });
-  const found = waiting.get(name) ?? useJournal.getState().drafts.find((draft) => nameOf(draft) === name);
-  return found as Extract<Draft, { kind: Kind }> | undefined;
+export function findDraft<Key extends DraftKey>(key: Key) {
+  const name = nameOfDraft(key);
+  const found = waiting.get(name) ?? useJournal.getState().drafts.find((draft) => nameOfDraft(draft) === name);
+  return found as (Key['kind'] extends 'form' ? FormDraft : TextDraft) | undefined;
 }
 
 /** Stores a draft shortly. The wait does not start again with each key, so steady typing is stored too. */
 export function keepDraft(draft: Draft): void {
-  waiting.set(nameOf(draft), draft);
+  waiting.set(nameOfDraft(draft), draft);
   timer ??= setTimeout(flushDrafts, WAITS.draft);
 }
 
@@ -38,12 +39,12 @@ export function flushDrafts(): void {
 
 /** Takes a draft out of memory. The caller erases its row. */
 export function forgetDraft(key: DraftKey): void {
-  waiting.delete(nameOf(key));
+  waiting.delete(nameOfDraft(key));
   useJournal.setState({ drafts: without(key) });
 }
 
 export function dropDraft(key: DraftKey): void {
-  if (!findDraft(key.kind, key.tripId)) return;
+  if (!findDraft(key)) return;
   forgetDraft(key);
   journalDatabase()
     .write((sql) => eraseDraft(sql, key))

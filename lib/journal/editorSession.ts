@@ -1,10 +1,13 @@
+import isEqual from 'fast-deep-equal';
 import { useClock } from '@/lib/device/clock';
 import { newId } from '@/lib/device/newId';
+import type { FormDraft } from '@/lib/formats/draft';
 import { loadTrip } from '@/lib/journal/actions';
 import { dropDraft, findDraft, flushDrafts, keepDraft } from '@/lib/journal/drafts';
 import { isDay } from '@/lib/rules/dates/day';
-import { blankForm, formOf, repeatForm, type TripForm } from '@/lib/rules/trips/form';
-import type { Trip } from '@/lib/rules/trips/schema';
+import { asUnderstood, blankForm, formOf, repeatForm, type TripForm, understand } from '@/lib/rules/trips/form';
+import { type Edit, FIELD_NAMES, pick } from '@/lib/rules/trips/merge';
+import type { Trip, TripFields } from '@/lib/rules/trips/schema';
 
 /** What the Editor opens with: a trip or its draft, a trip to plan again, a first day, or a note that lost its trip. */
 export type EditorRequest = { id?: string; again?: string; start?: string; note?: string };
@@ -12,7 +15,8 @@ export type EditorRequest = { id?: string; again?: string; start?: string; note?
 /** One sitting in the Editor. A new trip has its id from the start, so its draft and its save cannot double. */
 export type EditorSession = {
   tripId: string;
-  base: Trip | null;
+  /** The trip as the edit found it, or null for a new one. */
+  base: TripFields | null;
   form: TripForm;
   /** The form came from a draft, so it is unsaved even before a key is pressed. */
   resumed: boolean;
@@ -20,6 +24,34 @@ export type EditorSession = {
 
 export function newTripSession(form: TripForm): EditorSession {
   return { tripId: newId(), base: null, form, resumed: false };
+}
+
+export function keepSession({ tripId, base, form }: Omit<EditorSession, 'resumed'>): void {
+  const { today, locale } = useClock.getState();
+  keepDraft({ kind: 'form', tripId, base, form, understood: understand(form, locale, today) });
+}
+
+/** Goes on from an edit that took in the saved trip's changes, and could not be saved with them. */
+export function mergedSession(tripId: string, { base, fields }: Edit): EditorSession {
+  const session = { tripId, base, form: formOf(fields, useClock.getState().locale), resumed: true };
+  keepSession(session);
+  return session;
+}
+
+/** The fields that a draft left alone show what the trip holds now. */
+async function resume({ tripId, base, form: typed, understood }: FormDraft): Promise<EditorSession> {
+  const { today, locale } = useClock.getState();
+  const form = asUnderstood(typed, understood, locale, today);
+  const saved = base && (await loadTrip(tripId));
+  if (!base || !saved) return { tripId, base, form, resumed: true };
+  const found = formOf(base, locale);
+  const untouched = FIELD_NAMES.filter((name) => isEqual(form[name], found[name]));
+  return {
+    tripId,
+    base: { ...base, ...pick(saved, untouched) },
+    form: { ...form, ...pick(formOf(saved, locale), untouched) },
+    resumed: true,
+  };
 }
 
 async function requireTrip(id: string): Promise<Trip> {
@@ -30,10 +62,10 @@ async function requireTrip(id: string): Promise<Trip> {
 
 /** A note whose trip has gone becomes the draft of a new trip. */
 function adoptNote(tripId: string): EditorSession {
-  const note = findDraft('note', tripId);
+  const note = findDraft({ kind: 'note', tripId });
   if (!note) throw new Error('This draft is no longer here.');
   const session = newTripSession({ ...blankForm(''), title: note.title, notes: note.text });
-  keepDraft({ kind: 'form', tripId: session.tripId, base: null, form: session.form });
+  keepSession(session);
   flushDrafts();
   dropDraft(note);
   return { ...session, resumed: true };
@@ -44,8 +76,8 @@ export async function openSession({ id, again, start, note }: EditorRequest): Pr
   if (note) return adoptNote(note);
   if (again) return newTripSession(repeatForm(await requireTrip(again), locale));
   if (!id) return newTripSession(blankForm(start && isDay(start) ? start : today));
-  const draft = findDraft('form', id);
-  if (draft) return { tripId: id, base: draft.base, form: draft.form, resumed: true };
+  const draft = findDraft({ kind: 'form', tripId: id });
+  if (draft) return resume(draft);
   const base = await requireTrip(id);
   return { tripId: id, base, form: formOf(base, locale), resumed: false };
 }

@@ -1,9 +1,11 @@
 import { create } from 'zustand';
+import { readFirstScreen, readSummariesAfter } from '@/lib/db/cacheRows';
 import { connect } from '@/lib/db/connect';
-import { createDatabase, type Database, NewerDatabase, type Sql } from '@/lib/db/database';
-import { type Draft, readDrafts } from '@/lib/db/draftRows';
-import { readFirstScreen, readSummariesAfter } from '@/lib/db/summaryRows';
+import { createDatabase, type Database, NewerDatabase } from '@/lib/db/database';
+import type { Sql } from '@/lib/db/sql';
 import { useClock } from '@/lib/device/clock';
+import type { Draft } from '@/lib/formats/draft';
+import { readDrafts } from '@/lib/journal/readDrafts';
 import { reasonOf } from '@/lib/rules/text/plain';
 import type { Trip } from '@/lib/rules/trips/schema';
 import type { TripSummary } from '@/lib/rules/trips/summary';
@@ -14,6 +16,8 @@ type Journal = {
   /** Latest first. Until `loaded` is "all" it holds only the top of the list. */
   trips: TripSummary[];
   loaded: 'none' | 'top' | 'all';
+  /** From 0 to 1, while a long journal is made ready for a new version of the app. */
+  preparing: number | null;
   failure: OpenFailure | null;
   drafts: Draft[];
   /** The trip saved last, so that Detail shows a change without reading it back. */
@@ -25,6 +29,7 @@ type Journal = {
 const CLOSED: Journal = {
   trips: [],
   loaded: 'none',
+  preparing: null,
   failure: null,
   drafts: [],
   lastSaved: null,
@@ -78,8 +83,8 @@ async function load(alsoRead?: (sql: Sql) => Promise<Partial<Journal>>): Promise
 
 export function openJournal(): Promise<void> {
   useJournal.setState(CLOSED);
-  opened = createDatabase(connect());
-  return load(async (sql) => ({ drafts: await readDrafts(sql) }));
+  opened = createDatabase(connect(), (preparing) => useJournal.setState({ preparing }));
+  return load(async (sql) => ({ preparing: null, drafts: await readDrafts(sql) }));
 }
 
 /** Shows the journal that a restore has just put in the database. */

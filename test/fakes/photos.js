@@ -11,14 +11,17 @@ const readable = (photo) => photo && (phone.photoAccess === 'all' || (phone.phot
 export class Asset {
   constructor(id) {
     this.id = id;
+    // iOS drops the first five characters unchecked, so a bare identifier never resolves.
+    this.key = id.startsWith('content://') ? id : id.slice(5);
   }
   async photo() {
     phone.photoLookUps.push(this.id);
-    // iOS drops the first five characters unchecked, so a bare identifier never resolves.
-    const photo = phone.photos.get(this.id.startsWith('content://') ? this.id : this.id.slice(5));
+    const photo = phone.photos.get(this.key);
     if (!readable(photo)) throw new Error('Asset not found');
     return photo;
   }
+  static delete = (assets) => Promise.all(assets.map((asset) => asset.delete()));
+  delete = async () => void phone.photos.delete(this.key);
   getWidth = async () => (await this.photo()) && 4032;
   getCreationTime = async () => (await this.photo()).createdAt ?? null;
   getFilename = async () => (await this.photo()).name;

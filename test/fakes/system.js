@@ -10,14 +10,21 @@ export const localization = {
   getCalendars: () => [{ timeZone: phone.zone, firstWeekday: phone.firstWeekday }],
 };
 
+const networkListeners = new Set();
+
+function watchNetwork(listener) {
+  networkListeners.add(listener);
+  return () => networkListeners.delete(listener);
+}
+
+export function setOnline(online) {
+  phone.online = online;
+  networkListeners.forEach((listener) => listener());
+}
+
 export const network = {
   getNetworkStateAsync: async () => ({ isConnected: phone.online }),
-  useNetworkState: () => ({
-    isConnected: useSyncExternalStore(
-      () => () => {},
-      () => phone.online,
-    ),
-  }),
+  useNetworkState: () => ({ isConnected: useSyncExternalStore(watchNetwork, () => phone.online) }),
 };
 
 export const storage = {

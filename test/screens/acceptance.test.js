@@ -4,6 +4,7 @@ import {
   addTrip,
   appState,
   button,
+  deleteOpenTrip,
   endApp,
   fill,
   launch,
@@ -127,8 +128,7 @@ test('check 8: photo link survives deletion', async () => {
   await tap('Save');
   expect(screen.getAllByTestId('photo')).toHaveLength(3);
   expect(phone.files.size).toBe(0);
-  await tap('Delete');
-  await tap('Delete');
+  await deleteOpenTrip();
   expect([stored('SELECT * FROM trips'), stored('SELECT * FROM photo_links')]).toEqual([[], []]);
   expect([...phone.photos.keys()]).toEqual(['A', 'B', 'C']);
 });

@@ -4,6 +4,7 @@ import {
   addTrip,
   appState,
   button,
+  deleteOpenTrip,
   fill,
   launch,
   listed,
@@ -16,7 +17,7 @@ import {
   wait,
 } from '@/test/app';
 import { phone } from '@/test/phone';
-import { aTrip, backupText, linksTo, someTrips } from '@/test/trips';
+import { asInFile, aTrip, backupText, linksTo, someTrips } from '@/test/trips';
 
 const files = () => [...phone.iCloud.files.values()].map(({ text }) => JSON.parse(text));
 const tripCount = () => stored('SELECT count(*) AS count FROM trips')[0].count;
@@ -65,7 +66,7 @@ test('rapid changes make one file 10 seconds after the last, and 50 spaced ones 
   }
   expect(files()).toEqual([]);
   await wait(1000);
-  expect(files()).toMatchObject([{ schemaVersion: 1, trips: [{ notes: '- [x] Box' }] }]);
+  expect(files()).toMatchObject([{ schemaVersion: 2, trips: [{ notes: '- [x] Box' }] }]);
   for (let count = 0; count < 50; count++) {
     await tick();
     await wait(10_000);
@@ -161,10 +162,10 @@ test('a restore ends the offer to undo a delete', async () => {
   phone.pickedDocument = { text: backupText([aTrip({ title: 'Restored' })]) };
   await launch({ trips: [aTrip({ title: 'Rome' })] });
   await openTrip('Rome');
-  await tap('Delete');
-  await tap('Delete');
+  await deleteOpenTrip();
   await openTab('Settings');
   await tap('Restore from file');
+  expect(screen.getByText('Undo', { hidden: true })).toBeOnTheScreen();
   await tap('Replace');
   expect([screen.queryByText('Undo'), listed().slice(2)]).toEqual([null, ['Restored']]);
 });
@@ -229,7 +230,7 @@ test('an export restores from file, and its temporary copy is gone by the next l
   await tap('Export journal');
   expect([phone.shared[0].uri, JSON.parse(phone.shared[0].text).trips]).toEqual([
     expect.stringMatching(/Caches\/.*_3-trips\.json$/),
-    trips,
+    asInFile(trips),
   ]);
   phone.files.set('file:///app/Caches/ImagePicker/left.jpg', { text: 'pixels' });
   phone.pickedDocument = phone.shared[0];
@@ -242,7 +243,7 @@ test('an export restores from file, and its temporary copy is gone by the next l
 
 test.each([
   [{ text: '{"schemaVersion":1,"tri' }, /damaged or cut short/],
-  [{ text: backupText([], { schemaVersion: 2 }) }, 'Update the app to restore this backup'],
+  [{ text: backupText([], { schemaVersion: 3 }) }, 'Update the app to restore this backup'],
   [{ text: backupText([]), size: 64 * 1024 * 1024 + 1 }, /at most 64 MiB/],
 ])('bad file %# is refused and changes nothing', async (file, cause) => {
   phone.pickedDocument = file;

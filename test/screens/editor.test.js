@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { Profiler } from 'react';
+import * as fieldParts from '@/components/Field';
 import {
   addTrip,
   button,
@@ -9,6 +10,7 @@ import {
   listed,
   openTrip,
   pickCurrency,
+  pickDay,
   stored,
   tap,
   textOf,
@@ -17,7 +19,6 @@ import {
 } from '@/test/app';
 import { phone } from '@/test/phone';
 import { aPlace, aTrip, linksTo } from '@/test/trips';
-import * as fieldParts from '@/components/Field';
 
 const errors = () => screen.queryAllByRole('alert').map(textOf);
 
@@ -83,21 +84,22 @@ test('the end follows the start until it is set, and its picker opens there', as
   expect(valueOf('End date')).toBe('2014-08-20');
 });
 
-test('a day picked in Asia/Kolkata is stored and shown as that day, also in another zone', async () => {
-  phone.zone = 'Asia/Kolkata';
-  await launch();
-  await tap('Add trip');
-  await tap('Pick the first day');
-  fireEvent(screen.getByTestId('day-picker'), 'change', {
-    nativeEvent: { timestamp: Date.parse('2027-10-30T12:00:00Z') },
-  });
-  await fill({ Title: 'Diwali' });
-  await tap('Save');
-  expect(stored('SELECT start_date FROM trips')).toEqual([{ start_date: '2027-10-30' }]);
-  phone.zone = 'Pacific/Pago_Pago';
-  await wait(60_000);
-  expect(screen.getByText('Sat, Oct 30, 2027')).toBeVisible();
-});
+test.each(['Asia/Kolkata', 'Pacific/Kiritimati'])(
+  'a day picked in %s is stored and shown as that day, also in another zone',
+  async (zone) => {
+    phone.zone = zone;
+    await launch();
+    await tap('Add trip');
+    await tap('Pick the first day');
+    expect(await pickDay('2027-10-30')).toBe('2027-01-07');
+    await fill({ Title: 'Diwali' });
+    await tap('Save');
+    expect(stored('SELECT start_date FROM trips')).toEqual([{ start_date: '2027-10-30' }]);
+    phone.zone = 'Pacific/Pago_Pago';
+    await wait(60_000);
+    expect(screen.getByText('Sat, Oct 30, 2027')).toBeVisible();
+  },
+);
 
 test('a double tap on Save makes one trip', async () => {
   await launch();

@@ -1,5 +1,17 @@
 import { screen } from '@testing-library/react-native';
-import { appState, button, fill, launch, listed, openTrip, stored, tap, valueOf, wait } from '@/test/app';
+import {
+  appState,
+  button,
+  deleteOpenTrip,
+  fill,
+  launch,
+  listed,
+  openTrip,
+  stored,
+  tap,
+  valueOf,
+  wait,
+} from '@/test/app';
 import { newDatabase } from '@/test/fakes/sqlite';
 import { phone } from '@/test/phone';
 import { aPlace, aTrip, linksTo, someTrips } from '@/test/trips';
@@ -112,8 +124,7 @@ test('Undo brings a deleted trip back whole, and once it has passed the trip is 
   const before = everything();
   const remove = async () => {
     await openTrip('Rome');
-    await tap('Delete');
-    await tap('Delete');
+    await deleteOpenTrip();
   };
   await remove();
   expect(everything()).toEqual([[], [], []]);

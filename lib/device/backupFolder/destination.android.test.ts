@@ -1,5 +1,5 @@
 import { backUp } from '@/lib/backup/backUp';
-import { parseBackup } from '@/lib/backup/format';
+import { parseBackup } from '@/lib/backup/parseBackup';
 import { destination } from '@/lib/device/backupFolder/destination.android';
 import { FolderUnavailable } from '@/lib/device/backupFolder/types';
 import { loadPreferences } from '@/lib/device/preferences';

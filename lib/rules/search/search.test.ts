@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import * as fc from 'fast-check';
-import { readIdsMentioning } from '@/lib/db/summaryRows';
+import { readIdsMentioning } from '@/lib/db/cacheRows';
 import { findMentions } from '@/lib/rules/search/mention';
 import { groupTrips } from '@/lib/rules/search/sections';
 import { queryWords } from '@/lib/rules/text/fold';

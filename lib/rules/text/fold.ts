@@ -26,7 +26,7 @@ const OPTIONAL_MARKS =
 const FOLDED = new RegExp(`[${OPTIONAL_MARKS}${Object.keys(PLAIN_FORMS).join('')}]`, 'g');
 const NEEDS_FOLDING = /[^\t-_a-~]/;
 
-/** Text as search compares it. The database stores folded text, so a change here needs a migration. */
+/** Text as search compares it. The database caches folded text, so a change here needs a new CACHE_VERSION. */
 export function fold(text: string): string {
   if (!NEEDS_FOLDING.test(text)) return text.toLowerCase();
   return text

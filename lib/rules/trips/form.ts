@@ -3,11 +3,12 @@ import { type Day, isDay, shiftDays } from '@/lib/rules/dates/day';
 import { parseDay } from '@/lib/rules/dates/parseDay';
 import { formatAmount, parseAmount } from '@/lib/rules/money/amount';
 import { untickAll } from '@/lib/rules/notes/notes';
-import { checkAcrossFields, fieldRules, type Place, type Trip, type TripFields } from '@/lib/rules/trips/schema';
+import type { AddressWork } from '@/lib/rules/places/addressWork';
+import { checkedFields, type Place, type Trip, type TripFields } from '@/lib/rules/trips/schema';
 import { nightsOf } from '@/lib/rules/trips/status';
 import type { Reading } from '@/types/reading';
 
-/** The Editor's values, as typed. Drafts store them, so a change here needs a migration. */
+/** The Editor's values, as typed. */
 export type TripForm = {
   title: string;
   startDate: string;
@@ -22,6 +23,8 @@ export type TripForm = {
   budget: string;
   currency: string;
   place: Place | null;
+  /** An address that is still being typed or searched. */
+  addressWork: AddressWork | null;
   photos: string[];
 };
 
@@ -45,17 +48,22 @@ export function blankForm(start: string): TripForm {
     budget: '',
     currency: '',
     place: null,
+    addressWork: null,
     photos: [],
   };
 }
 
-export function formOf(trip: Trip, locale: string): TripForm {
+function typedAmount(amount: number | null, locale: string): string {
+  return amount === null ? '' : formatAmount(amount, `${locale}-u-nu-latn`, false);
+}
+
+export function formOf(trip: TripFields, locale: string): TripForm {
   const { title, startDate, endDate, description, notes, rating, companions, place } = trip;
   return {
     ...blankForm(''),
     ...{ title, startDate, endDate, description, notes, rating, companions, place },
     followNights: null,
-    budget: trip.budget === null ? '' : formatAmount(trip.budget, `${locale}-u-nu-latn`, false),
+    budget: typedAmount(trip.budget, locale),
     currency: trip.currency ?? '',
     photos: trip.photos.map((photo) => photo.assetId),
   };
@@ -81,7 +89,26 @@ export function withCompanions(chosen: string[], typed: string): string[] {
   return all;
 }
 
-const checkedFields = z.object(fieldRules).superRefine(checkAcrossFields);
+/** What the typed dates and amount meant, where and when they were typed. */
+export type Understood = { startDate?: Day; endDate?: Day; budget?: number | null };
+
+export function understand(form: TripForm, locale: string, today: Day): Understood {
+  return {
+    startDate: parseDay(form.startDate, locale, today).value,
+    endDate: parseDay(form.endDate, locale, today).value,
+    budget: parseAmount(form.budget, locale).value,
+  };
+}
+
+/** Types again whatever would no longer be read as it was meant, as after a change of region. */
+export function asUnderstood(form: TripForm, meant: Understood, locale: string, today: Day): TripForm {
+  const read = understand(form, locale, today);
+  const dayIn = (field: 'startDate' | 'endDate'): string =>
+    meant[field] === read[field] ? form[field] : (meant[field] ?? form[field]);
+  const budget =
+    meant.budget === undefined || meant.budget === read.budget ? form.budget : typedAmount(meant.budget, locale);
+  return { ...form, startDate: dayIn('startDate'), endDate: dayIn('endDate'), budget };
+}
 
 /** Turns what was typed into a trip's fields, or into an error for every field that is wrong. */
 export function formRules(locale: string, today: Day): z.ZodType<TripFields, z.ZodTypeDef, TripForm> {

@@ -1,5 +1,5 @@
 import { z } from 'zod/v3';
-import { LIMITS, TOO_MANY_PHOTOS } from '@/constants/limits';
+import { LIMITS, TOO_MANY_DAYS, TOO_MANY_PHOTOS } from '@/constants/limits';
 import { isDay } from '@/lib/rules/dates/day';
 import { BUDGET_TOO_LARGE, NEGATIVE_BUDGET, TOO_MANY_DECIMALS } from '@/lib/rules/money/amount';
 import { countCharacters, counted, fitsIn, storableText } from '@/lib/rules/text/plain';
@@ -41,8 +41,19 @@ export const placeRules = z
   })
   .refine(({ lat, lon }) => (lat === null) === (lon === null), 'Give both lat and lon, or neither');
 
+const wholeNumber = z.number().int().safe();
+
+/** `takenAt`, in milliseconds since 1970, and the size in pixels let another phone find the photo again. */
+const linkRules = z.object({
+  assetId: text(LIMITS.assetId, "Give the photo's identifier"),
+  sortIndex: wholeNumber.optional(),
+  takenAt: wholeNumber.optional(),
+  width: wholeNumber.optional(),
+  height: wholeNumber.optional(),
+});
+
 /** The rules of each field that a traveler fills in. The Editor and Restore both check against these. */
-export const fieldRules = {
+const fieldRules = {
   title: text(LIMITS.title, 'Enter a title'),
   description: text(LIMITS.description),
   notes: text(LIMITS.notes),
@@ -63,29 +74,40 @@ export const fieldRules = {
     .regex(/^[A-Z]{3}$/, 'Use a three-letter currency code in capitals')
     .nullable(),
   place: placeRules.nullable(),
-  photos: z
-    .array(z.object({ assetId: z.string().min(1), sortIndex: z.number().int().safe().optional() }))
-    .max(LIMITS.photos, TOO_MANY_PHOTOS)
-    .transform(orderedLinks),
+  photos: z.array(linkRules).max(LIMITS.photos, TOO_MANY_PHOTOS).transform(orderedLinks),
 };
 
-export type PhotoLink = { assetId: string; sortIndex: number };
+export type PhotoLink = z.output<typeof linkRules> & { sortIndex: number };
 
 /** Links in order, each photo once. */
-function orderedLinks(links: { assetId: string; sortIndex?: number }[]): PhotoLink[] {
+function orderedLinks(links: z.output<typeof linkRules>[]): PhotoLink[] {
   const seen = new Set<string>();
   return links
-    .map(({ assetId, sortIndex }, index) => ({ assetId: storableText(assetId), sortIndex: sortIndex ?? index }))
+    .map((link, index) => ({ ...link, sortIndex: link.sortIndex ?? index }))
     .sort((a, b) => a.sortIndex - b.sortIndex || (a.assetId < b.assetId ? -1 : 1))
     .filter(({ assetId }) => !seen.has(assetId) && seen.add(assetId));
 }
 
+const dayText = z.preprocess((value) => value ?? '', text(LIMITS.dayText));
+const dayRules = z.object({ date: day, plan: dayText, diary: dayText });
+
+/** The days that have text, in order. */
+function writtenDays(days: TripDay[], context: z.RefinementCtx): TripDay[] {
+  const written = days.filter(({ plan, diary }) => plan || diary).sort((a, b) => (a.date < b.date ? -1 : 1));
+  const twice = written.find(({ date }, index) => date === written[index + 1]?.date);
+  if (twice) context.addIssue({ code: 'custom', message: `${twice.date} is listed twice` });
+  return written;
+}
+
 export type Place = z.output<typeof placeRules>;
+export type TripDay = z.output<typeof dayRules>;
 export type TripFields = z.output<z.ZodObject<typeof fieldRules>>;
+/** A trip without its days, which are read and written one at a time. */
 export type Trip = TripFields & { id: string; createdAt: string; updatedAt: string };
+export type WholeTrip = Trip & { days: TripDay[] };
 
 /** The rules that join two fields. They are checked even when another field is wrong, so all errors show together. */
-export function checkAcrossFields(trip: Partial<TripFields>, context: z.RefinementCtx): void {
+function checkAcrossFields(trip: Partial<TripFields>, context: z.RefinementCtx): void {
   const { startDate = '', endDate = '', budget, currency } = trip;
   if (endDate < startDate && isDay(startDate) && isDay(endDate)) {
     context.addIssue({ code: 'custom', path: ['endDate'], message: 'End date must be on or after the start date' });
@@ -94,3 +116,22 @@ export function checkAcrossFields(trip: Partial<TripFields>, context: z.Refineme
     context.addIssue({ code: 'custom', path: ['currency'], message: 'Pick a currency' });
   }
 }
+
+export const checkedFields = z.object(fieldRules).superRefine(checkAcrossFields);
+
+/** Digits past the nanosecond say nothing, and would leave the text's length unbounded. */
+export const momentRules = z
+  .string()
+  .transform((typed) => typed.replace(' ', 'T').replace(/(\.\d{9})\d+/, '$1'))
+  .pipe(z.string().datetime({ offset: true, local: true, message: 'Use an ISO date and time' }));
+
+/** What every trip in the journal meets, and so what a backup can hold. */
+export const wholeTripRules: z.ZodType<WholeTrip, z.ZodTypeDef, unknown> = z
+  .object({
+    ...fieldRules,
+    id: z.string().regex(/^[\w-]{1,64}$/, 'Use a UUID'),
+    createdAt: momentRules,
+    updatedAt: momentRules,
+    days: z.array(dayRules).max(LIMITS.days, TOO_MANY_DAYS).transform(writtenDays),
+  })
+  .superRefine(checkAcrossFields);

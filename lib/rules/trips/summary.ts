@@ -1,7 +1,8 @@
 import { yearOf } from '@/lib/rules/dates/day';
 import { checklistProgress } from '@/lib/rules/notes/notes';
+import { addressExtras, shortAddress } from '@/lib/rules/places/address';
 import { fold } from '@/lib/rules/text/fold';
-import type { Place, Trip } from '@/lib/rules/trips/schema';
+import type { Trip } from '@/lib/rules/trips/schema';
 import { nightsOf, type Span } from '@/lib/rules/trips/status';
 
 /** What lists, the calendar, the map and suggestions need of a trip. Only these are held in memory. */
@@ -18,25 +19,11 @@ export type TripSummary = Span &
     key: string;
   };
 
-/** "City, Country", or the address as written when it names no city. */
-export function shortAddress({ label, city, country }: Place): string {
-  const first = city || label;
-  return country && !fold(first).includes(fold(country)) ? `${first}, ${country}` : first;
-}
-
-/** The address parts that the label does not already say. */
-export function addressExtras({ label, street, city, region, country }: Place): string[] {
-  const said = fold(label);
-  return [...new Set([street, city, region, country])].flatMap((part) =>
-    part && !said.includes(fold(part)) ? [part] : [],
-  );
-}
-
 export function searchKey({ title, place }: Trip): string {
   return fold(`${title}\n${place ? [place.label, ...addressExtras(place)].join(' ') : ''}`);
 }
 
-/** The database stores summaries, so a change here needs a migration. */
+/** The database caches summaries, so a change here needs a new CACHE_VERSION. */
 export function summarize(trip: Trip): TripSummary {
   const { id, title, startDate, endDate, rating, companions, currency, place } = trip;
 

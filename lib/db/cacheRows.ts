@@ -1,6 +1,28 @@
-import { selectJson, type Sql } from '@/lib/db/database';
+// Summaries and search words. Both are made from the trips, and can be made again at any time.
+import { insertRows, orUpdate, selectJson, type Sql } from '@/lib/db/sql';
 import type { Day } from '@/lib/rules/dates/day';
-import type { TripSummary } from '@/lib/rules/trips/summary';
+import { fold } from '@/lib/rules/text/fold';
+import type { WholeTrip } from '@/lib/rules/trips/schema';
+import { mentionSources, summarize, type TripSummary } from '@/lib/rules/trips/summary';
+
+/** Raise this when `cacheTrips` would write anything else for the same trips. The next launch rebuilds the cache. */
+export const CACHE_VERSION = 1;
+export const CACHE_TABLES = ['trip_summaries', 'trip_words'];
+
+/** Caches trips that have no summary stored, and returns their summaries. */
+export async function cacheTrips(sql: Sql, trips: WholeTrip[]): Promise<TripSummary[]> {
+  const summaries = trips.map(summarize);
+  const summaryRows = summaries.map((trip) => [trip.endDate, trip.startDate, trip.id, JSON.stringify(trip)]);
+  await insertRows(sql, 'trip_summaries', 'end_date, start_date, trip_id, summary', summaryRows);
+
+  const wordRows = trips.map((trip, index) => [
+    trip.id,
+    '',
+    [summaries[index].key, ...mentionSources(trip).map(([, text]) => fold(text))].join('\n'),
+  ]);
+  await insertRows(sql, 'trip_words', 'trip_id, date, words', wordRows, orUpdate('words'));
+  return summaries;
+}
 
 const LATEST_FIRST = 'ORDER BY end_date DESC, start_date DESC, trip_id DESC';
 const AS_ARRAY = `SELECT '[' || coalesce(group_concat(summary, ',' ${LATEST_FIRST}), '') || ']'`;

@@ -1,9 +1,7 @@
-/**
- * Entry n takes the database from `user_version` n to n + 1. A released entry is never edited: add another.
- * Budgets and coordinates are kept as JSON number text, since SQLite's JSON functions round a REAL to 15 digits.
- */
-export const MIGRATIONS = [
-  `
+import type { Sql } from '@/lib/db/sql';
+
+/** Budgets and coordinates are kept as JSON number text, since SQLite's JSON functions round a REAL to 15 digits. */
+const TABLES = `
   CREATE TABLE trips (
     id TEXT NOT NULL PRIMARY KEY,
     title TEXT NOT NULL,
@@ -66,5 +64,8 @@ export const MIGRATIONS = [
     restore_marks TEXT NOT NULL
   );
   INSERT INTO ledger VALUES (lower(hex(randomblob(6))), 0, NULL, 0, '[]');
-  `,
-];
+  `;
+
+export function toVersion1(sql: Sql): Promise<void> {
+  return sql.execAsync(TABLES);
+}

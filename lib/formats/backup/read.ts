@@ -1,0 +1,50 @@
+import { SCHEMA_VERSION } from '@/lib/formats/backup/write';
+import { reasonOf } from '@/lib/rules/text/plain';
+import { BLANK_FIELDS } from '@/lib/rules/trips/blank';
+import { momentRules, type WholeTrip, wholeTripRules } from '@/lib/rules/trips/schema';
+
+export type Envelope = { version: number; exportedAt: string; trips: unknown[] };
+
+const isRecord = (value: unknown): value is Record<string, unknown> =>
+  typeof value === 'object' && value !== null && !Array.isArray(value);
+
+/** Opens a file of any version, and leaves its trips unchecked. `now` stands in for a missing time of export. */
+export function readEnvelope(text: string, now: string): Envelope {
+  let file: unknown;
+  try {
+    file = JSON.parse(text.replace(/^\uFEFF/, ''));
+  } catch (error) {
+    throw new Error(`This file is damaged or cut short: it is not valid JSON (${reasonOf(error)})`);
+  }
+  if (!isRecord(file) || !Number.isInteger(file.schemaVersion) || Number(file.schemaVersion) < 1) {
+    throw new Error('This is not a journal backup: it has no valid schemaVersion');
+  }
+  const version = Number(file.schemaVersion);
+  if (version > SCHEMA_VERSION) throw new Error('Update the app to restore this backup');
+  if (!Array.isArray(file.trips)) throw new Error('This is not a journal backup: it has no list of trips');
+  return { version, exportedAt: momentRules.safeParse(file.exportedAt).data ?? now, trips: file.trips };
+}
+
+/** Reads a file's trips, in order, into today's. What it throws names the trip, the field and the cause. */
+export function createTripReader({ exportedAt }: Omit<Envelope, 'trips'>): (raw: unknown) => WholeTrip {
+  const defaults = Object.entries({ ...BLANK_FIELDS, days: [], createdAt: exportedAt, updatedAt: exportedAt });
+  const positions = new Map<string, number>();
+
+  return (raw) => {
+    const position = positions.size + 1;
+    if (!isRecord(raw)) throw new Error(`Trip ${position} is not a trip`);
+    const refuse = (cause: string): Error => {
+      const title =
+        typeof raw.title === 'string' && raw.title ? ` ("${[...raw.title.slice(0, 160)].slice(0, 80).join('')}")` : '';
+      return new Error(`Trip ${position}${title}, ${cause}`);
+    };
+    for (const [key, value] of defaults) raw[key] ??= value;
+    const { data, error } = wholeTripRules.safeParse(raw);
+    if (error) throw refuse(`${error.issues[0].path.join('.')}: ${error.issues[0].message}`);
+    // Ids are compared exactly, as the database compares them.
+    const twin = positions.get(data.id);
+    if (twin) throw refuse(`id: Duplicate of trip ${twin}`);
+    positions.set(data.id, position);
+    return data;
+  };
+}

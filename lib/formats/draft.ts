@@ -1,0 +1,129 @@
+import { z } from 'zod/v3';
+import { type Day, isDay } from '@/lib/rules/dates/day';
+import type { TripForm, Understood } from '@/lib/rules/trips/form';
+import type { TripFields } from '@/lib/rules/trips/schema';
+
+/** Unsaved work in the Editor. `base` is the trip as the work found it, or null for a new trip. */
+export type FormDraft = {
+  kind: 'form';
+  tripId: string;
+  date?: undefined;
+  base: TripFields | null;
+  form: TripForm;
+  understood: Understood;
+};
+
+/** Unsaved text. `base` is the saved text that it began from, and a plan or a diary has the `date` of its day. */
+export type TextDraft = {
+  kind: 'note' | 'plan' | 'diary' | 'paste';
+  tripId: string;
+  date?: Day;
+  title: string;
+  base: string;
+  text: string;
+};
+
+export type Draft = FormDraft | TextDraft;
+export type DraftKey = Pick<Draft, 'kind' | 'tripId' | 'date'>;
+
+const VERSION = 2;
+
+// These check the shape alone, since unfinished work need not meet a trip's rules. A default reads version 1.
+const text = z.string();
+const textOrNone = text.nullable();
+const numberOrNone = z.number().nullable();
+
+const place = z
+  .object({
+    label: text,
+    street: textOrNone,
+    city: textOrNone,
+    region: textOrNone,
+    country: textOrNone,
+    countryCode: textOrNone,
+    lat: numberOrNone,
+    lon: numberOrNone,
+    source: z.enum(['geocoded', 'manual']),
+  })
+  .nullable();
+
+const common = z.object({
+  title: text,
+  startDate: text,
+  endDate: text,
+  description: text,
+  notes: text,
+  rating: z.number(),
+  companions: text.array(),
+  place,
+});
+
+const addressWork = z.object({
+  step: z.enum(['search', 'manual', 'pin']),
+  query: text,
+  typed: z.object({ label: text, street: text, city: text, region: text, country: text }),
+  from: place,
+});
+
+const formDraft = z.object({
+  kind: z.literal('form'),
+  tripId: text,
+  base: common
+    .extend({
+      budget: numberOrNone,
+      currency: textOrNone,
+      photos: z.object({ assetId: text, sortIndex: z.number() }).array(),
+    })
+    .nullable(),
+  form: common.extend({
+    followNights: numberOrNone,
+    typedCompanion: text,
+    budget: text,
+    currency: text,
+    addressWork: addressWork.nullable().default(null),
+    photos: text.array(),
+  }),
+  understood: z.object({ startDate: text, endDate: text, budget: numberOrNone }).partial().default({}),
+});
+
+const textDraft = z.object({ tripId: text, title: text, base: text.default(''), text });
+
+const draftShape: z.ZodType<Draft, z.ZodTypeDef, unknown> = z
+  .object({ version: z.literal(VERSION).optional() })
+  .passthrough()
+  .pipe(
+    z.discriminatedUnion('kind', [
+      formDraft,
+      textDraft.extend({ kind: z.enum(['note', 'paste']) }),
+      textDraft.extend({ kind: z.enum(['plan', 'diary']), date: text.refine(isDay) }),
+    ]),
+  );
+
+export function draftBody(draft: Draft): string {
+  return JSON.stringify({ version: VERSION, ...draft });
+}
+
+function parsed(body: string): unknown {
+  try {
+    return JSON.parse(body);
+  } catch {
+    return body.replaceAll('\\n', '\n');
+  }
+}
+
+/** A stored draft of any version as today's, or null if it cannot be read. */
+export function readDraft(body: string): Draft | null {
+  return draftShape.safeParse(parsed(body)).data ?? null;
+}
+
+const NOT_TYPED = new Set(['kind', 'tripId', 'base', 'understood', 'photos', 'source', 'step']);
+
+function textsIn(value: unknown): string[] {
+  if (typeof value === 'string') return value.trim() ? [value] : [];
+  return Object.entries(value ?? {}).flatMap(([key, inner]) => (NOT_TYPED.has(key) ? [] : textsIn(inner)));
+}
+
+/** Whatever was typed into a draft that cannot be read. */
+export function textOfDraft(body: string): string {
+  return textsIn(parsed(body)).join('\n');
+}

@@ -1,0 +1,16 @@
+import type { TripFields } from '@/lib/rules/trips/schema';
+
+/** A trip with nothing filled in. */
+export const BLANK_FIELDS: TripFields = {
+  title: '',
+  startDate: '',
+  endDate: '',
+  description: '',
+  notes: '',
+  rating: 0,
+  companions: [],
+  budget: null,
+  currency: null,
+  place: null,
+  photos: [],
+};

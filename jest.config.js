@@ -12,6 +12,7 @@ const UNTRANSPILED = [
   '@expo',
   'standard-navigation',
   'uuid',
+  'entities',
   'node-diff3',
   'lucide-react-native',
   '@shopify/flash-list',

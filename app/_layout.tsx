@@ -32,6 +32,8 @@ export default function RootLayout() {
               <Stack.Screen name="(tabs)" />
               <Stack.Screen name="trip/[id]" />
               <Stack.Screen name="edit" options={SHEET} />
+              <Stack.Screen name="write" options={SHEET} />
+              <Stack.Screen name="paste" options={SHEET} />
               <Stack.Screen name="restore" />
             </Stack.Protected>
             <Stack.Protected guard={!onboarded}>

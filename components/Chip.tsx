@@ -47,7 +47,7 @@ export function ChipRow({ children, choiceOf }: { children: ReactNode; choiceOf?
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+  row: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
   target: { minHeight: size.touch, minWidth: size.touch, maxWidth: '100%', justifyContent: 'center' },
   pill: {
     flexDirection: 'row',

@@ -63,6 +63,6 @@ const styles = StyleSheet.create({
   field: { gap: space.sm },
   heading: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.sm },
   error: { color: color.danger },
-  long: { minHeight: 92, maxHeight: 300, textAlignVertical: 'top', ...growing },
+  long: { minHeight: 92, textAlignVertical: 'top', ...growing },
   invalid: { borderColor: color.danger },
 });

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { X } from '@/components/icons';
+import { Notice } from '@/components/Notice';
 import { RoundButton } from '@/components/RoundButton';
 import { Overlay } from '@/components/shell/Overlay';
 import { centredColumn, color, corner, space } from '@/constants/theme';
@@ -23,6 +24,16 @@ export function SheetFrame({ title, closeLabel = 'Close', onClose, children }: P
         </View>
         {children}
       </View>
+    </View>
+  );
+}
+
+/** What stays at the foot of a sheet, above the keyboard. */
+export function SheetFooter({ error, children }: { error?: string; children: ReactNode }) {
+  return (
+    <View style={styles.footer}>
+      {error && <Notice error message={error} />}
+      {children}
     </View>
   );
 }
@@ -53,4 +64,11 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
   },
   title: { flex: 1 },
+  footer: {
+    gap: space.xs,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: color.outline,
+  },
 });

@@ -5,6 +5,7 @@ export const LIMITS = {
   notes: 10000,
   dayText: 10000,
   days: 2000,
+  pastedPlan: 200_000,
   companions: 20,
   companionName: 40,
   addressPart: 300,

@@ -9,9 +9,19 @@ export const FONT_FILES = {
   InterExtraBold: require('@expo-google-fonts/inter/800ExtraBold/Inter_800ExtraBold.ttf'),
 };
 
+/** Loaded when a text first needs them. A phone does not slant a face that was loaded by name. */
+export const ITALIC_FILES = {
+  JakartaMediumItalic: require('@expo-google-fonts/plus-jakarta-sans/500Medium_Italic/PlusJakartaSans_500Medium_Italic.ttf'),
+  JakartaBoldItalic: require('@expo-google-fonts/plus-jakarta-sans/700Bold_Italic/PlusJakartaSans_700Bold_Italic.ttf'),
+};
+
+type FaceName = keyof typeof FONT_FILES | keyof typeof ITALIC_FILES;
+
 /** Browsers fall back to a serif for scripts that a face lacks, unless told otherwise. */
-function face(name: keyof typeof FONT_FILES, fontSize: number, lineHeight: number, ink: string = color.text) {
-  return { fontFamily: Platform.OS === 'web' ? `${name}, sans-serif` : name, fontSize, lineHeight, color: ink };
+export const family = (name: FaceName): string => (Platform.OS === 'web' ? `${name}, sans-serif` : name);
+
+function face(name: FaceName, fontSize: number, lineHeight: number, ink: string = color.text) {
+  return { fontFamily: family(name), fontSize, lineHeight, color: ink };
 }
 
 export const type = StyleSheet.create({

@@ -49,7 +49,9 @@ test('drafts of a trip, a new trip and a note survive the page closing mid-edit'
   await app.addTrip({ Title: 'Rome' });
   await app.openTrip('Rome');
   await app.tap('Add note');
-  await app.fill({ Note: 'Half a thought' });
+  await app.fill({ Text: 'Half a thought' });
+  await app.tap('Cancel');
+  await app.tap('Keep as draft');
   await app.tap('Edit');
   await app.fill({ Notes: notes });
   await app.page.waitForTimeout(1000);
@@ -63,8 +65,8 @@ test('drafts of a trip, a new trip and a note survive the page closing mid-edit'
   await app.button('Discard draft').last().click();
   await app.button('Continue draft').first().click();
   await expect(app.id('notes')).toHaveCount(0);
-  await expect(app.field('Note')).toHaveValue('Half a thought');
-  await app.tap('Save note');
+  await expect(app.field('Text')).toHaveValue('Half a thought');
+  await app.tap('Save');
   await expect(app.id('notes')).toContainText('Half a thought');
   await app.tap('Back');
   await app.tap('Continue draft');
@@ -116,15 +118,16 @@ test('status turns at midnight while the page is open', async ({ app }) => {
   await expect(app.id('trip-row')).toContainText('memory');
 });
 
-test('the checkbox button leaves the caret where typing goes on', async ({ app }) => {
+test('the buttons and Enter leave the caret where typing goes on', async ({ app }) => {
   await app.tap('Add trip');
   await app.tap('Heading');
   await app.page.keyboard.type('Pack\n');
-  for (const item of ['Hat', 'Map']) {
-    await app.tap('Checkbox');
-    await app.page.keyboard.type(item);
-  }
-  await expect(app.field('Notes')).toHaveValue('# Pack\n- [ ] Hat\n- [ ] Map');
+  await app.tap('Checkbox');
+  await app.page.keyboard.type('Hat\nMap\n\nDone');
+  await app.page.keyboard.press('ArrowUp');
+  await app.page.keyboard.press('End');
+  await app.page.keyboard.type('\nPen');
+  await expect(app.field('Notes')).toHaveValue('# Pack\n- [ ] Hat\n- [ ] Map\n- [ ] Pen\nDone');
 });
 
 test('the list keeps its place across Detail, and scrolls to the end of a long journal', async ({ app }) => {

@@ -22,6 +22,14 @@ const TRIPS = [
     description: 'Temples in the cold, and a day in Nara.',
     notes:
       '# Bookings\n- [x] Rail passes\n- [x] Ryokan, two nights\n- [ ] Tea ceremony\n\n# Thursday\nFushimi Inari at dawn, then lunch at the market.',
+    days: [
+      { date: '2027-01-05', diary: 'Snow on the Golden Pavilion, and *nobody* else there.' },
+      {
+        date: '2027-01-06',
+        plan: '**Nara** for the day\n- [x] Train at 08:40\n- [ ] Tickets: https://example.org/nara/temple/tickets/for-two-adults\n\n| Time | What |\n|---|---|\n| 10:00 | Deer park |\n| 13:00 | Noodles by the pond |\n\n> Ryokan: +81 75 555 0142',
+      },
+      { date: '2027-01-07', plan: 'Tea in Uji\n1. Byōdō-in\n   - the garden first' },
+    ],
   },
   {
     title: 'Coast weekend',
@@ -39,9 +47,23 @@ const TRIPS = [
     companions: ['Maximiliana Wolfeschlegelsteinhausenberg'],
     budget: 999999999999.99,
     currency: 'EUR',
+    days: [{ date: '2026-12-19', plan: 'Rathausplatz', diary: 'Too much punch.' }],
     photos: [{ assetId: 'on another phone' }],
   },
 ];
+
+async function visitDays(app, stop, name) {
+  await app.openTab('Days');
+  await app.button('Write plan').first().waitFor();
+  await stop(`days-${name}`);
+  await app.page
+    .getByTestId(/^trip-day-(2027-01-06|2027-01-22|2026-12-19)/)
+    .getByLabel('Write plan')
+    .click();
+  await app.field('Text').waitFor();
+  await stop(`writer-${name}`);
+  await app.tap('Cancel');
+}
 
 /** Goes through every screen, sheet and dialog as a new user would, stopping at each. */
 export async function tour(app, stop) {
@@ -60,7 +82,10 @@ export async function tour(app, stop) {
   await app.id('status-badge').waitFor();
   await stop('detail');
   await app.tap('Add note');
+  await app.field('Text').waitFor();
   await stop('notes');
+  await app.tap('Cancel');
+  await visitDays(app, stop, 'ongoing');
   await app.tap('More actions');
   await stop('menu');
   await app.tap('Delete', 'menuitem');
@@ -68,12 +93,31 @@ export async function tour(app, stop) {
   await stop('confirm');
   await app.page.getByRole('dialog').getByRole('button', { name: 'Cancel' }).click();
   await app.tap('Back');
+  await app.openTrip('Coast');
+  await app.id('status-badge').waitFor();
+  await stop('upcoming');
+  await visitDays(app, stop, 'empty');
+  await app.tap('Paste a plan');
+  await app.fill({
+    Text: 'Take the early train.\n\nDay 1: Ribeira\n- [ ] Port cellar\n\nDay 2: Foz\n\nDay 4: One more day',
+  });
+  await stop('paste');
+  await app.tap('Preview');
+  await stop('preview');
+  await app.tap('Add to trip');
+  await app.button('Undo').waitFor();
+  await stop('undo');
+  await app.page.clock.fastForward(8000);
+  await visitDays(app, stop, 'upcoming');
+  await app.tap('Back');
   await app.fill({ 'Search trips': 'maxi' });
   await app.page.getByText('With:').waitFor();
   await stop('search');
   await app.openTrip('Christmas');
   await app.text('Photo unavailable').waitFor();
   await stop('memory');
+  await visitDays(app, stop, 'past');
+  await app.openTab('Overview');
   await app.offerPhotos(2);
   await app.tap('Edit');
   await app.field('Title').waitFor();

@@ -107,7 +107,7 @@ for (const seed of SEEDS) {
 
     const trail = [];
     for (let count = 0; count < STEPS; count++) {
-      trail.push(await step());
+      trail.push(await step().catch((cause) => Promise.reject(new Error(trail.slice(-25).join(' > '), { cause }))));
       await page.waitForTimeout(40);
       const lately = trail.slice(-25);
       expect(

@@ -14,7 +14,8 @@ export function useTripGroups(words: string[]): { groups: TripGroup[]; settled: 
   const trips = useTrips();
   const complete = useJournal((journal) => journal.loaded === 'all');
   const today = useClock((clock) => clock.today);
-  const searched = words.length > 0 ? trips : null;
+  // Any change to the journal may add or remove a mention.
+  const searched = useJournal(({ changes }) => words.length > 0 && changes + 1);
   const mentions = useLoaded(
     useMemo(
       () => async (wanted: () => boolean) => (searched ? new Set(await findMentioning(words, wanted)) : undefined),

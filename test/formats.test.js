@@ -43,6 +43,11 @@ test('a version 1 database opens whole: trips, list, search, drafts and backup s
   await press(screen.getAllByText('Continue draft')[0]);
   await tap('Save');
   expect(stored("SELECT title FROM trips WHERE currency = 'NOK'")).toEqual([{ title: 'Cabin, second try' }]);
+  await tap('Back');
+  phone.database.run("UPDATE trips SET notes = 'Earlier'");
+  await tap('Continue draft');
+  await tap('Save');
+  expect(stored("SELECT notes FROM trips WHERE title = 'Sabbatical'")[0].notes).toBe('Earlier\nHalf a thought');
 });
 
 test.each(['backup-row', 'copy-row'])('settings and a %s from version 1 are there after the update', async (row) => {

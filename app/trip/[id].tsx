@@ -1,9 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
-import { DetailScreen } from '@/components/detail/DetailScreen';
-import { useJournal } from '@/lib/journal/store';
+import { type DetailRequest, DetailScreen } from '@/components/detail/DetailScreen';
+import { OnceOpen } from '@/components/shell/OnceOpen';
 
 export default function TripRoute() {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  // A link can arrive before the drafts have been read.
-  return useJournal((journal) => journal.loaded !== 'none') && <DetailScreen id={id} />;
+  const request = useLocalSearchParams<DetailRequest>();
+  return (
+    <OnceOpen>
+      <DetailScreen {...request} />
+    </OnceOpen>
+  );
 }

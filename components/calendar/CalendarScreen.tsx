@@ -77,7 +77,7 @@ export function CalendarScreen() {
             }
           >
             <Section flush title={formatDay(listed.day, locale, 'full')}>
-              <FewTrips trips={listed.trips} testID="calendar-trip" />
+              <FewTrips trips={listed.trips} testID="calendar-trip" planOn={listed.day} />
             </Section>
           </View>
         ) : (

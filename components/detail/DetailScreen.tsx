@@ -1,30 +1,28 @@
-import { StyleSheet, Text, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
+import { DaysView } from '@/components/days/DaysView';
 import { MoreMenu, type TripAction } from '@/components/detail/MoreMenu';
-import { NotesView } from '@/components/detail/NotesView';
-import { PlaceCard } from '@/components/detail/PlaceCard';
-import { QuickNote } from '@/components/detail/QuickNote';
-import { TripFacts } from '@/components/detail/TripFacts';
-import { ErrorScreen } from '@/components/ErrorScreen';
-import { FormScroll } from '@/components/FormScroll';
+import { Overview } from '@/components/detail/Overview';
+import { TripNotHere } from '@/components/detail/TripNotHere';
 import { CopyPlus, Ellipsis, Pencil, Trash } from '@/components/icons';
-import { InnerPage, pageContent } from '@/components/Page';
-import { PhotoGrid } from '@/components/photos/PhotoGrid';
+import { InnerPage } from '@/components/Page';
 import { RoundButton } from '@/components/RoundButton';
-import { Section } from '@/components/Section';
 import { ask } from '@/components/shell/dialogs';
 import { goBack, openEditor } from '@/components/shell/navigate';
 import { notifyFailure } from '@/components/shell/notify';
 import { showOverlay } from '@/components/shell/overlays';
 import { offerUndo } from '@/components/shell/undoOffers';
-import { DraftOffers } from '@/components/trips/DraftOffers';
+import { ViewSwitch } from '@/components/ViewSwitch';
 import { space } from '@/constants/theme';
-import { type } from '@/constants/typeScale';
 import { useTrip } from '@/hooks/useTrip';
+import { useClock } from '@/lib/device/clock';
 import { deleteTrip } from '@/lib/journal/actions';
-import { checklistProgress } from '@/lib/rules/notes/notes';
+import { type Day, isDay } from '@/lib/rules/dates/day';
 import type { Trip } from '@/lib/rules/trips/schema';
+import { covers } from '@/lib/rules/trips/status';
+
+const VIEWS = ['Overview', 'Days'] as const;
 
 async function confirmDelete({ id, title }: Trip): Promise<void> {
   const answer = await ask({
@@ -38,9 +36,9 @@ async function confirmDelete({ id, title }: Trip): Promise<void> {
   offerUndo('Trip deleted', title, await deleteTrip(id));
 }
 
-function TripPage({ trip }: { trip: Trip }) {
-  const { bottom } = useSafeAreaInsets();
-  const { done, total } = checklistProgress(trip.notes);
+function TripPage({ trip, day }: { trip: Trip; day?: Day }) {
+  const [view, setView] = useState(VIEWS[day ? 1 : 0]);
+  const ongoing = useClock(({ today }) => covers(trip, today));
   const actions: TripAction[] = [
     { label: 'Plan again', icon: CopyPlus, run: () => openEditor({ again: trip.id }) },
     {
@@ -52,7 +50,7 @@ function TripPage({ trip }: { trip: Trip }) {
   ];
   return (
     <InnerPage
-      title="Trip"
+      title={ongoing || view === 'Days' ? trip.title : 'Trip'}
       actions={
         <>
           <RoundButton label="Edit" icon={Pencil} onPress={() => openEditor({ id: trip.id })} />
@@ -64,51 +62,35 @@ function TripPage({ trip }: { trip: Trip }) {
         </>
       }
     >
-      <FormScroll contentContainerStyle={[pageContent, { paddingBottom: bottom + space.xl }]}>
-        <DraftOffers tripId={trip.id} />
-        <TripFacts trip={trip} />
-        {trip.description.trim() !== '' && (
-          <Section title="Description">
-            <Text selectable style={type.reading}>
-              {trip.description}
-            </Text>
-          </Section>
-        )}
-        {trip.place && <PlaceCard trip={trip} place={trip.place} />}
-        {trip.photos.length > 0 && <PhotoGrid trip={trip} />}
-        <Section title={total > 0 ? `Notes · ${done} of ${total} done` : 'Notes'}>
-          {trip.notes.trim() !== '' && <NotesView tripId={trip.id} notes={trip.notes} />}
-          <QuickNote trip={trip} />
-        </Section>
-        <View style={styles.actions}>
-          {actions.map(({ label, icon, danger, run }) => (
-            <Button
-              key={label}
-              kind={danger ? 'danger' : 'plain'}
-              icon={icon}
-              label={label}
-              onPress={run}
-              style={styles.action}
-            />
-          ))}
-        </View>
-      </FormScroll>
+      <ViewSwitch views={VIEWS} shown={view} onShow={setView} />
+      {view === 'Days' ? (
+        <DaysView key={trip.startDate} trip={trip} day={day} />
+      ) : (
+        <Overview trip={trip}>
+          <View style={styles.actions}>
+            {actions.map(({ label, icon, danger, run }) => (
+              <Button
+                key={label}
+                kind={danger ? 'danger' : 'plain'}
+                icon={icon}
+                label={label}
+                onPress={run}
+                style={styles.action}
+              />
+            ))}
+          </View>
+        </Overview>
+      )}
     </InnerPage>
   );
 }
 
-export function DetailScreen({ id }: { id: string }) {
+export type DetailRequest = { id: string; day?: string };
+
+export function DetailScreen({ id, day = '' }: DetailRequest) {
   const { trip, error } = useTrip(id);
-  if (trip) return <TripPage key={id} trip={trip} />;
-  if (trip === undefined && !error) return null;
-  return (
-    <ErrorScreen
-      title="This trip is not here"
-      hint={error ?? 'It may have been deleted.'}
-      action="Back"
-      onAction={goBack}
-    />
-  );
+  if (trip) return <TripPage key={id} trip={trip} day={isDay(day) ? day : undefined} />;
+  return trip === null || error ? <TripNotHere reason={error} /> : null;
 }
 
 const styles = StyleSheet.create({

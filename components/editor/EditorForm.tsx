@@ -8,10 +8,9 @@ import { saveSession } from '@/components/editor/saveSession';
 import { useDraftGuard } from '@/components/editor/useDraftGuard';
 import { Editor, type EditorContext } from '@/components/editor/useField';
 import { FormScroll } from '@/components/FormScroll';
-import { Notice } from '@/components/Notice';
-import { SheetFrame } from '@/components/Sheet';
+import { SheetFooter, SheetFrame } from '@/components/Sheet';
 import { goBack } from '@/components/shell/navigate';
-import { color, size, space } from '@/constants/theme';
+import { size, space } from '@/constants/theme';
 import { useOneAtATime } from '@/hooks/useOneAtATime';
 import { announce } from '@/lib/device/announce';
 import { useClock } from '@/lib/device/clock';
@@ -93,24 +92,15 @@ export function EditorForm({ session, onSaved, onAddAnother, onOverfull }: Props
           </Editor>
         </View>
       </FormScroll>
-      <View style={[styles.footer, session.base && styles.lone]}>
-        {failure && <Notice error message={failure} />}
+      <SheetFooter error={failure}>
         <Button kind="primary" label="Save" onPress={() => submit(onSaved)} style={styles.save} />
         {!session.base && <Button kind="link" label="Save and add another" onPress={() => submit(onAddAnother)} />}
-      </View>
+      </SheetFooter>
     </SheetFrame>
   );
 }
 
 const styles = StyleSheet.create({
   fields: { gap: space.lg, paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.xl },
-  footer: {
-    gap: 2,
-    paddingHorizontal: space.lg,
-    paddingTop: space.xs,
-    borderTopWidth: StyleSheet.hairlineWidth,
-    borderColor: color.outline,
-  },
-  lone: { paddingBottom: space.md },
-  save: { minHeight: size.input, marginTop: space.sm },
+  save: { minHeight: size.input },
 });

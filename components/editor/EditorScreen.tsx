@@ -1,8 +1,8 @@
 import { router, useNavigation } from 'expo-router';
 import { useCallback, useReducer } from 'react';
+import { TripNotHere } from '@/components/detail/TripNotHere';
 import { EditorForm } from '@/components/editor/EditorForm';
-import { ErrorScreen } from '@/components/ErrorScreen';
-import { goBack, tripHref } from '@/components/shell/navigate';
+import { tripHref } from '@/components/shell/navigate';
 import { notify } from '@/components/shell/notify';
 import { useLoaded } from '@/hooks/useLoaded';
 import {
@@ -21,9 +21,9 @@ const nextSitting = ({ sitting }: Sittings, following: EditorSession): Sittings 
   following,
 });
 
-export function EditorScreen({ id, again, start, note }: EditorRequest) {
+export function EditorScreen({ id, again, start, orphan }: EditorRequest) {
   const navigation = useNavigation();
-  const opened = useLoaded(useCallback(() => openSession({ id, again, start, note }), [id, again, start, note]));
+  const opened = useLoaded(useCallback(() => openSession({ id, again, start, orphan }), [id, again, start, orphan]));
   const [{ following, sitting }, goOnWith] = useReducer(nextSitting, { sitting: 0 });
   const session = following ?? opened.value;
 
@@ -33,8 +33,7 @@ export function EditorScreen({ id, again, start, note }: EditorRequest) {
     else router.replace(tripHref(savedId));
   };
 
-  if (opened.error)
-    return <ErrorScreen title="This trip is not here" hint={opened.error} action="Back" onAction={goBack} />;
+  if (opened.error) return <TripNotHere reason={opened.error} />;
   if (!session) return null;
   return (
     <EditorForm

@@ -1,7 +1,7 @@
 import { CircleAlert } from '@/components/icons';
 import { ask } from '@/components/shell/dialogs';
 import { useClock } from '@/lib/device/clock';
-import type { FieldClash } from '@/lib/journal/actions';
+import type { FieldClash } from '@/lib/journal/saveTrip';
 import { formatDay } from '@/lib/rules/dates/format';
 import { formatAmount } from '@/lib/rules/money/amount';
 import { fullAddress } from '@/lib/rules/places/address';

@@ -1,10 +1,11 @@
 import { askAboutClash } from '@/components/editor/askAboutClash';
-import { CircleAlert } from '@/components/icons';
+import { CalendarDays, CircleAlert } from '@/components/icons';
 import { ask } from '@/components/shell/dialogs';
 import { newId } from '@/lib/device/newId';
-import { FieldClash, type Save, saveTrip } from '@/lib/journal/actions';
 import { TripGone } from '@/lib/journal/change';
 import type { EditorSession } from '@/lib/journal/editorSession';
+import { DaysUndecided, FieldClash, type Save, saveTrip } from '@/lib/journal/saveTrip';
+import { counted } from '@/lib/rules/text/plain';
 import { BLANK_FIELDS } from '@/lib/rules/trips/blank';
 import type { Edit } from '@/lib/rules/trips/merge';
 import { checkedFields, type TripFields } from '@/lib/rules/trips/schema';
@@ -24,6 +25,15 @@ async function attempt(save: Save): Promise<SaveOutcome> {
         ? attempt({ ...save, ...edit })
         : { overfull: edit };
     }
+    if (error instanceof DaysUndecided) {
+      const answer = await ask({
+        icon: CalendarDays,
+        title: 'Move the days too?',
+        message: `The trip now starts ${counted(Math.abs(error.shift), 'day')} ${error.shift > 0 ? 'later' : 'earlier'}. Its plans and diary can move with it, or stay on their dates.`,
+        choices: [{ label: 'Move days', kind: 'primary' }, { label: 'Keep their dates' }, { label: 'Keep editing' }],
+      });
+      return answer === 'Keep editing' ? {} : attempt({ ...save, moveDays: answer === 'Move days' });
+    }
     if (!(error instanceof TripGone)) throw error;
     const answer = await ask({
       icon: CircleAlert,
@@ -36,6 +46,6 @@ async function attempt(save: Save): Promise<SaveOutcome> {
 }
 
 /** Saves, and asks about whatever stands in the way. */
-export function saveSession({ tripId, base }: EditorSession, fields: TripFields): Promise<SaveOutcome> {
-  return attempt({ id: tripId, fields, base, draft: { kind: 'form', tripId } });
+export function saveSession({ tripId, base, form }: EditorSession, fields: TripFields): Promise<SaveOutcome> {
+  return attempt({ id: tripId, fields, base, plansFrom: form.plansFrom, draft: { kind: 'form', tripId } });
 }

@@ -1,19 +1,30 @@
 import { openSettings } from 'expo-linking';
 import { router } from 'expo-router';
 import { notifyFailure } from '@/components/shell/notify';
+import type { TextDraft } from '@/lib/formats/draft';
 import type { EditorRequest } from '@/lib/journal/editorSession';
+import type { Day } from '@/lib/rules/dates/day';
 
 // `navigate` and not `push`, so that a double tap opens one screen.
 export function openEditor(request: EditorRequest = {}): void {
   router.navigate({ pathname: '/edit', params: request });
 }
 
-export function tripHref(id: string) {
-  return { pathname: '/trip/[id]', params: { id } } as const;
+export function tripHref(id: string, day?: Day) {
+  return { pathname: '/trip/[id]', params: { id, ...(day && { day }) } } as const;
 }
 
-export function openTrip(id: string): void {
-  router.navigate(tripHref(id));
+/** Opens a trip's Overview, or its Days at a day. */
+export function openTrip(id: string, day?: Day): void {
+  router.navigate(tripHref(id, day));
+}
+
+export function openWriter({ tripId, kind, date }: Pick<TextDraft, 'tripId' | 'kind' | 'date'>): void {
+  router.navigate({ pathname: '/write', params: { id: tripId, kind, ...(date && { date }) } });
+}
+
+export function openPaste(id: string, from?: 'notes'): void {
+  router.navigate({ pathname: '/paste', params: { id, ...(from && { from }) } });
 }
 
 export function showTrips(): void {

@@ -1,20 +1,25 @@
 import { StyleSheet, Text, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Section';
-import { openEditor, openTrip } from '@/components/shell/navigate';
+import { openEditor, openPaste, openTrip, openWriter } from '@/components/shell/navigate';
 import { notifyFailure } from '@/components/shell/notify';
 import { offerUndo } from '@/components/shell/undoOffers';
 import { space } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
+import { useClock } from '@/lib/device/clock';
 import type { Draft } from '@/lib/formats/draft';
 import { loadTrip } from '@/lib/journal/actions';
 import { dropDraft, findDraft, flushDrafts, keepDraft, nameOfDraft } from '@/lib/journal/drafts';
 import { useJournal } from '@/lib/journal/store';
+import { formatDay } from '@/lib/rules/dates/format';
 
-async function resume({ kind, tripId }: Draft): Promise<void> {
-  if (kind === 'form') openEditor({ id: tripId });
-  else if (await loadTrip(tripId)) openTrip(tripId);
-  else openEditor({ note: tripId });
+/** A text opens over its trip's page, which is opened first unless the offer was made there. */
+async function resume(draft: Draft, onItsPage: boolean): Promise<void> {
+  if (draft.kind === 'form') return openEditor({ id: draft.tripId });
+  if (!(await loadTrip(draft.tripId))) return openEditor({ orphan: nameOfDraft(draft) });
+  if (!onItsPage) openTrip(draft.tripId, draft.date);
+  if (draft.kind === 'paste') openPaste(draft.tripId);
+  else openWriter(draft);
 }
 
 function discard(draft: Draft): void {
@@ -27,7 +32,10 @@ function discard(draft: Draft): void {
 }
 
 function describe(draft: Draft): [what: string, title: string] {
-  if (draft.kind !== 'form') return ['Unsaved note', draft.title];
+  if (draft.kind !== 'form') {
+    const day = draft.date ? ` · ${formatDay(draft.date, useClock.getState().locale, 'inTrip')}` : '';
+    return [`Unsaved ${draft.kind === 'paste' ? 'plan' : draft.kind}${day}`, draft.title];
+  }
   return [draft.base ? 'Unsaved changes' : 'Unsaved new trip', draft.form.title.trim() || 'Untitled'];
 }
 
@@ -48,7 +56,7 @@ export function DraftOffers({ tripId }: { tripId?: string }) {
           <Button
             kind="tinted"
             label="Continue draft"
-            onPress={() => resume(draft).catch(notifyFailure('The draft could not be opened'))}
+            onPress={() => resume(draft, Boolean(tripId)).catch(notifyFailure('The draft could not be opened'))}
             style={styles.button}
           />
           <Button kind="danger" label="Discard draft" onPress={() => discard(draft)} style={styles.button} />

@@ -1,6 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useCallback, useLayoutEffect, useMemo, useRef } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
+import { MentionRow } from '@/components/trips/MentionRow';
 import { TripRow } from '@/components/trips/TripRow';
 import { color, corner, space } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
@@ -59,7 +60,7 @@ export function TripList({ groups, words, complete, header }: Props) {
     ({ item: { group, trip } }: { item: Item }) =>
       trip ? (
         <View style={[styles.slice, trip === group.trips[0] && styles.top, trip === group.trips.at(-1) && styles.foot]}>
-          <TripRow trip={trip} mentioning={group.title === 'Also mentioned in' ? words : undefined} />
+          {group.title === 'Also mentioned in' ? <MentionRow trip={trip} words={words} /> : <TripRow trip={trip} />}
         </View>
       ) : (
         <GroupHeading group={group} complete={complete} />

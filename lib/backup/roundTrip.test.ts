@@ -3,7 +3,7 @@ import { parseBackup } from '@/lib/backup/parseBackup';
 import { replaceJournal } from '@/lib/backup/replaceJournal';
 import { takeSnapshot } from '@/lib/backup/snapshot';
 import { readTripPage } from '@/lib/db/tripRows';
-import { saveTrip } from '@/lib/journal/actions';
+import { saveTrip } from '@/lib/journal/saveTrip';
 import { journalDatabase, openJournal } from '@/lib/journal/store';
 import { blankForm, formRules } from '@/lib/rules/trips/form';
 import { uninstall } from '@/test/phone';

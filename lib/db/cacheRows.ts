@@ -2,12 +2,23 @@
 import { insertRows, orUpdate, selectJson, type Sql } from '@/lib/db/sql';
 import type { Day } from '@/lib/rules/dates/day';
 import { fold } from '@/lib/rules/text/fold';
-import type { WholeTrip } from '@/lib/rules/trips/schema';
-import { mentionSources, summarize, type TripSummary } from '@/lib/rules/trips/summary';
+import type { TripDay, WholeTrip } from '@/lib/rules/trips/schema';
+import { daySources, mentionSources, summarize, type TripSummary } from '@/lib/rules/trips/summary';
 
 /** Raise this when `cacheTrips` would write anything else for the same trips. The next launch rebuilds the cache. */
-export const CACHE_VERSION = 1;
+export const CACHE_VERSION = 2;
 export const CACHE_TABLES = ['trip_summaries', 'trip_words'];
+
+/** A trip's own words have a row with no date, and each written day has another. */
+function storeWords(sql: Sql, rows: string[][]): Promise<void> {
+  return insertRows(sql, 'trip_words', 'trip_id, date, words', rows, orUpdate('words'));
+}
+
+const folded = (sources: [label: string, text: string][]): string => sources.map(([, text]) => fold(text)).join('\n');
+
+function dayWordRows(tripId: string, days: TripDay[]): string[][] {
+  return days.map((day) => [tripId, day.date, folded(daySources(day))]);
+}
 
 /** Caches trips that have no summary stored, and returns their summaries. */
 export async function cacheTrips(sql: Sql, trips: WholeTrip[]): Promise<TripSummary[]> {
@@ -18,10 +29,14 @@ export async function cacheTrips(sql: Sql, trips: WholeTrip[]): Promise<TripSumm
   const wordRows = trips.map((trip, index) => [
     trip.id,
     '',
-    [summaries[index].key, ...mentionSources(trip).map(([, text]) => fold(text))].join('\n'),
+    `${summaries[index].key}\n${folded(mentionSources(trip))}`,
   ]);
-  await insertRows(sql, 'trip_words', 'trip_id, date, words', wordRows, orUpdate('words'));
+  await storeWords(sql, [...wordRows, ...trips.flatMap(({ id, days }) => dayWordRows(id, days))]);
   return summaries;
+}
+
+export function cacheDays(sql: Sql, tripId: string, days: TripDay[]): Promise<void> {
+  return storeWords(sql, dayWordRows(tripId, days));
 }
 
 const LATEST_FIRST = 'ORDER BY end_date DESC, start_date DESC, trip_id DESC';
@@ -50,6 +65,13 @@ export function readSummariesAfter(sql: Sql, last: TripSummary | undefined, size
 
 /** The ids of trips that hold every one of these folded words somewhere. */
 export function readIdsMentioning(sql: Sql, words: string[]): Promise<string[]> {
-  const everyWord = words.map(() => 'instr(words, ?)').join(' AND ');
-  return selectJson(sql, `SELECT json_group_array(trip_id) FROM trip_words WHERE ${everyWord}`, ...words);
+  const eachWord = words.map(() => 'SELECT DISTINCT trip_id FROM trip_words NOT INDEXED WHERE instr(words, ?)');
+  return selectJson(sql, `SELECT json_group_array(trip_id) FROM (${eachWord.join(' INTERSECT ')})`, ...words);
+}
+
+/** For each folded word, the first day of a trip that holds it. */
+export function readDatesMentioning(sql: Sql, tripId: string, words: string[]): Promise<Day[]> {
+  const first = `SELECT min(date) FROM trip_words WHERE trip_id = ? AND date > '' AND instr(words, value)`;
+  const query = `SELECT json_group_array(date) FROM (SELECT (${first}) AS date FROM json_each(?)) WHERE date NOT NULL`;
+  return selectJson(sql, query, tripId, JSON.stringify(words));
 }

@@ -17,3 +17,9 @@ export async function writeDraft(sql: Sql, draft: Draft): Promise<void> {
 export async function eraseDraft(sql: Sql, { kind, tripId, date = '' }: DraftKey): Promise<void> {
   await sql.runAsync('DELETE FROM drafts WHERE (kind, trip_id, date) = (?, ?, ?)', [kind, tripId, date]);
 }
+
+/** Stores those of the given drafts that are a trip's, in place of all that it had. */
+export async function rewriteDrafts(sql: Sql, tripId: string, drafts: Draft[]): Promise<void> {
+  await sql.runAsync('DELETE FROM drafts WHERE trip_id = ?', [tripId]);
+  for (const draft of drafts) if (draft.tripId === tripId) await writeDraft(sql, draft);
+}

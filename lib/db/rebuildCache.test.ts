@@ -34,5 +34,5 @@ test('CACHE_VERSION has risen if what is cached has changed', async () => {
   const digest = createHash('sha1')
     .update(JSON.stringify(cacheIn(raw)))
     .digest('hex');
-  expect(`${CACHE_VERSION} ${digest}`).toBe('1 918cba6a35be3e1b7b757b38e260a8ba2f5a3d60');
+  expect(`${CACHE_VERSION} ${digest}`).toBe('2 6453b4224538aa5e99226c227900177c5a3ba847');
 });

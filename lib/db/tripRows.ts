@@ -1,4 +1,5 @@
 import { CACHE_TABLES, cacheTrips } from '@/lib/db/cacheRows';
+import { insertDays, SELECT_DAYS } from '@/lib/db/dayRows';
 import { insertRows, orUpdate, selectJson, type Sql } from '@/lib/db/sql';
 import type { Trip, WholeTrip } from '@/lib/rules/trips/schema';
 import type { TripSummary } from '@/lib/rules/trips/summary';
@@ -21,9 +22,7 @@ const TRIP = `
       ORDER BY sort_index, asset_id)
     FROM photo_links WHERE trip_id = trips.id))`;
 
-const WHOLE_TRIP = `${TRIP}, 'days', json((
-  SELECT json_group_array(json_object('date', date, 'plan', plan, 'diary', diary) ORDER BY date)
-  FROM trip_days WHERE trip_id = trips.id))`;
+const WHOLE_TRIP = `${TRIP}, 'days', json((${SELECT_DAYS} WHERE trip_id = trips.id))`;
 
 const CHILD_TABLES = [...CACHE_TABLES, 'places', 'photo_links', 'trip_days'];
 
@@ -73,8 +72,7 @@ export async function insertTrips(sql: Sql, trips: WholeTrip[]): Promise<TripSum
   );
   await insertRows(sql, 'photo_links', LINK_COLUMNS, linkRows, orUpdate('sort_index'));
 
-  const dayRows = trips.flatMap(({ id, days }) => days.map(({ date, plan, diary }) => [id, date, plan, diary]));
-  await insertRows(sql, 'trip_days', 'trip_id, date, plan, diary', dayRows);
+  await insertDays(sql, trips);
   return cacheTrips(sql, trips);
 }
 
@@ -90,6 +88,10 @@ export async function writeTrip(sql: Sql, trip: Trip): Promise<TripSummary> {
     JSON.stringify(trip.photos.map((photo) => photo.assetId)),
   ]);
   return (await insertTrips(sql, [{ ...trip, days: [] }]))[0];
+}
+
+export async function touchTrip(sql: Sql, { id, updatedAt }: Trip): Promise<void> {
+  await sql.runAsync('UPDATE trips SET updated_at = ? WHERE id = ?', [updatedAt, id]);
 }
 
 export async function eraseTrip(sql: Sql, id: string): Promise<void> {

@@ -2,10 +2,12 @@ import { getCalendars } from 'expo-localization';
 import { create } from 'zustand';
 import { readRegion, type Region } from '@/lib/device/region';
 import type { Day } from '@/lib/rules/dates/day';
-import { dayInZone } from '@/lib/rules/dates/format';
+import { timeInZone } from '@/lib/rules/dates/format';
 
-type Clock = Region & { today: Day; zone: string | undefined };
+/** In the `smallHours` the evening that someone writes about is yesterday's. */
+type Clock = Region & { today: Day; smallHours: boolean; zone: string | undefined };
 
+const NIGHT_ENDS_AT = 4;
 const MINUTE = 60_000;
 
 const [EARLIEST, LATEST] = [Date.UTC(1000, 1, 1), Date.UTC(9999, 10, 1)];
@@ -17,15 +19,18 @@ function readInstant(): Date {
 
 export const timestamp = (): string => readInstant().toISOString();
 
+function clockIn(zone: string | undefined): Clock {
+  const { day, hour } = timeInZone(readInstant(), zone);
+  return { ...readRegion(), zone, today: day, smallHours: hour < NIGHT_ENDS_AT };
+}
+
 /** Hermes keeps the zone that it started in, so the zone is asked of the system each time. */
 function readClock(): Clock {
-  const now = readInstant();
-  const zone = getCalendars()[0].timeZone ?? undefined;
   try {
-    return { ...readRegion(), zone, today: dayInZone(now, zone) };
+    return clockIn(getCalendars()[0].timeZone ?? undefined);
   } catch {
     // Intl refuses a few names that systems report, such as Android's "GMT+05:30".
-    return { ...readRegion(), zone: undefined, today: dayInZone(now, undefined) };
+    return clockIn(undefined);
   }
 }
 

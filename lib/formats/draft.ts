@@ -18,6 +18,8 @@ export type TextDraft = {
   kind: 'note' | 'plan' | 'diary' | 'paste';
   tripId: string;
   date?: Day;
+  /** The day that "Change day" chose for it. */
+  to?: Day;
   title: string;
   base: string;
   text: string;
@@ -82,6 +84,7 @@ const formDraft = z.object({
     currency: text,
     addressWork: addressWork.nullable().default(null),
     photos: text.array(),
+    plansFrom: textOrNone.default(null),
   }),
   understood: z.object({ startDate: text, endDate: text, budget: numberOrNone }).partial().default({}),
 });
@@ -95,7 +98,11 @@ const draftShape: z.ZodType<Draft, z.ZodTypeDef, unknown> = z
     z.discriminatedUnion('kind', [
       formDraft,
       textDraft.extend({ kind: z.enum(['note', 'paste']) }),
-      textDraft.extend({ kind: z.enum(['plan', 'diary']), date: text.refine(isDay) }),
+      textDraft.extend({
+        kind: z.enum(['plan', 'diary']),
+        date: text.refine(isDay),
+        to: text.refine(isDay).optional(),
+      }),
     ]),
   );
 

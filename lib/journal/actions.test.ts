@@ -1,6 +1,8 @@
 import * as fc from 'fast-check';
-import { deleteTrip, loadTrip, saveTrip, tickLine } from '@/lib/journal/actions';
+import { deleteTrip, loadTrip } from '@/lib/journal/actions';
+import { saveTrip } from '@/lib/journal/saveTrip';
 import { openJournal, useJournal } from '@/lib/journal/store';
+import { tickLine } from '@/lib/journal/writing';
 import { latestFirst, summarize } from '@/lib/rules/trips/summary';
 import { rows } from '@/test/fakes/sqlite';
 import { phone, uninstall } from '@/test/phone';
@@ -36,7 +38,7 @@ test('any saves, edits, ticks, deletes, undos and restarts leave what a plain ma
           model.set(id, aTrip({ ...fields, id }));
           await saveTrip({ id, fields: model.get(id), base: await loadTrip(id) });
         } else if (kind === 'tick' && known?.notes) {
-          await tickLine(id, 0);
+          await tickLine({ tripId: id, kind: 'note' }, 0);
           model.set(id, { ...known, notes: `- [${known.notes[3] === 'x' ? ' ' : 'x'}${known.notes.slice(4)}` });
         } else if (kind === 'delete' && known) {
           deleted = { trip: known, undo: await deleteTrip(id) };
@@ -97,6 +99,6 @@ test('quick ticks on different boxes all land', async () => {
   const trip = aTrip({ notes: '- [ ] a\n- [ ] b\n- [ ] c' });
   await storeTrips([trip]);
   await openJournal();
-  await Promise.all([0, 1, 2].map((line) => tickLine(trip.id, line)));
+  await Promise.all([0, 1, 2].map((line) => tickLine({ tripId: trip.id, kind: 'note' }, line)));
   expect((await loadTrip(trip.id)).notes).toBe('- [x] a\n- [x] b\n- [x] c');
 });

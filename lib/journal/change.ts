@@ -1,11 +1,13 @@
 import { recordChange } from '@/lib/db/backupCounters';
-import { eraseDraft } from '@/lib/db/draftRows';
+import { eraseDraft, rewriteDrafts } from '@/lib/db/draftRows';
 import type { Sql } from '@/lib/db/sql';
-import { readTrip } from '@/lib/db/tripRows';
+import { readTrip, writeTrip } from '@/lib/db/tripRows';
+import { timestamp } from '@/lib/device/clock';
 import type { DraftKey } from '@/lib/formats/draft';
-import { flushDrafts, forgetDraft } from '@/lib/journal/drafts';
+import { showDays } from '@/lib/journal/dayStore';
+import { type DayMove, flushDrafts, forgetDraft, movedDrafts } from '@/lib/journal/drafts';
 import { journalDatabase, useJournal } from '@/lib/journal/store';
-import type { Trip } from '@/lib/rules/trips/schema';
+import type { Trip, TripDay } from '@/lib/rules/trips/schema';
 import { latestFirst, type TripSummary } from '@/lib/rules/trips/summary';
 
 export class TripGone extends Error {
@@ -18,8 +20,20 @@ export async function requireTrip(sql: Sql, id: string): Promise<Trip> {
   return trip;
 }
 
-/** What a change leaves of its trip. Both are null when the trip has gone. */
-export type Changed = { trip: Trip | null; summary: TripSummary | null };
+/** What a change did to its trip. `trip` and `summary` are null when it has gone, and what is left out is as it was. */
+export type Changed = {
+  trip: Trip | null;
+  summary?: TripSummary | null;
+  /** The days that were rewritten, those that are now blank included. */
+  days?: TripDay[];
+  /** Where the text of a day went, so that its draft can follow. */
+  moved?: DayMove;
+};
+
+export async function storeTrip(sql: Sql, changed: Trip): Promise<Changed> {
+  const trip = { ...changed, updatedAt: timestamp() };
+  return { trip, summary: await writeTrip(sql, trip) };
+}
 
 function withSummary(journal: TripSummary[], id: string, summary: TripSummary | null): TripSummary[] {
   const trips = journal.filter((other) => other.id !== id);
@@ -37,16 +51,19 @@ export async function changeTrip<T extends Changed>(
   draft?: DraftKey,
 ): Promise<T> {
   // A draft write that is still waiting would otherwise land after the row is erased.
-  if (draft) flushDrafts();
+  flushDrafts();
   const changed = await journalDatabase().write(async (sql) => {
     const result = await work(sql);
     if (draft) await eraseDraft(sql, draft);
+    if (result.moved) await rewriteDrafts(sql, id, movedDrafts(id, result.moved, draft));
     await recordChange(sql);
     return result;
   });
   if (draft) forgetDraft(draft);
+  if (changed.moved) useJournal.setState({ drafts: movedDrafts(id, changed.moved) });
+  if (changed.days) showDays(id, changed.days);
   useJournal.setState(({ trips, changes }) => ({
-    trips: withSummary(trips, id, changed.summary),
+    trips: changed.summary === undefined ? trips : withSummary(trips, id, changed.summary),
     lastSaved: changed.trip,
     changes: changes + 1,
   }));

@@ -3,6 +3,8 @@ import { eraseDraft, writeDraft } from '@/lib/db/draftRows';
 import { recordFailure } from '@/lib/device/failures';
 import type { Draft, DraftKey, FormDraft, TextDraft } from '@/lib/formats/draft';
 import { journalDatabase, useJournal } from '@/lib/journal/store';
+import type { Day } from '@/lib/rules/dates/day';
+import type { DayPart } from '@/lib/rules/days/days';
 
 const waiting = new Map<string, Draft>();
 let timer: ReturnType<typeof setTimeout> | undefined;
@@ -35,6 +37,17 @@ export function flushDrafts(): void {
       .catch(recordFailure('Your draft could not be kept'));
   }
   waiting.clear();
+}
+
+export type DayMove = (date: Day, part: DayPart) => Day;
+
+/** All drafts but `except`, with those of a trip's days on the days that their text has moved to. */
+export function movedDrafts(tripId: string, move: DayMove, except?: DraftKey): Draft[] {
+  return (except ? without(except) : useJournal.getState().drafts).map((draft) => {
+    if (draft.tripId !== tripId || (draft.kind !== 'plan' && draft.kind !== 'diary')) return draft;
+    const { date, to, kind } = draft;
+    return { ...draft, date: date && move(date, kind), to: to && move(to, kind) };
+  });
 }
 
 /** Takes a draft out of memory. The caller erases its row. */

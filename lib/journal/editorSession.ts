@@ -3,14 +3,15 @@ import { useClock } from '@/lib/device/clock';
 import { newId } from '@/lib/device/newId';
 import type { FormDraft } from '@/lib/formats/draft';
 import { loadTrip } from '@/lib/journal/actions';
-import { dropDraft, findDraft, flushDrafts, keepDraft } from '@/lib/journal/drafts';
+import { dropDraft, findDraft, flushDrafts, keepDraft, nameOfDraft } from '@/lib/journal/drafts';
+import { useJournal } from '@/lib/journal/store';
 import { isDay } from '@/lib/rules/dates/day';
 import { asUnderstood, blankForm, formOf, repeatForm, type TripForm, understand } from '@/lib/rules/trips/form';
 import { type Edit, FIELD_NAMES, pick } from '@/lib/rules/trips/merge';
 import type { Trip, TripFields } from '@/lib/rules/trips/schema';
 
-/** What the Editor opens with: a trip or its draft, a trip to plan again, a first day, or a note that lost its trip. */
-export type EditorRequest = { id?: string; again?: string; start?: string; note?: string };
+/** What the Editor opens with: a trip or its draft, a trip to plan again, a first day, or a text that lost its trip. */
+export type EditorRequest = { id?: string; again?: string; start?: string; orphan?: string };
 
 /** One sitting in the Editor. A new trip has its id from the start, so its draft and its save cannot double. */
 export type EditorSession = {
@@ -60,10 +61,10 @@ async function requireTrip(id: string): Promise<Trip> {
   return trip;
 }
 
-/** A note whose trip has gone becomes the draft of a new trip. */
-function adoptNote(tripId: string): EditorSession {
-  const note = findDraft({ kind: 'note', tripId });
-  if (!note) throw new Error('This draft is no longer here.');
+/** Text whose trip has gone becomes the notes of a new trip's draft. */
+function adoptText(name: string): EditorSession {
+  const note = useJournal.getState().drafts.find((draft) => nameOfDraft(draft) === name);
+  if (!note || note.kind === 'form') throw new Error('This draft is no longer here.');
   const session = newTripSession({ ...blankForm(''), title: note.title, notes: note.text });
   keepSession(session);
   flushDrafts();
@@ -71,9 +72,9 @@ function adoptNote(tripId: string): EditorSession {
   return { ...session, resumed: true };
 }
 
-export async function openSession({ id, again, start, note }: EditorRequest): Promise<EditorSession> {
+export async function openSession({ id, again, start, orphan }: EditorRequest): Promise<EditorSession> {
   const { today, locale } = useClock.getState();
-  if (note) return adoptNote(note);
+  if (orphan) return adoptText(orphan);
   if (again) return newTripSession(repeatForm(await requireTrip(again), locale));
   if (!id) return newTripSession(blankForm(start && isDay(start) ? start : today));
   const draft = findDraft({ kind: 'form', tripId: id });

@@ -89,7 +89,7 @@ test('a pending backup is written on leaving the foreground, or at the next laun
   expect(files()).toHaveLength(1);
   await tick();
   await tap('Add note');
-  await fill({ Note: 'Private draft' });
+  await fill({ Text: 'Private draft' });
   await wait(1000);
   await launch();
   expect(files().map((file) => file.trips[0].notes)).toEqual(['- [ ] Box', '- [x] Box']);

@@ -102,8 +102,8 @@ test('a draft, a tick and a note are all kept with no question, and Detail offer
   await keepAsDraft({ Description: 'Spring' });
   await tap('Book', 'checkbox');
   await tap('Add note');
-  await fill({ Note: 'Gelato' });
-  await tap('Save note');
+  await fill({ Text: `${valueOf('Text')}Gelato` });
+  await tap('Save');
   await tap('Continue draft');
   expect(valueOf('Notes')).toContain('Gelato');
   await tap('Save');
@@ -127,8 +127,8 @@ test('two texts that are too long together stay in the Editor', async () => {
   const [mine, theirs] = ['m', 't'].map((letter) => letter.repeat(6000));
   await keepAsDraft({ Notes: mine }, { notes: '' });
   await tap('Add note');
-  await fill({ Note: theirs });
-  await tap('Save note');
+  await fill({ Text: theirs });
+  await tap('Save');
   await tap('Continue draft');
   await tap('Save');
   await tap('Keep both');
@@ -202,7 +202,7 @@ async function leaveNote() {
   await launch({ trips: [aTrip({ title: 'Rome' })] });
   await openTrip('Rome');
   await tap('Add note');
-  await fill({ Note: 'Half a thought' });
+  await fill({ Text: 'Half a thought' });
   await wait(1000);
   await launch();
 }
@@ -210,8 +210,8 @@ async function leaveNote() {
 test('an unsaved note comes back in its box', async () => {
   await leaveNote();
   await tap('Continue draft');
-  await tap('Save note');
-  expect(stored('SELECT notes FROM trips')).toEqual([{ notes: '# Wed, Jan 6, 2027\nHalf a thought' }]);
+  await tap('Save');
+  expect(stored('SELECT notes FROM trips')).toEqual([{ notes: 'Half a thought' }]);
   expect([stored('SELECT * FROM drafts'), button('Add note')]).toEqual([[], expect.anything()]);
 });
 

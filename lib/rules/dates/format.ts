@@ -2,6 +2,7 @@ import { type Day, noonOf, toDay, yearOf } from '@/lib/rules/dates/day';
 
 const STYLES = {
   full: { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' },
+  inTrip: { weekday: 'short', day: 'numeric', month: 'short' },
   medium: { day: 'numeric', month: 'short', year: 'numeric' },
   noYear: { day: 'numeric', month: 'short' },
   numeric: { day: '2-digit', month: '2-digit', year: 'numeric' },
@@ -13,7 +14,7 @@ const STYLES = {
   shortWeekday: { weekday: 'short' },
   weekdayName: { weekday: 'long' },
   moment: { day: 'numeric', month: 'short', year: 'numeric', hour: 'numeric', minute: '2-digit' },
-  parts: { day: 'numeric', month: 'numeric', year: 'numeric' },
+  parts: { day: 'numeric', month: 'numeric', year: 'numeric', hour: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 export type DayStyle = keyof typeof STYLES;
@@ -49,8 +50,11 @@ export function formatMoment(iso: string, locale: string, zone: string | undefin
   return formatter(locale, 'moment', zone).format(new Date(iso));
 }
 
-/** The day that the calendar shows in a zone at an instant. */
-export function dayInZone(instant: Date, zone: string | undefined): Day {
-  const [month, date, year] = formatter('en-US', 'parts', zone).format(instant).split('/').map(Number);
-  return toDay(year, month, date);
+/** What the calendar and the clock show in a zone at an instant. */
+export function timeInZone(instant: Date, zone: string | undefined): { day: Day; hour: number } {
+  const printed = formatter('en-US', 'parts', zone).format(instant);
+  const [month, date, year, hour] = printed.split(/\D+/).map(Number);
+  // An iPhone's 24-hour setting can override the form that was asked for, so both forms are read.
+  const half = /[AP]M/.exec(printed)?.[0];
+  return { day: toDay(year, month, date), hour: half ? (hour % 12) + (half === 'PM' ? 12 : 0) : hour % 24 };
 }

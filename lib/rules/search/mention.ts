@@ -1,9 +1,9 @@
-import { withoutMarkers } from '@/lib/rules/notes/notes';
+import type { Day } from '@/lib/rules/dates/day';
 import { fold } from '@/lib/rules/text/fold';
-import type { Trip } from '@/lib/rules/trips/schema';
-import { mentionSources, searchKey } from '@/lib/rules/trips/summary';
+import type { Trip, TripDay } from '@/lib/rules/trips/schema';
+import { daySources, mentionSources, searchKey } from '@/lib/rules/trips/summary';
 
-export type Mention = { label: string; before: string; match: string; after: string };
+export type Mention = { label: string; date?: Day; before: string; match: string; after: string };
 
 const CONTEXT = 3;
 const REACH = 24;
@@ -16,12 +16,14 @@ function nearMatch(token: string, word: string): string {
 }
 
 /** Where a trip mentions the query words that its title and address lack, each with the words around it. */
-export function findMentions(trip: Trip, words: string[]): Mention[] {
+export function findMentions(trip: Trip, words: string[], days: TripDay[] = []): Mention[] {
   const key = searchKey(trip);
   const mentions: Mention[] = [];
   let wanted = words.filter((word) => !key.includes(word));
-  for (const [label, text] of mentionSources(trip)) {
-    const tokens = wanted.length ? withoutMarkers(text).split(/\s+/) : [];
+  const sources: [label: string, text: string, date?: Day][] = mentionSources(trip);
+  for (const day of days) for (const source of daySources(day)) sources.push([...source, day.date]);
+  for (const [label, text, date] of sources) {
+    const tokens = wanted.length ? text.split(/\s+/) : [];
     for (let index = 0; index < tokens.length && wanted.length; index++) {
       const folded = fold(tokens[index]);
       const word = wanted.find((candidate) => folded.includes(candidate));
@@ -30,7 +32,7 @@ export function findMentions(trip: Trip, words: string[]): Mention[] {
       const before = lead.length > REACH ? '…' : `${index > CONTEXT ? '…' : ''}${lead}${lead && ' '}`;
       const rest = tokens.slice(index + 1, index + 1 + CONTEXT).join(' ');
       const after = `${rest && ' '}${rest}${index + 1 + CONTEXT < tokens.length ? '…' : ''}`;
-      mentions.push({ label, before, match: nearMatch(tokens[index], word), after });
+      mentions.push({ label, date, before, match: nearMatch(tokens[index], word), after });
       wanted = wanted.filter((other) => !`${folded} ${fold(rest)}`.includes(other));
     }
   }

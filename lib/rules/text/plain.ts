@@ -20,6 +20,17 @@ export function counted(count: number, noun: string): string {
   return `${String(count).replace(/\B(?=(\d{3})+$)/g, ',')} ${noun}${count === 1 ? '' : 's'}`;
 }
 
+/** The error for text over a limit, or undefined when it fits. */
+export function overLimit(text: string, limit: number): string | undefined {
+  if (fitsIn(text, limit)) return undefined;
+  return `Use at most ${counted(limit, 'character')} (${countCharacters(text) - limit} too many)`;
+}
+
+/** "8200 / 10000", once a limit is near. */
+export function countNearLimit(text: string, limit: number): string | undefined {
+  return text.length > limit * 0.8 ? `${countCharacters(text)} / ${limit}` : undefined;
+}
+
 /** What went wrong, in the words of whatever was thrown. */
 export function reasonOf(error: unknown): string {
   return (error instanceof Error ? error.message : String(error)).replace(/^(Error: )+/, '');

@@ -2,7 +2,7 @@ import { z } from 'zod/v3';
 import { type Day, isDay, shiftDays } from '@/lib/rules/dates/day';
 import { parseDay } from '@/lib/rules/dates/parseDay';
 import { formatAmount, parseAmount } from '@/lib/rules/money/amount';
-import { untickAll } from '@/lib/rules/notes/notes';
+import { untickAll } from '@/lib/rules/notes/boxes';
 import type { AddressWork } from '@/lib/rules/places/addressWork';
 import { checkedFields, type Place, type Trip, type TripFields } from '@/lib/rules/trips/schema';
 import { nightsOf } from '@/lib/rules/trips/status';
@@ -26,6 +26,8 @@ export type TripForm = {
   /** An address that is still being typed or searched. */
   addressWork: AddressWork | null;
   photos: string[];
+  /** The trip whose plans a save copies, for "Plan again". */
+  plansFrom: string | null;
 };
 
 /** The day some nights after another, or nothing past the last day that can be written. */
@@ -50,6 +52,7 @@ export function blankForm(start: string): TripForm {
     place: null,
     addressWork: null,
     photos: [],
+    plansFrom: null,
   };
 }
 
@@ -72,7 +75,14 @@ export function formOf(trip: TripFields, locale: string): TripForm {
 /** "Plan again": the same trip with its dates still to choose, and none of what happened on it. */
 export function repeatForm(trip: Trip, locale: string): TripForm {
   const undated = { startDate: '', endDate: '', followNights: nightsOf(trip) };
-  return { ...formOf(trip, locale), ...undated, notes: untickAll(trip.notes), rating: 0, photos: [] };
+  return {
+    ...formOf(trip, locale),
+    ...undated,
+    notes: untickAll(trip.notes),
+    rating: 0,
+    photos: [],
+    plansFrom: trip.id,
+  };
 }
 
 /** "Save and add another": the same people and currency, from the day after. */

@@ -2,13 +2,7 @@ import { z } from 'zod/v3';
 import { LIMITS, TOO_MANY_DAYS, TOO_MANY_PHOTOS } from '@/constants/limits';
 import { isDay } from '@/lib/rules/dates/day';
 import { BUDGET_TOO_LARGE, NEGATIVE_BUDGET, TOO_MANY_DECIMALS } from '@/lib/rules/money/amount';
-import { countCharacters, counted, fitsIn, storableText } from '@/lib/rules/text/plain';
-
-/** The error for text over a limit, or undefined when it fits. */
-export function overLimit(text: string, limit: number): string | undefined {
-  if (fitsIn(text, limit)) return undefined;
-  return `Use at most ${counted(limit, 'character')} (${countCharacters(text) - limit} too many)`;
-}
+import { overLimit, storableText } from '@/lib/rules/text/plain';
 
 function text(limit: number, whenBlank?: string) {
   return z.string().transform((typed, context) => {

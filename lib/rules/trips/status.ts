@@ -9,6 +9,10 @@ export function statusOn(today: Day, { startDate, endDate }: Span): TripStatus {
   return today > endDate ? 'memory' : 'ongoing';
 }
 
+export function covers(span: Span, day: Day): boolean {
+  return statusOn(day, span) === 'ongoing';
+}
+
 export function nightsOf({ startDate, endDate }: Span): number {
   return daysBetween(startDate, endDate);
 }

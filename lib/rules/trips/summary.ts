@@ -1,8 +1,9 @@
 import { yearOf } from '@/lib/rules/dates/day';
-import { checklistProgress } from '@/lib/rules/notes/notes';
+import { checklistProgress } from '@/lib/rules/notes/boxes';
+import { plainWords } from '@/lib/rules/notes/plainWords';
 import { addressExtras, shortAddress } from '@/lib/rules/places/address';
 import { fold } from '@/lib/rules/text/fold';
-import type { Trip } from '@/lib/rules/trips/schema';
+import type { Trip, TripDay } from '@/lib/rules/trips/schema';
 import { nightsOf, type Span } from '@/lib/rules/trips/status';
 
 /** What lists, the calendar, the map and suggestions need of a trip. Only these are held in memory. */
@@ -52,8 +53,15 @@ export function mentionSources(trip: Trip): [label: string, text: string][] {
   return [
     ['With', trip.companions.join(', ')],
     ['Description', trip.description],
-    ['Notes', trip.notes],
+    ['Notes', plainWords(trip.notes)],
     ['Year', years.join(' ')],
+  ];
+}
+
+export function daySources({ plan, diary }: TripDay): [label: string, text: string][] {
+  return [
+    ['Plan', plainWords(plan)],
+    ['Diary', plainWords(diary)],
   ];
 }
 

@@ -1,0 +1,51 @@
+import { StyleSheet, Text } from 'react-native';
+import { Chip, ChipRow } from '@/components/Chip';
+import { DayCard } from '@/components/days/DayCard';
+import { NotebookPen } from '@/components/icons';
+import { openWriter } from '@/components/shell/navigate';
+import { color, space } from '@/constants/theme';
+import { type } from '@/constants/typeScale';
+import { useDay } from '@/hooks/useDay';
+import { useClock } from '@/lib/device/clock';
+import { shiftDays } from '@/lib/rules/dates/day';
+import { dayTitle } from '@/lib/rules/days/days';
+import { firstLine } from '@/lib/rules/notes/plainWords';
+import type { Trip } from '@/lib/rules/trips/schema';
+import { covers } from '@/lib/rules/trips/status';
+
+/** What leads an ongoing trip. On the day after the trip, only the way back to its last day is left of it. */
+export function TodayCard({ trip }: { trip: Trip }) {
+  const { today, smallHours, locale } = useClock();
+  const yesterday = useDay(trip.id, shiftDays(today, -1));
+  const tomorrow = firstLine(useDay(trip.id, shiftDays(today, 1))?.plan ?? '');
+  const catchUp = yesterday && covers(trip, yesterday.date) && (smallHours || !yesterday.diary) && (
+    <Chip
+      icon={NotebookPen}
+      label="Write about yesterday"
+      onPress={() => openWriter({ tripId: trip.id, kind: 'diary', date: yesterday.date })}
+    />
+  );
+  if (!covers(trip, today)) return catchUp && <ChipRow>{catchUp}</ChipRow>;
+  return (
+    <DayCard
+      tripId={trip.id}
+      date={today}
+      title={`Today · ${dayTitle(trip, today, locale)}`}
+      testID="today-card"
+      action={catchUp}
+    >
+      {tomorrow !== '' && (
+        <Text numberOfLines={2} style={[type.caption, styles.tomorrow]}>{`Tomorrow: ${tomorrow}`}</Text>
+      )}
+    </DayCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  tomorrow: {
+    marginBottom: space.sm,
+    paddingTop: space.md,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: color.outline,
+  },
+});

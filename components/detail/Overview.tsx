@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { ScrollView, Text } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '@/components/Button';
+import { TodayCard } from '@/components/days/TodayCard';
+import { PlaceCard } from '@/components/detail/PlaceCard';
+import { TripFacts } from '@/components/detail/TripFacts';
+import { NotebookPen } from '@/components/icons';
+import { pageContent } from '@/components/Page';
+import { PhotoGrid } from '@/components/photos/PhotoGrid';
+import { Section } from '@/components/Section';
+import { openWriter } from '@/components/shell/navigate';
+import { WrittenText } from '@/components/text/WrittenText';
+import { DraftOffers } from '@/components/trips/DraftOffers';
+import { space } from '@/constants/theme';
+import { type } from '@/constants/typeScale';
+import { useClock } from '@/lib/device/clock';
+import { shiftDays } from '@/lib/rules/dates/day';
+import { checklistProgress } from '@/lib/rules/notes/boxes';
+import type { Trip } from '@/lib/rules/trips/schema';
+import { covers } from '@/lib/rules/trips/status';
+
+/** All that belongs to the whole trip. */
+export function Overview({ trip, children }: { trip: Trip; children: ReactNode }) {
+  const { bottom } = useSafeAreaInsets();
+  const today = useClock((clock) => clock.today);
+  const notes = { tripId: trip.id, kind: 'note' } as const;
+  const { done, total } = checklistProgress(trip.notes);
+  return (
+    <ScrollView contentContainerStyle={[pageContent, { paddingBottom: bottom + space.xl }]}>
+      {(covers(trip, today) || covers(trip, shiftDays(today, -1))) && <TodayCard trip={trip} />}
+      <DraftOffers tripId={trip.id} />
+      <TripFacts trip={trip} />
+      {trip.description.trim() !== '' && (
+        <Section title="Description">
+          <Text selectable style={type.reading}>
+            {trip.description}
+          </Text>
+        </Section>
+      )}
+      {trip.place && <PlaceCard trip={trip} place={trip.place} />}
+      {trip.photos.length > 0 && <PhotoGrid trip={trip} />}
+      <Section title={total > 0 ? `Notes · ${done} of ${total} done` : 'Notes'}>
+        {trip.notes.trim() !== '' && <WrittenText {...notes} text={trip.notes} />}
+        <Button kind="tinted" icon={NotebookPen} label="Add note" onPress={() => openWriter(notes)} />
+      </Section>
+      {children}
+    </ScrollView>
+  );
+}

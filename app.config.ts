@@ -49,6 +49,7 @@ const config: ExpoConfig = {
       'CAMERA',
       'RECORD_AUDIO',
       'SYSTEM_ALERT_WINDOW',
+      'VIBRATE',
       'WRITE_EXTERNAL_STORAGE',
     ].map((permission) => `android.permission.${permission}`),
   },
@@ -75,7 +76,9 @@ const config: ExpoConfig = {
         motionUsagePermission: NEVER_ASKED,
       },
     ],
-    '@rnmapbox/maps',
+    // Built with the iOS 27 SDK, an app without scenes stops at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    ...(process.env.EXPO_PUBLIC_MAPBOX_TOKEN ? ['@rnmapbox/maps'] : []),
     './plugins/withoutDeviceTransfer',
   ],
 };

@@ -64,6 +64,10 @@ const COLOURS = {
   selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]',
   message: 'Colours belong in constants/.',
 };
+const UNSPOKEN = {
+  selector: 'JSXAttribute[name.name=aria-live], JSXOpeningElement[name.name=Switch] > [name.name=aria-label]',
+  message: 'Phones ignore this. Use the accessibility… prop.',
+};
 const CLOCKS = [
   'NewExpression[callee.name=Date][arguments.length=0]',
   'MemberExpression[object.name=/^(Date|performance)$/][property.name=now]',
@@ -105,7 +109,7 @@ module.exports = defineConfig([
   {
     files: SOURCE,
     ignores: [...TESTS, 'constants/**'],
-    rules: { 'no-restricted-syntax': ['error', COLOURS] },
+    rules: { 'no-restricted-syntax': ['error', COLOURS, UNSPOKEN] },
   },
   {
     files: PURE.map((folder) => `${folder}/**/*.ts`),

@@ -1,7 +1,7 @@
 import { type ErrorBoundaryProps, SplashScreen, Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { ErrorScreen } from '@/components/ErrorScreen';
-import { KeyboardWatcher } from '@/components/FormScroll';
+import { KeyboardWatcher } from '@/components/keyboard';
 import { AppShell } from '@/components/shell/AppShell';
 import { COVERING } from '@/components/shell/HiddenWhenCovered';
 import { LaunchGate } from '@/components/shell/LaunchGate';

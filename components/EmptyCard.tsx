@@ -15,7 +15,7 @@ export function EmptyCard({ icon, title, hint, children }: Props) {
   return (
     <Card style={styles.card}>
       <IconWell icon={icon} side={48} ink={strong} ground={tint} />
-      <Text role="heading" aria-live="polite" style={[type.section, styles.centred]}>
+      <Text role="heading" accessibilityLiveRegion="polite" style={[type.section, styles.centred]}>
         {title}
       </Text>
       {hint && <Text style={[type.caption, styles.centred]}>{hint}</Text>}

@@ -22,7 +22,7 @@ export function Field({ label, aside, error, ref, children }: FieldProps) {
       </View>
       {children}
       {error && (
-        <Text role="alert" aria-live="polite" style={[type.caption, styles.error]}>
+        <Text role="alert" accessibilityLiveRegion="polite" style={[type.caption, styles.error]}>
           {error}
         </Text>
       )}

@@ -18,7 +18,11 @@ export function Notice({ message, error, children }: Props) {
     <View style={[styles.notice, { backgroundColor: error ? color.dangerTint : palette.tint, borderColor: ink }]}>
       <View style={styles.line}>
         <Icon size={18} color={ink} />
-        <Text role={error ? 'alert' : undefined} aria-live="polite" style={[type.caption, styles.message]}>
+        <Text
+          role={error ? 'alert' : undefined}
+          accessibilityLiveRegion="polite"
+          style={[type.caption, styles.message]}
+        >
           {message}
         </Text>
       </View>

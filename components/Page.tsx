@@ -51,15 +51,20 @@ export function TabPage({ title, actions, children, ...page }: Props) {
   );
 }
 
-/** A screen that was opened from another, with a way back. */
-export function InnerPage({ title, actions, children, ...page }: Props) {
+/** A screen that was opened from another, with a way back. Its title is an `echo` if the page has its own heading. */
+export function InnerPage({ title, echo, actions, children, ...page }: Props & { echo?: boolean }) {
   return (
     <Rising {...page}>
       <View style={styles.header}>
         <View style={styles.side}>
           <RoundButton label="Back" icon={ChevronLeft} onPress={goBack} />
         </View>
-        <Text role="heading" maxFontSizeMultiplier={1.5} numberOfLines={1} style={[type.button, styles.title]}>
+        <Text
+          role={echo ? undefined : 'heading'}
+          maxFontSizeMultiplier={1.5}
+          numberOfLines={1}
+          style={[type.button, styles.title]}
+        >
           {title}
         </Text>
         <View style={[styles.side, styles.actions]}>{actions}</View>

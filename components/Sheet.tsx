@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { X } from '@/components/icons';
+import { AboveKeyboard } from '@/components/keyboard';
 import { Notice } from '@/components/Notice';
 import { RoundButton } from '@/components/RoundButton';
 import { Overlay } from '@/components/shell/Overlay';
@@ -14,7 +15,7 @@ type Props = { title: string; closeLabel?: string; onClose: () => void; children
 export function SheetFrame({ title, closeLabel = 'Close', onClose, children }: Props) {
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.behind, { paddingTop: insets.top + space.sm }]}>
+    <AboveKeyboard style={[styles.behind, { paddingTop: insets.top + space.sm }]}>
       <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
         <View style={styles.header}>
           <Text role="heading" maxFontSizeMultiplier={1.5} style={[type.sheet, styles.title]}>
@@ -24,7 +25,7 @@ export function SheetFrame({ title, closeLabel = 'Close', onClose, children }: P
         </View>
         {children}
       </View>
-    </View>
+    </AboveKeyboard>
   );
 }
 

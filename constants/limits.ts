@@ -29,6 +29,8 @@ export const WAITS = {
   addressPause: 300,
   addressTimeout: 8000,
   mapStyle: 6000,
+  photo: 3000,
+  photoRetry: 20_000,
   undo: 8000,
   toast: 4000,
 } as const;

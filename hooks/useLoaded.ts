@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { reasonOf } from '@/lib/rules/text/plain';
+import { reasonOf } from '@/lib/rules/text/reason';
 
 export type Loaded<T> = { value?: T; error?: string; current: boolean };
 

@@ -1,4 +1,4 @@
-// Generates both native projects, checks them against allowed-on-phones.json, and exports both bundles.
+// Generates both native projects, checks them against allowed-on-phones.json, and boots both release bundles.
 // It needs no phone SDK, and compiles no native code.
 import assert from 'node:assert/strict';
 import { execSync } from 'node:child_process';
@@ -6,20 +6,33 @@ import { cpSync, existsSync, mkdirSync, readFileSync, rmSync, symlinkSync } from
 import { join, resolve } from 'node:path';
 import plist from '@expo/plist';
 import configPlugins from 'expo/config-plugins.js';
+import { boot, bundleIn } from '../test/boot/boot.mjs';
 import { runExpo } from './runExpo.mjs';
 
+const PHONES = ['ios', 'android'];
 const COPY = '.cache/phones';
 const read = (...path) => readFileSync(join(...path), 'utf8');
 const allowed = JSON.parse(read('scripts/allowed-on-phones.json'));
 const linked = (platform) => JSON.parse(execSync(`npx expo-modules-autolinking ${platform} --json`));
 
-// Prebuild rewrites package.json, so it runs on a copy.
-rmSync(COPY, { recursive: true, force: true });
-mkdirSync(COPY, { recursive: true });
-for (const path of ['app.config.ts', 'package.json', 'assets', 'plugins'])
-  cpSync(path, join(COPY, path), { recursive: true });
-symlinkSync(resolve('node_modules'), join(COPY, 'node_modules'), 'junction');
-runExpo(['prebuild', '--no-install'], { cwd: COPY, stdio: 'pipe' });
+/** Generates both projects, and says where Mapbox is in them. Prebuild rewrites package.json, so it runs on a copy. */
+function generate(token) {
+  process.env.EXPO_PUBLIC_MAPBOX_TOKEN = token;
+  rmSync(COPY, { recursive: true, force: true });
+  mkdirSync(COPY, { recursive: true });
+  for (const path of ['app.config.ts', 'package.json', 'assets', 'plugins'])
+    cpSync(path, join(COPY, path), { recursive: true });
+  symlinkSync(resolve('node_modules'), join(COPY, 'node_modules'), 'junction');
+  runExpo(['prebuild', '--no-install'], { cwd: COPY, stdio: 'pipe' });
+  return [
+    ...PHONES.map((platform) => '@rnmapbox/maps' in linked(`react-native-config --platform ${platform}`).dependencies),
+    ...['ios/Podfile', 'android/build.gradle'].map((file) => /mapbox/i.test(read(COPY, file))),
+  ];
+}
+
+assert.deepEqual(generate(''), [false, false, false, false]);
+// The build with a token holds the most, so it is the one checked from here on.
+assert.deepEqual(generate('pk.check'), [true, true, true, true]);
 
 const iosFile = (name) => plist.default.parse(read(COPY, 'ios/TripJournal', name));
 const info = iosFile('Info.plist');
@@ -33,6 +46,7 @@ assert.deepEqual(
   keysOf(info, /^(UIFileSharingEnabled|LSSupportsOpeningDocumentsInPlace|UIBackgroundModes|RCTAsyncStorage)/),
   [],
 );
+assert.ok(info.UIApplicationSceneManifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication[0]);
 // The local network is for finding Metro in development builds. A build phase takes it out of releases.
 assert.match(read(COPY, 'ios/TripJournal.xcodeproj/project.pbxproj'), /Strip Local Network Keys for Release/);
 assert.equal(iosFile('Supporting/Expo.plist').EXUpdatesEnabled, false);
@@ -75,15 +89,28 @@ const packages = keysOf(
 assert.deepEqual(packages, []);
 console.log('The iOS and Android configuration asks for only what is allowed.');
 
+process.env.EXPO_PUBLIC_MAPBOX_TOKEN = '';
+const exportBoth = (folder, ...options) =>
+  runExpo(['export', ...PHONES.flatMap((platform) => ['--platform', platform]), '--output-dir', folder, ...options], {
+    stdio: 'pipe',
+  });
+
 // Hermes' compiler has no build for Linux on Arm.
-const noCompiler = process.platform === 'linux' && process.arch === 'arm64';
-runExpo([
-  'export',
-  '--platform',
-  'ios',
-  '--platform',
-  'android',
-  '--output-dir',
-  '.cache/bundles',
-  ...(noCompiler ? ['--no-bytecode'] : []),
-]);
+if (process.platform !== 'linux' || process.arch !== 'arm64') exportBoth('.cache/bytecode');
+exportBoth('.cache/bundles', '--no-bytecode');
+for (const platform of PHONES) {
+  const bundle = bundleIn('.cache/bundles', platform);
+  assert.ok(!read(bundle).includes('RNMBX'));
+  const app = await boot(bundle, platform);
+  await app.press('Start');
+  await app.press('Add your first trip');
+  await app.type('Title', 'Coast weekend');
+  await app.press('Save');
+  await app.press('Add note');
+  await app.type('Text', '**Pack** for example.org');
+  await app.press('Save');
+  await app.shown('example.org');
+  assert.deepEqual(app.rows('SELECT title, notes FROM trips'), [['Coast weekend', '**Pack** for example.org']]);
+  app.stop();
+  console.log(`The ${platform} release bundle runs from launch to a saved trip.`);
+}

@@ -5,6 +5,7 @@ import { AppState } from 'react-native';
 import { startApp } from '@/lib/startup';
 import { rows } from './fakes/sqlite';
 import { phone } from './phone';
+import { onIPhone } from './platform';
 import { storeTrips } from './trips';
 
 /** Noon on Wednesday 6 January 2027 in the phone's first zone. */
@@ -45,10 +46,12 @@ export async function appState(state) {
   await settle();
 }
 
-export const button = (name, role = 'button') => screen.getByRole(role, { name });
+/** Testing Library does not know Android's switch by its role. */
+export const button = (name, role = 'button') =>
+  role === 'switch' ? screen.getByLabelText(name) : screen.getByRole(role, { name });
 
 export async function press(element) {
-  if (element.type === 'RCTSwitch') fireEvent(element, 'valueChange', !element.props.value);
+  if (/Switch$/.test(element.type)) fireEvent(element, 'valueChange', !element.props.value);
   else fireEvent.press(element);
   await settle();
 }
@@ -86,18 +89,34 @@ export async function deleteOpenTrip() {
 
 /** As the system's picker does, this keeps the time of day of its value, in its own zone or else the phone's. */
 export async function pickDay(day) {
-  const { value, timeZoneName } = screen.UNSAFE_getByProps({ display: 'inline' }).props;
-  const shown = value.toLocaleDateString('sv', { timeZone: timeZoneName ?? phone.zone });
-  const timestamp = value.getTime() + Date.parse(day) - Date.parse(shown);
-  fireEvent(screen.getByTestId('day-picker'), 'change', { nativeEvent: { timestamp } });
+  const { value, timeZoneName } = onIPhone ? screen.UNSAFE_getByProps({ display: 'inline' }).props : phone.dateDialog;
+  const shown = new Date(value).toLocaleDateString('sv', { timeZone: timeZoneName ?? phone.zone });
+  const timestamp = Number(value) + Date.parse(day) - Date.parse(shown);
+  if (onIPhone) fireEvent(screen.getByTestId('day-picker'), 'change', { nativeEvent: { timestamp } });
+  else await act(async () => phone.dateDialog.choose(timestamp));
   await settle();
   return shown;
 }
 
 export async function pickCurrency(code) {
-  await tap('Currency');
+  if (onIPhone) await tap('Currency');
   fireEvent(screen.getByTestId('currency-picker'), 'valueChange', code);
   await settle();
+}
+
+/** Chooses photos by their positions in the library, through the system's picker or the app's grid. */
+export async function addPhotos(positions) {
+  phone.photoPicks = positions.map((position) => [...phone.photos.keys()][position]);
+  await tap('Add photos');
+  if (onIPhone) return;
+  for (const position of positions) await tap(`Library photo ${position + 1}`, 'checkbox');
+  await tap(/^Add \d+ photo/);
+}
+
+/** Opens Restore from the present screen. A new Android install has to be shown its folder. */
+export async function openRestore() {
+  await tap('Restore');
+  if (screen.queryByText('Choose the folder for your backups')) await tap(/^Choose folder/);
 }
 
 /** Nothing is laid out under Jest, so the map is told its size. */

@@ -6,9 +6,10 @@ import { takeSnapshot } from '@/lib/backup/snapshot';
 import { readCounters } from '@/lib/db/backupCounters';
 import { journalDatabase, useJournal } from '@/lib/journal/store';
 import { latestFirst, summarize } from '@/lib/rules/trips/summary';
-import { button, fill, launch, listed, openTab, press, stored, tap } from './app';
+import { button, fill, launch, listed, openRestore, openTab, press, stored, tap } from './app';
 import { newDatabase } from './fakes/sqlite';
 import { phone } from './phone';
+import { putBackup } from './platform';
 
 const backup = readFileSync('test/fixtures/backup-v1.json', 'utf8');
 const { trips } = JSON.parse(backup);
@@ -52,13 +53,13 @@ test('a version 1 database opens whole: trips, list, search, drafts and backup s
 
 test.each(['backup-row', 'copy-row'])('settings and a %s from version 1 are there after the update', async (row) => {
   const name = 'journal_2027-01-06_201500Z_3-trips_3fa85f64b2c1-17.json';
-  phone.iCloud.files.set(name, { text: backup, uploaded: true, downloaded: true });
+  putBackup(name, backup);
   phone.files.set(`file:///app/Documents/before-restore/${name}`, { text: backup });
   phone.preferences.set('palette', '"coral"');
   await launch();
   await openTab('Settings');
   expect(button('Coral', 'radio')).toBeChecked();
-  await tap('Restore');
+  await openRestore();
   await press(screen.getByTestId(row));
   await tap('Replace');
   expect(await exported()).toEqual(trips);
@@ -80,4 +81,20 @@ test.each([
   const titles = stored('SELECT title, notes FROM trips');
   await launch();
   expect(await exported()).toMatchObject(titles);
+});
+
+test('a day that a phone rolled over becomes the one it showed, in the database, a draft and a file', async () => {
+  const rolled = { startDate: '2027-25-03', endDate: '2028-02-29' };
+  await installVersion1();
+  phone.database.run(`UPDATE trips SET start_date = '2027-25-03' WHERE title = 'Cabin';
+    UPDATE drafts SET body = replace(body, '"startDate":"2028-02-29"', '"startDate":"2027-25-03"')`);
+  await launch();
+  const shown = { startDate: '2029-01-03', endDate: '2029-01-03' };
+  expect((await exported())[1]).toMatchObject({ title: 'Cabin', ...shown });
+  await press(screen.getAllByText('Continue draft')[0]);
+  await tap('Save');
+  expect((await exported())[1]).toMatchObject({ title: 'Cabin, second try', ...shown });
+  expect(await parseBackup(JSON.stringify({ schemaVersion: 1, trips: [{ ...trips[1], ...rolled }] }))).toMatchObject([
+    shown,
+  ]);
 });

@@ -1,4 +1,4 @@
-/** The state of the imaginary iPhone behind the fakes in test/fakes. Tests set it up and look into it. */
+/** The state of the imaginary phone behind the fakes in test/fakes. Tests set it up and look into it. */
 export const phone = {};
 
 /** What goes with the app when it is removed. */
@@ -29,7 +29,6 @@ export function resetPhone() {
       uploads: true,
       files: new Map(),
       downloads: [],
-      writeError: null,
       backgroundTasks: 0,
     },
     /** Photo id to `{ shared, createdAt, name }`. */
@@ -38,8 +37,16 @@ export function resetPhone() {
     photoAnswer: 'all',
     photoLookUps: [],
     photoPicks: [],
-    geocoder: { hits: [], address: null, error: null, reverseError: null, sent: [], permitted: false },
-    pickedFolder: null,
+    pickerDelay: 0,
+    geocoder: { hits: [], address: null, error: null, reverseError: null, sent: [], permitted: true },
+    writeError: null,
+    pickedFolder: 'content://com.android.externalstorage.documents/tree/primary%3ATrips',
+    folderWalks: 0,
+    failingQueries: 0,
+    tearCopy: false,
+    /** Android's open date dialog. */
+    dateDialog: null,
+    haptics: [],
     pickedDocument: null,
     shared: [],
     mapbox: [],

@@ -3,7 +3,7 @@ import { resetPhone } from './phone';
 
 jest.mock('expo-sqlite', () => require('./fakes/sqlite'));
 jest.mock('expo-file-system', () => require('./fakes/fileSystem'));
-jest.mock('expo-file-system/legacy', () => ({ getInfoAsync: async () => ({}) }));
+jest.mock('expo-file-system/legacy', () => require('./fakes/fileSystem').legacy);
 jest.mock('@/modules/icloud-folder', () => require('./fakes/iCloud'));
 jest.mock('expo-media-library', () => require('./fakes/photos'));
 jest.mock('expo-image-picker', () => require('./fakes/photos'));
@@ -19,6 +19,14 @@ jest.mock(
   'react-native-keyboard-controller/src/components/KeyboardAwareScrollView',
   () => require('react-native').ScrollView,
 );
+jest.mock('react-native-keyboard-controller/src/components/KeyboardAvoidingView', () => require('react-native').View);
+jest.mock('expo-haptics', () => require('./fakes/system').haptics);
+for (const picker of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker']) {
+  jest.doMock(
+    `@react-native-community/datetimepicker/src/specs/NativeModule${picker}`,
+    () => require('./fakes/system').dateDialog,
+  );
+}
 jest.mock('expo-constants', () => ({
   ...jest.requireActual('expo-constants'),
   __esModule: true,

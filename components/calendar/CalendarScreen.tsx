@@ -52,7 +52,7 @@ export function CalendarScreen() {
             icon={ChevronLeft}
             onPress={() => turn(shiftMonths(month, -1))}
           />
-          <Text role="heading" aria-live="polite" style={[type.section, styles.centred]}>
+          <Text role="heading" accessibilityLiveRegion="polite" style={[type.section, styles.centred]}>
             {formatDay(month, locale, 'monthAndYear')}
           </Text>
           <RoundButton bare steady label="Next month" icon={ChevronRight} onPress={() => turn(shiftMonths(month, 1))} />

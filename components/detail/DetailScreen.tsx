@@ -51,6 +51,7 @@ function TripPage({ trip, day }: { trip: Trip; day?: Day }) {
   return (
     <InnerPage
       title={ongoing || view === 'Days' ? trip.title : 'Trip'}
+      echo={view === 'Overview'}
       actions={
         <>
           <RoundButton label="Edit" icon={Pencil} onPress={() => openEditor({ id: trip.id })} />

@@ -1,6 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { type ReactNode, useState } from 'react';
 import { Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { Button } from '@/components/Button';
 import { CalendarDays } from '@/components/icons';
 import { RoundButton } from '@/components/RoundButton';
 import { space } from '@/constants/theme';
@@ -32,7 +33,18 @@ export function DayPicker({ label, day, onPick, children }: DayPickerProps) {
         <RoundButton label={label} icon={CalendarDays} onPress={toggle} />
       </View>
       {open && (
-        <DateTimePicker {...options} testID="day-picker" display="inline" themeVariant="light" accentColor={strong} />
+        <>
+          <DateTimePicker {...options} testID="day-picker" display="inline" themeVariant="light" accentColor={strong} />
+          {/* A tap on the day that is already highlighted sends no event. */}
+          <Button
+            kind="tinted"
+            label="Use this day"
+            onPress={() => {
+              onPick(day);
+              setOpen(false);
+            }}
+          />
+        </>
       )}
     </>
   );

@@ -7,16 +7,17 @@ import { EditorFields, FIELD_ORDER } from '@/components/editor/EditorFields';
 import { saveSession } from '@/components/editor/saveSession';
 import { useDraftGuard } from '@/components/editor/useDraftGuard';
 import { Editor, type EditorContext } from '@/components/editor/useField';
-import { FormScroll } from '@/components/FormScroll';
+import { FormScroll } from '@/components/keyboard';
 import { SheetFooter, SheetFrame } from '@/components/Sheet';
 import { goBack } from '@/components/shell/navigate';
+import { notify } from '@/components/shell/notify';
 import { size, space } from '@/constants/theme';
 import { useOneAtATime } from '@/hooks/useOneAtATime';
 import { announce } from '@/lib/device/announce';
 import { useClock } from '@/lib/device/clock';
 import { vibrateOnSave } from '@/lib/device/haptics';
 import type { EditorSession } from '@/lib/journal/editorSession';
-import { reasonOf } from '@/lib/rules/text/plain';
+import { reasonOf } from '@/lib/rules/text/reason';
 import { formRules, type TripForm } from '@/lib/rules/trips/form';
 import type { Edit } from '@/lib/rules/trips/merge';
 import type { TripFields } from '@/lib/rules/trips/schema';
@@ -39,7 +40,20 @@ export function EditorForm({ session, onSaved, onAddAnother, onOverfull }: Props
     resolver,
     shouldFocusError: false,
   });
-  const editor = useMemo((): EditorContext => ({ control: form.control, anchors: new Map() }), [form.control]);
+  const { control, getValues } = form;
+  const awaited = useRef<Promise<void>>(undefined);
+  const editor = useMemo(
+    (): EditorContext => ({
+      control,
+      anchors: new Map(),
+      values: getValues,
+      saveAfter(work) {
+        const forget = (): void => (awaited.current = undefined);
+        (awaited.current = work).then(forget, forget);
+      },
+    }),
+    [control, getValues],
+  );
   const finish = useDraftGuard(session, form);
   const once = useOneAtATime();
   const [failure, setFailure] = useState<string>();
@@ -78,9 +92,11 @@ export function EditorForm({ session, onSaved, onAddAnother, onOverfull }: Props
     };
     Keyboard.dismiss();
     setFailure(undefined);
-    once(form.handleSubmit(save, showFirstError)).catch((error) =>
-      setFailure(`The trip was not saved. ${reasonOf(error)}`),
-    );
+    once(async () => {
+      if (awaited.current) notify('Waiting for your photos…');
+      await awaited.current;
+      await form.handleSubmit(save, showFirstError)();
+    }).catch((error) => setFailure(`The trip was not saved. ${reasonOf(error)}`));
   };
 
   return (
@@ -93,8 +109,17 @@ export function EditorForm({ session, onSaved, onAddAnother, onOverfull }: Props
         </View>
       </FormScroll>
       <SheetFooter error={failure}>
-        <Button kind="primary" label="Save" onPress={() => submit(onSaved)} style={styles.save} />
-        {!session.base && <Button kind="link" label="Save and add another" onPress={() => submit(onAddAnother)} />}
+        <View style={styles.buttons}>
+          <Button kind="primary" label="Save" onPress={() => submit(onSaved)} style={styles.save} />
+          {!session.base && (
+            <Button
+              kind="link"
+              label="Save and add another"
+              onPress={() => submit(onAddAnother)}
+              style={styles.another}
+            />
+          )}
+        </View>
       </SheetFooter>
     </SheetFrame>
   );
@@ -102,5 +127,7 @@ export function EditorForm({ session, onSaved, onAddAnother, onOverfull }: Props
 
 const styles = StyleSheet.create({
   fields: { gap: space.lg, paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.xl },
-  save: { minHeight: size.input },
+  buttons: { flexDirection: 'row', gap: space.xs },
+  save: { flexGrow: 1, minWidth: 88, minHeight: size.input },
+  another: { flexShrink: 1 },
 });

@@ -5,6 +5,7 @@ import { Chip, ChipRow } from '@/components/Chip';
 import { useField } from '@/components/editor/useField';
 import { Field, Input, inputSurface } from '@/components/Field';
 import { ChevronDown } from '@/components/icons';
+import { SearchBox } from '@/components/SearchBox';
 import { Tappable } from '@/components/Tappable';
 import { color, space } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
@@ -12,7 +13,10 @@ import { useClock } from '@/lib/device/clock';
 import { useJournal } from '@/lib/journal/store';
 import { formatAmount, parseAmount } from '@/lib/rules/money/amount';
 import { currencyChoices, regionCurrency } from '@/lib/rules/money/currencies';
+import { fold, hasAllWords, queryWords } from '@/lib/rules/text/fold';
 import { suggestCurrencies } from '@/lib/rules/trips/suggestions';
+
+const MOST_CHIPS = 6;
 
 export function BudgetField() {
   const { value, onChange, error, anchor } = useField('budget');
@@ -26,6 +30,8 @@ export function BudgetField() {
         onChangeText={onChange}
         invalid={Boolean(error)}
         inputMode="decimal"
+        // A number pad has no return key, so iOS adds a Done button above it for this.
+        enterKeyHint="done"
         placeholder="Optional"
       />
     </Field>
@@ -38,11 +44,15 @@ export function CurrencyField() {
   const own = useClock(({ currency, locale }) => currency ?? regionCurrency(locale));
   const [first] = useState(value);
   const [wheelOpen, setWheelOpen] = useState(false);
+  const [query, setQuery] = useState('');
   const used = useMemo(() => suggestCurrencies(trips), [trips]);
   const choices = useMemo(
     () => [{ code: '', label: 'None' }, ...currencyChoices([own, first, ...used])],
     [own, first, used],
   );
+  const words = queryWords(query);
+  const fitting = choices.filter(({ label }) => hasAllWords(fold(label), words));
+  const offered = words.length > 0 ? fitting.flatMap(({ code }) => code || []).slice(0, MOST_CHIPS) : used;
   const surface = [inputSurface, Boolean(error) && styles.invalid];
 
   const picker = (
@@ -54,9 +64,11 @@ export function CurrencyField() {
       itemStyle={styles.wheelItem}
       style={Platform.OS === 'web' && [type.body, surface]}
     >
-      {choices.map(({ code, label }) => (
-        <Picker.Item key={code} value={code} label={label} />
-      ))}
+      {choices
+        .filter((choice) => choice.code === value || fitting.includes(choice))
+        .map(({ code, label }) => (
+          <Picker.Item key={code} value={code} label={label} />
+        ))}
     </Picker>
   );
   const toggleWheel = (): void => {
@@ -82,14 +94,17 @@ export function CurrencyField() {
           <ChevronDown size={18} color={color.muted} />
         </Tappable>
       )}
-      {wheelOpen && picker}
-      {used.length > 0 && (
+      {(wheelOpen || Platform.OS === 'android') && (
+        <SearchBox label="Find a currency" value={query} onChange={setQuery} />
+      )}
+      {offered.length > 0 && (
         <ChipRow>
-          {used.map((code) => (
+          {offered.map((code) => (
             <Chip key={code} label={code} name={`Use ${code}`} filled={code === value} onPress={() => onChange(code)} />
           ))}
         </ChipRow>
       )}
+      {wheelOpen && picker}
     </Field>
   );
 }

@@ -14,6 +14,7 @@ export function PhotoStrip({ photos, onChange }: { photos: string[]; onChange: (
   return (
     <FlatList
       horizontal
+      keyboardShouldPersistTaps="handled"
       data={photos}
       keyExtractor={(assetId) => assetId}
       initialNumToRender={5}

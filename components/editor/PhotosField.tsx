@@ -1,7 +1,7 @@
-import { useState } from 'react';
+import { useContext, useState } from 'react';
 import { Button } from '@/components/Button';
 import { PhotoStrip } from '@/components/editor/PhotoStrip';
-import { useField } from '@/components/editor/useField';
+import { Editor, useField } from '@/components/editor/useField';
 import { Field } from '@/components/Field';
 import { Images } from '@/components/icons';
 import { Notice } from '@/components/Notice';
@@ -9,25 +9,27 @@ import { AccessOffer } from '@/components/photos/AccessOffer';
 import { LibrarySheet } from '@/components/photos/LibrarySheet';
 import { showOverlay } from '@/components/shell/overlays';
 import { LIMITS, TOO_MANY_PHOTOS } from '@/constants/limits';
-import { useOneAtATime } from '@/hooks/useOneAtATime';
 import { usePhotoAccess } from '@/hooks/usePhotoAccess';
+import { useClock } from '@/lib/device/clock';
 import { photoLibrary } from '@/lib/device/photos/library';
 import { readPhotoAccess, recheckPhotos } from '@/lib/device/photos/state';
-import { canReadPhotos, type LibraryGrid } from '@/lib/device/photos/types';
-import { counted, reasonOf } from '@/lib/rules/text/plain';
-import { linkPhotos } from '@/lib/rules/trips/photos';
+import { canReadPhotos, type ListPhotos } from '@/lib/device/photos/types';
+import { counted } from '@/lib/rules/text/plain';
+import { reasonOf } from '@/lib/rules/text/reason';
+import { understand } from '@/lib/rules/trips/form';
+import { linkPhotos, periodOf } from '@/lib/rules/trips/photos';
 
 export function PhotosField() {
   const { value: photos, onChange, error, anchor } = useField('photos');
   const access = usePhotoAccess();
-  const once = useOneAtATime();
+  const editor = useContext(Editor);
+  const [choosing, setChoosing] = useState(false);
   const [tried, setTried] = useState(false);
   const [problem, setProblem] = useState<string>();
-  const { chooser } = photoLibrary;
   const room = LIMITS.photos - photos.length;
 
   const link = (assetIds: string[], skipped = 0): void => {
-    const linked = linkPhotos(photos, assetIds);
+    const linked = linkPhotos(editor.values().photos, assetIds);
     onChange(linked.photos);
     // Picking a file again can bring back a link that was missing.
     recheckPhotos();
@@ -35,28 +37,34 @@ export function PhotosField() {
     else if (skipped > 0)
       setProblem(`${counted(skipped, 'photo')} could not be linked: only photos in your library can`);
   };
-  const attempt = (work: () => Promise<void>): void => {
-    setProblem(undefined);
-    once(work).catch((failure) => setProblem(`No photos were added. ${reasonOf(failure)}`));
+  const browse = async (list: ListPhotos): Promise<void> => {
+    const { today, locale } = useClock.getState();
+    const { startDate, endDate } = understand(editor.values(), locale, today);
+    const dates = startDate && endDate ? periodOf({ startDate, endDate }) : undefined;
+    const period = dates && (await list(0, 1, dates)).length > 0 ? dates : undefined;
+    showOverlay((close) => <LibrarySheet list={list} period={period} most={room} onPick={link} onClose={close} />);
   };
-  const browse = (library: LibraryGrid): void => {
-    const onPick = (uris: string[]): void => {
-      close();
-      attempt(async () => link(await Promise.all(uris.map(library.identify))));
-    };
-    const close = showOverlay((onClose) => (
-      <LibrarySheet library={library} most={room} onPick={onPick} onClose={onClose} />
-    ));
-  };
-  const add = async (): Promise<void> => {
+  const choose = async (): Promise<void> => {
     // The system picker takes a limit of 0 to mean no limit.
     if (room <= 0) return setProblem(TOO_MANY_PHOTOS);
     const granted = await readPhotoAccess(access !== 'limited');
     setTried(true);
     if (!canReadPhotos(granted)) return;
-    if (chooser.kind === 'grid') return browse(chooser);
-    const { assetIds, skipped } = await chooser.pick(room);
-    link(assetIds, skipped);
+    const { pick, list } = photoLibrary;
+    // Under limited access the system's picker also offers photos that the app may not read.
+    if (list && (!pick || granted === 'limited')) return browse(list);
+    const picked = await pick?.(room);
+    if (picked) link(picked.assetIds, picked.skipped);
+  };
+  const add = (): void => {
+    setProblem(undefined);
+    setChoosing(true);
+    // An iPhone's picker closes at once and can answer much later.
+    const choice = choose();
+    editor.saveAfter(choice);
+    choice
+      .catch((failure) => setProblem(`No photos were added. ${reasonOf(failure)}`))
+      .finally(() => setChoosing(false));
   };
 
   return (
@@ -67,7 +75,7 @@ export function PhotosField() {
       error={error}
     >
       {photos.length > 0 && <PhotoStrip photos={photos} onChange={onChange} />}
-      <Button icon={Images} label="Add photos" onPress={() => attempt(add)} />
+      <Button icon={Images} label={choosing ? 'Adding photos…' : 'Add photos'} disabled={choosing} onPress={add} />
       {problem && <Notice error message={problem} />}
       {tried && <AccessOffer access={access} />}
     </Field>

@@ -8,6 +8,10 @@ export type EditorContext = {
   control: Control<TripForm, unknown, TripFields>;
   /** Each field's view, so that a blocked save can scroll to its first error. */
   anchors: Map<keyof TripForm, View | null>;
+  /** The form as it is now, for work that outlasts a render. */
+  values: () => TripForm;
+  /** Makes Save wait for work that will still change the form, and stop if it fails. */
+  saveAfter: (work: Promise<void>) => void;
 };
 
 export const Editor = createContext<EditorContext>(null as never);

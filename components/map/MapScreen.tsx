@@ -77,7 +77,7 @@ export function MapScreen() {
       {picked.length > 0 && (
         <Card flush style={[styles.card, { bottom: overBar }]}>
           <View style={styles.cardHeader}>
-            <Text aria-live="polite" style={type.label}>{`${counted(picked.length, 'trip')} here`}</Text>
+            <Text accessibilityLiveRegion="polite" style={type.label}>{`${counted(picked.length, 'trip')} here`}</Text>
             <RoundButton bare label="Close card" icon={X} onPress={() => setPickedIds(new Set())} />
           </View>
           <ScrollView key={picked[0].id}>

@@ -16,7 +16,8 @@ import { addPlan } from '@/lib/journal/addPlan';
 import { formatSpan } from '@/lib/rules/dates/format';
 import { type DayPart, dayTitle, stretchedOver } from '@/lib/rules/days/days';
 import { firstLine, plainWords } from '@/lib/rules/notes/plainWords';
-import { counted, reasonOf } from '@/lib/rules/text/plain';
+import { counted } from '@/lib/rules/text/plain';
+import { reasonOf } from '@/lib/rules/text/reason';
 import type { Trip } from '@/lib/rules/trips/schema';
 import { statusOn } from '@/lib/rules/trips/status';
 

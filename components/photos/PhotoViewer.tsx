@@ -39,7 +39,10 @@ export function PhotoViewer({ photos, first, onClose }: Props) {
             disabled={index === 0}
             onPress={() => turn(-1)}
           />
-          <Text aria-live="polite" style={[type.button, styles.count]}>{`${index + 1} of ${photos.length}`}</Text>
+          <Text
+            accessibilityLiveRegion="polite"
+            style={[type.button, styles.count]}
+          >{`${index + 1} of ${photos.length}`}</Text>
           <RoundButton
             steady
             label="Next photo"

@@ -16,7 +16,7 @@ import { useLoaded } from '@/hooks/useLoaded';
 import { listBackups, listCopies, type RestoreSource } from '@/lib/backup/restore';
 import { destination } from '@/lib/device/backupFolder/destination';
 import { useClock } from '@/lib/device/clock';
-import { formatMoment } from '@/lib/rules/dates/format';
+import { formatInstant } from '@/lib/rules/dates/format';
 import { counted } from '@/lib/rules/text/plain';
 
 type ListProps = { title: string; sources: RestoreSource[]; testID: string };
@@ -31,7 +31,7 @@ function SourceList({ title, sources, testID }: ListProps) {
           key={name}
           testID={testID}
           icon={HistoryIcon}
-          label={facts ? formatMoment(facts.exportedAt, locale, zone) : name}
+          label={facts ? formatInstant(facts.exportedAt, locale, zone) : name}
           hint={facts ? counted(facts.trips, 'trip') : 'Not named by this app'}
           onPress={() => runRestore(read)}
         />

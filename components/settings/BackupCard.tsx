@@ -13,7 +13,7 @@ import { backUpNow, refreshUpload, turnBackupOff, turnBackupOn, useBackupStatus 
 import { destination } from '@/lib/device/backupFolder/destination';
 import { useClock } from '@/lib/device/clock';
 import { usePreferences } from '@/lib/device/preferences';
-import { formatMoment } from '@/lib/rules/dates/format';
+import { formatInstant } from '@/lib/rules/dates/format';
 import { counted } from '@/lib/rules/text/plain';
 
 const UPLOAD_CHECK_MS = 5000;
@@ -54,7 +54,7 @@ export function BackupCard() {
   );
 
   const where = upload && ` · ${uploading ? 'Saved, waiting to upload' : destination.words.saved}`;
-  const last = lastAt ? `${formatMoment(lastAt, locale, zone)}${where ?? ''}` : 'None yet';
+  const last = lastAt ? `${formatInstant(lastAt, locale, zone)}${where ?? ''}` : 'None yet';
   const trouble =
     problem ?? (upload === 'full' && 'iCloud is full. The newest backup stays on this phone until there is room.');
   return (

@@ -13,7 +13,7 @@ export function SwitchRow({ icon, label, hint, on, onChange }: Props) {
   return (
     <OptionRow icon={icon} label={label} hint={hint}>
       <Switch
-        aria-label={label}
+        accessibilityLabel={label}
         value={on}
         onValueChange={onChange}
         trackColor={{ true: accent, false: color.muted }}

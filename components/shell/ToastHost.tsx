@@ -15,7 +15,7 @@ type NoteProps = { message?: string; detail?: string; raisedBy?: number; childre
 function Note({ message, detail, raisedBy, children }: NoteProps) {
   return (
     <View style={[styles.toast, { marginBottom: raisedBy }]}>
-      <View role="alert" aria-live="polite" style={styles.words}>
+      <View role="alert" accessibilityLiveRegion="polite" style={styles.words}>
         <Text style={[type.strong, styles.ink]}>{message}</Text>
         {Boolean(detail) && <Text style={[type.caption, styles.ink]}>{detail}</Text>}
       </View>

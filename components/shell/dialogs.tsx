@@ -4,7 +4,7 @@ import { ProgressTrack } from '@/components/ProgressTrack';
 import { DialogCard, type DialogContent } from '@/components/shell/DialogCard';
 import { showOverlay } from '@/components/shell/overlays';
 import type { Progress } from '@/lib/rules/queue';
-import { reasonOf } from '@/lib/rules/text/plain';
+import { reasonOf } from '@/lib/rules/text/reason';
 
 /** Resolves with the label that was chosen. Leaving the screen counts as the last choice, the safe one. */
 export function ask<Label extends string>(content: DialogContent<Label>): Promise<Label> {

@@ -1,7 +1,7 @@
 import Toast from 'react-native-toast-message';
 import { WAITS } from '@/constants/limits';
 import { announce } from '@/lib/device/announce';
-import { reasonOf } from '@/lib/rules/text/plain';
+import { reasonOf } from '@/lib/rules/text/reason';
 
 export function notify(message: string): void {
   Toast.show({ text1: message, visibilityTime: WAITS.toast });

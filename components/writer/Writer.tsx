@@ -18,7 +18,8 @@ import { vibrateOnSave } from '@/lib/device/haptics';
 import { dropDraft, keepDraft } from '@/lib/journal/drafts';
 import { saveWriting, type WriterSession, type Writing } from '@/lib/journal/writing';
 import { dayTitle, type TextTarget } from '@/lib/rules/days/days';
-import { countNearLimit, overLimit, reasonOf } from '@/lib/rules/text/plain';
+import { countNearLimit, overLimit } from '@/lib/rules/text/plain';
+import { reasonOf } from '@/lib/rules/text/reason';
 
 const KINDS = {
   note: { title: 'Notes', limit: LIMITS.notes, placeholder: 'Bookings, packing, things to remember' },

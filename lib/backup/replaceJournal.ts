@@ -6,7 +6,7 @@ import type { Database } from '@/lib/db/database';
 import { eraseAllTrips, insertTrips } from '@/lib/db/tripRows';
 import type { BackupFolder } from '@/lib/device/backupFolder/types';
 import { inBatches, type Progress } from '@/lib/rules/queue';
-import { reasonOf } from '@/lib/rules/text/plain';
+import { reasonOf } from '@/lib/rules/text/reason';
 import type { WholeTrip } from '@/lib/rules/trips/schema';
 
 const BATCH = 250;

@@ -19,7 +19,7 @@ const copies = deviceFolder('before-restore');
 
 async function sourcesIn(folder: BackupFolder): Promise<RestoreSource[]> {
   const timeOf = ({ facts }: RestoreSource): number => (facts ? Date.parse(facts.exportedAt) : 0);
-  return (await folder.list())
+  return (await folder.list(true))
     .filter(({ name }) => name.toLowerCase().endsWith('.json'))
     .map(({ name }) => ({ name, facts: readBackupName(name), read: () => folder.read(name) }))
     .sort((a, b) => timeOf(b) - timeOf(a) || (b.facts?.sequence ?? 0) - (a.facts?.sequence ?? 0));

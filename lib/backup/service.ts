@@ -9,7 +9,7 @@ import { recordFailure } from '@/lib/device/failures';
 import { setPreference, usePreferences } from '@/lib/device/preferences';
 import { journalDatabase } from '@/lib/journal/store';
 import { createQueue } from '@/lib/rules/queue';
-import { reasonOf } from '@/lib/rules/text/plain';
+import { reasonOf } from '@/lib/rules/text/reason';
 
 type BackupStatus = {
   /** From 0 to 1 while a backup is being written. */
@@ -101,7 +101,7 @@ export async function turnBackupOn(): Promise<{ othersFound: boolean }> {
   useBackupStatus.setState({ problem: null });
   try {
     if (destination.choose && !(await destination.choose())) return { othersFound: false };
-    const entries = (await destination.list()).filter(({ name }) => name.endsWith('.json'));
+    const entries = (await destination.list(true)).filter(({ name }) => name.endsWith('.json'));
     const { installId } = await journalDatabase().read(readCounters);
     const isNewFolder = ownFiles(entries, installId).length === 0;
     // Another account or another folder holds none of the backups that the counters remember.

@@ -10,6 +10,8 @@ export type Preferences = {
   lastBackupAt: string | null;
   /** Android only: the folder that the user picked. */
   backupFolderUri: string | null;
+  /** Android only: the names of the files in that folder, by URI. Null is a file whose name is not known. */
+  backupFileNames: Record<string, string | null>;
   backupReminderSeen: boolean;
   mapTiles: boolean;
 };
@@ -21,6 +23,7 @@ const DEFAULTS: Preferences = {
   backupEnabled: false,
   lastBackupAt: null,
   backupFolderUri: null,
+  backupFileNames: {},
   backupReminderSeen: false,
   mapTiles: false,
 };

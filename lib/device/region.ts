@@ -1,4 +1,5 @@
 import { getCalendars, getLocales } from 'expo-localization';
+import { localeTag } from '@/lib/rules/locales';
 
 export type Region = {
   locale: string;
@@ -17,7 +18,7 @@ function browserWeekday(locale: string): number {
 /** Reads the device's regional settings. The region can differ from the language's own, as with English in Germany. */
 export function readRegion(): Region {
   const { languageCode, languageScriptCode, regionCode, currencyCode } = getLocales()[0];
-  const locale = [languageCode ?? 'en', languageScriptCode, regionCode].filter(Boolean).join('-');
+  const locale = localeTag(languageCode ?? 'en', languageScriptCode, regionCode);
   const { firstWeekday } = getCalendars()[0];
   return { locale, currency: currencyCode, firstWeekday: firstWeekday ? firstWeekday - 1 : browserWeekday(locale) };
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod/v3';
+import { repairDates } from '@/lib/formats/version1';
 import { type Day, isDay } from '@/lib/rules/dates/day';
 import type { TripForm, Understood } from '@/lib/rules/trips/form';
 import type { TripFields } from '@/lib/rules/trips/schema';
@@ -91,20 +92,13 @@ const formDraft = z.object({
 
 const textDraft = z.object({ tripId: text, title: text, base: text.default(''), text });
 
-const draftShape: z.ZodType<Draft, z.ZodTypeDef, unknown> = z
-  .object({ version: z.literal(VERSION).optional() })
-  .passthrough()
-  .pipe(
-    z.discriminatedUnion('kind', [
-      formDraft,
-      textDraft.extend({ kind: z.enum(['note', 'paste']) }),
-      textDraft.extend({
-        kind: z.enum(['plan', 'diary']),
-        date: text.refine(isDay),
-        to: text.refine(isDay).optional(),
-      }),
-    ]),
-  );
+const versioned = z.object({ version: z.literal(VERSION).optional() });
+
+const draftShape: z.ZodType<Draft, z.ZodTypeDef, unknown> = z.discriminatedUnion('kind', [
+  formDraft,
+  textDraft.extend({ kind: z.enum(['note', 'paste']) }),
+  textDraft.extend({ kind: z.enum(['plan', 'diary']), date: text.refine(isDay), to: text.refine(isDay).optional() }),
+]);
 
 export function draftBody(draft: Draft): string {
   return JSON.stringify({ version: VERSION, ...draft });
@@ -120,7 +114,11 @@ function parsed(body: string): unknown {
 
 /** A stored draft of any version as today's, or null if it cannot be read. */
 export function readDraft(body: string): Draft | null {
-  return draftShape.safeParse(parsed(body)).data ?? null;
+  const stored = parsed(body);
+  const [known, draft] = [versioned.safeParse(stored).data, draftShape.safeParse(stored).data];
+  if (!known || !draft) return null;
+  if (known.version || draft.kind !== 'form') return draft;
+  return { ...draft, base: draft.base && repairDates(draft.base), form: repairDates(draft.form) };
 }
 
 const NOT_TYPED = new Set(['kind', 'tripId', 'base', 'understood', 'photos', 'source', 'step']);

@@ -6,7 +6,7 @@ import type { Sql } from '@/lib/db/sql';
 import { useClock } from '@/lib/device/clock';
 import type { Draft } from '@/lib/formats/draft';
 import { readDrafts } from '@/lib/journal/readDrafts';
-import { reasonOf } from '@/lib/rules/text/plain';
+import { fullReasonOf, reasonOf } from '@/lib/rules/text/reason';
 import type { Trip } from '@/lib/rules/trips/schema';
 import type { TripSummary } from '@/lib/rules/trips/summary';
 
@@ -49,7 +49,7 @@ export function journalDatabase(): Database {
 
 function failWith(error: unknown): void {
   const reason = reasonOf(error);
-  const lockedByTab = /NoModificationAllowedError|createSyncAccessHandle/.test(reason);
+  const lockedByTab = /NoModificationAllowedError|createSyncAccessHandle/.test(fullReasonOf(error));
   const kind = error instanceof NewerDatabase ? 'newer' : lockedByTab ? 'otherTab' : 'unreadable';
   useJournal.setState({ failure: { kind, reason } });
 }

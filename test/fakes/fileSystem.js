@@ -1,8 +1,10 @@
-// The part of expo-file-system that the app uses. As on Android, a picked folder's URIs say nothing of file names,
-// and File.create refuses them.
+// The part of expo-file-system that the app uses. As on Android, the URIs in a cloud provider's folder say nothing of
+// file names, and File.create refuses them.
 import { phone } from '../phone';
+import { nativeError } from './nativeError';
 
 const join = (parts) => parts.map((part) => (part.uri ?? part).replace(/\/$/, '')).join('/');
+const isOnPhone = (uri) => uri.startsWith('content://com.android.externalstorage');
 const isPicked = (uri) => uri.startsWith('content://');
 const inside = (folder) => [...phone.files.keys()].filter((uri) => uri.startsWith(`${folder}/`));
 let documents = 0;
@@ -33,7 +35,7 @@ export class File {
     return phone.files.get(this.uri).text;
   }
   delete() {
-    if (!phone.files.delete(this.uri)) throw new Error('No such file');
+    if (!phone.files.delete(this.uri)) throw nativeError(`uri '${this.uri}' does not exist`);
   }
   async move(target) {
     phone.files.set(target.uri, phone.files.get(this.uri));
@@ -57,13 +59,18 @@ export class Directory {
     return new Directory(phone.pickedFolder);
   }
   get exists() {
+    if (isPicked(this.uri) && phone.failingQueries-- > 0) return false;
     return phone.directories.has(this.uri) || (!isPicked(this.uri) && inside(this.uri).length > 0);
   }
   create() {
     phone.directories.add(this.uri);
   }
   createFile(name) {
-    const file = new File(this, `document-${documents++}`);
+    if (phone.writeError) throw nativeError(phone.writeError);
+    const file = new File(
+      this,
+      isOnPhone(this.uri) ? encodeURIComponent(`primary:Trips/${name}`) : `document-${documents++}`,
+    );
     phone.files.set(file.uri, { text: '', name });
     return file;
   }
@@ -71,6 +78,7 @@ export class Directory {
     return inside(this.uri).map((uri) => new File(uri));
   }
   info() {
+    phone.folderWalks++;
     return { files: inside(this.uri).map((uri) => phone.files.get(uri).name) };
   }
   delete() {
@@ -78,6 +86,16 @@ export class Directory {
     phone.directories.delete(this.uri);
   }
 }
+
+export const legacy = {
+  getInfoAsync: async () => ({}),
+  StorageAccessFramework: {
+    async readDirectoryAsync(uri) {
+      if (!isOnPhone(uri)) throw nativeError(`The URI '${uri}' is not a Storage Access Framework URI.`);
+      return inside(uri);
+    },
+  },
+};
 
 export const Paths = {
   document: new Directory('file:///app/Documents'),

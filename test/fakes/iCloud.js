@@ -1,5 +1,6 @@
 // Stands in for the Swift module. It shows that the app handles these answers, not that iOS gives them.
 import { phone } from '../phone';
+import { nativeError } from './nativeError';
 
 export const ICloudFolder = {
   isSignedIn: () => phone.iCloud.signedIn,
@@ -11,8 +12,8 @@ export const ICloudFolder = {
     }));
   },
   async write(name, fromUri) {
-    const { writeError, uploads, full, files } = phone.iCloud;
-    if (writeError) throw new Error(writeError);
+    const { uploads, full, files } = phone.iCloud;
+    if (phone.writeError) throw nativeError(phone.writeError);
     files.set(name, { text: phone.files.get(fromUri).text, uploaded: uploads && !full, downloaded: true });
     phone.files.delete(fromUri);
   },

@@ -27,14 +27,28 @@ export class Asset {
   getFilename = async () => (await this.photo()).name;
 }
 
+/** A photo with no creation time fails every comparison, as a NULL does. */
 export class Query {
+  tests = [];
   eq = () => this;
-  orderBy = () => this;
+  gte = (_, time) => this.tests.push((photo) => photo.createdAt >= time) && this;
+  lte = (_, time) => this.tests.push((photo) => photo.createdAt <= time) && this;
+  orderBy = ({ ascending }) => Object.assign(this, { direction: ascending ? 1 : -1 });
   limit = (size) => Object.assign(this, { size });
   offset = (start) => Object.assign(this, { start });
-  async exe() {
-    const ids = [...phone.photos].filter(([, photo]) => readable(photo)).map(([id]) => id);
-    return ids.slice(this.start, this.start + this.size).map((id) => new Asset(id));
+  async exeForMetadata() {
+    phone.photoLookUps.push('query');
+    return [...phone.photos]
+      .filter(([, photo]) => readable(photo) && this.tests.every((passes) => passes(photo)))
+      .sort(([, a], [, b]) => this.direction * ((a.createdAt ?? 0) - (b.createdAt ?? 0)))
+      .slice(this.start, this.start + this.size)
+      .map(([key, { createdAt = null, name = null, width = 4032, height = 3024 }]) => ({
+        id: key.startsWith('content://') ? key : `ph://${key}`,
+        creationTime: createdAt,
+        filename: name,
+        width,
+        height,
+      }));
   }
 }
 
@@ -54,6 +68,8 @@ export function requestPermissionsAsync() {
 
 const listeners = new Set();
 
+export const libraryChanged = () => listeners.forEach((listener) => listener());
+
 export function addListener(listener) {
   listeners.add(listener);
   return { remove: () => listeners.delete(listener) };
@@ -63,12 +79,13 @@ export function addListener(listener) {
 export async function presentPermissionsPicker() {
   setTimeout(() => {
     for (const photo of phone.photos.values()) photo.shared = true;
-    listeners.forEach((listener) => listener());
+    libraryChanged();
   }, 1000);
 }
 
 /** Copies each pick into the cache, and gives bare identifiers, or null. An Error among the picks fails them all. */
 export async function launchImageLibraryAsync({ selectionLimit }) {
+  if (phone.pickerDelay) await new Promise((resolve) => setTimeout(resolve, phone.pickerDelay));
   const assets = phone.photoPicks.slice(0, selectionLimit || undefined).map((assetId, index) => {
     if (assetId instanceof Error) throw assetId;
     const uri = `file:///app/Caches/ImagePicker/${index}.jpg`;

@@ -1,11 +1,21 @@
 // The small libraries, each as the object that its package exports.
 import { useSyncExternalStore } from 'react';
+import { Platform } from 'react-native';
 import { phone } from '../phone';
 
 export const localization = {
   getLocales() {
-    const [languageCode, regionCode] = phone.locale.split('-');
-    return [{ languageCode, regionCode, languageScriptCode: null, currencyCode: phone.currency }];
+    const tag = new Intl.Locale(phone.locale);
+    // iOS names the script of every language, and Android only one that the user chose.
+    const { script = null } = Platform.OS === 'ios' ? tag.maximize() : tag;
+    return [
+      {
+        languageCode: tag.language,
+        regionCode: tag.region ?? null,
+        languageScriptCode: script,
+        currencyCode: phone.currency,
+      },
+    ];
   },
   getCalendars: () => [{ timeZone: phone.zone, firstWeekday: phone.firstWeekday }],
 };
@@ -44,9 +54,10 @@ export const location = {
     return phone.geocoder.address ? [phone.geocoder.address] : [];
   },
   getForegroundPermissionsAsync: async () => ({ granted: phone.geocoder.permitted }),
-  requestForegroundPermissionsAsync: async () => ({
-    granted: (phone.geocoder.permitted = Boolean(phone.geocoder.permits)),
-  }),
+  requestForegroundPermissionsAsync: async () => {
+    Object.assign(phone.geocoder, { asked: true, permitted: Boolean(phone.geocoder.permits) });
+    return { granted: phone.geocoder.permitted };
+  },
 };
 
 export const sharing = { shareAsync: async (uri) => void phone.shared.push({ uri, text: phone.files.get(uri).text }) };
@@ -58,4 +69,20 @@ export const documentPicker = {
     phone.files.set(uri, phone.pickedDocument);
     return { canceled: false, assets: [{ uri }] };
   },
+};
+
+export const dateDialog = {
+  open: (options) =>
+    new Promise((resolve) => {
+      phone.dateDialog = { ...options, choose: (timestamp) => resolve({ action: 'dateSetAction', timestamp }) };
+    }),
+};
+
+const feel = async (kind) => void phone.haptics.push(kind);
+
+export const haptics = {
+  ...jest.requireActual('expo-haptics'),
+  impactAsync: feel,
+  notificationAsync: feel,
+  performAndroidHapticsAsync: feel,
 };

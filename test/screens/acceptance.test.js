@@ -1,6 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 import { PALETTES } from '@/constants/palettes';
 import {
+  addPhotos,
   addTrip,
   appState,
   button,
@@ -9,6 +10,7 @@ import {
   fill,
   launch,
   listed,
+  openRestore,
   openTab,
   openTrip,
   press,
@@ -19,6 +21,7 @@ import {
   wait,
 } from '@/test/app';
 import { phone, uninstall } from '@/test/phone';
+import { removePhoto, takePhoto } from '@/test/platform';
 import { aPlace, aTrip, linksTo, someTrips } from '@/test/trips';
 
 test('check 1: empty start', async () => {
@@ -119,37 +122,31 @@ test('check 7: manual address offline', async () => {
 });
 
 test('check 8: photo link survives deletion', async () => {
-  phone.photoPicks = ['A', 'B', 'C'];
-  phone.photos = new Map(phone.photoPicks.map((id) => [id, {}]));
+  for (const name of 'ABC') takePhoto(name);
   await launch();
   await tap('Add trip');
   await fill({ Title: 'Snaps' });
-  await tap('Add photos');
+  await addPhotos([0, 1, 2]);
   await tap('Save');
   expect(screen.getAllByTestId('photo')).toHaveLength(3);
   expect(phone.files.size).toBe(0);
   await deleteOpenTrip();
   expect([stored('SELECT * FROM trips'), stored('SELECT * FROM photo_links')]).toEqual([[], []]);
-  expect([...phone.photos.keys()]).toEqual(['A', 'B', 'C']);
+  expect([...phone.photos.values()].map((photo) => photo.name)).toEqual(['A', 'B', 'C']);
 });
 
 test('check 9: missing photo', async () => {
-  Object.assign(phone, {
-    photoAccess: 'all',
-    photos: new Map([
-      ['A', {}],
-      ['B', {}],
-    ]),
-  });
-  await launch({ trips: [aTrip({ title: 'Snaps', photos: linksTo(['A', 'B']) })] });
+  phone.photoAccess = 'all';
+  const ids = [takePhoto('A'), takePhoto('B')];
+  await launch({ trips: [aTrip({ title: 'Snaps', photos: linksTo(ids) })] });
   await openTrip('Snaps');
   expect(screen.queryByText('Photo unavailable')).toBeNull();
   await tap('Back');
-  phone.photos.delete('B');
+  const bringBack = removePhoto('B');
   await openTrip('Snaps');
   expect(screen.getByText('Photo unavailable')).toBeVisible();
-  expect(stored('SELECT asset_id FROM photo_links WHERE missing')).toEqual([{ asset_id: 'B' }]);
-  phone.photos.set('B', {});
+  expect(stored('SELECT asset_id FROM photo_links WHERE missing')).toEqual([{ asset_id: ids[1] }]);
+  bringBack();
   await appState('active');
   expect([screen.getAllByTestId('photo').length, stored('SELECT * FROM photo_links WHERE missing')]).toEqual([2, []]);
 });
@@ -188,7 +185,7 @@ test('check 11: backup and restore', async () => {
   uninstall();
   await launch({ firstLaunch: true });
   await tap('Start');
-  await tap('Restore');
+  await openRestore();
   await press(screen.getByTestId('backup-row'));
   expect(screen.getByText('Replace all trips on this device?')).toBeVisible();
   await tap('Replace');

@@ -8,6 +8,7 @@ import {
   fill,
   launch,
   listed,
+  openRestore,
   openTab,
   openTrip,
   press,
@@ -17,14 +18,15 @@ import {
   wait,
 } from '@/test/app';
 import { phone } from '@/test/phone';
+import { backupFiles, iPhoneTest, onIPhone, putBackup, takePhoto } from '@/test/platform';
 import { asInFile, aTrip, backupText, linksTo, someTrips } from '@/test/trips';
 
-const files = () => [...phone.iCloud.files.values()].map(({ text }) => JSON.parse(text));
+const files = () => backupFiles().map(({ text }) => JSON.parse(text));
 const tripCount = () => stored('SELECT count(*) AS count FROM trips')[0].count;
 
 function putInICloud(trips, sequence, file = {}) {
   const name = nameBackup(`2026-12-0${sequence}T20:00:00Z`, trips.length, { installId: '0123456789ab', sequence });
-  phone.iCloud.files.set(name, { text: backupText(trips), uploaded: true, downloaded: true, ...file });
+  putBackup(name, backupText(trips), file);
 }
 
 async function launchWithBackup(trips = [aTrip({ title: 'Rome', notes: '- [ ] Box' })]) {
@@ -47,7 +49,7 @@ test('by default nothing is written outside the sandbox, which is kept out of de
   await tap('Back');
   await wait(60_000);
   await appState('background');
-  expect([files(), [...phone.excluded]]).toEqual([[], ['file:///app/Documents/SQLite']]);
+  expect([files(), [...phone.excluded]]).toEqual([[], onIPhone ? ['file:///app/Documents/SQLite'] : []]);
   expect(screen.getByText('This device holds the only copy of your trips.')).toBeVisible();
   await tap('Dismiss');
   await launch();
@@ -71,14 +73,8 @@ test('rapid changes make one file 10 seconds after the last, and 50 spaced ones 
     await tick();
     await wait(10_000);
   }
-  expect([...phone.iCloud.files.keys()].map((name) => name.match(/-(\d+)\.json/)[1])).toEqual([
-    '47',
-    '48',
-    '49',
-    '50',
-    '51',
-  ]);
-  expect([phone.files.size, phone.iCloud.backgroundTasks]).toEqual([0, 0]);
+  expect(backupFiles().map(({ name }) => name.match(/-(\d+)\.json/)[1])).toEqual(['47', '48', '49', '50', '51']);
+  expect([phone.files.size, phone.iCloud.backgroundTasks]).toEqual([onIPhone ? 0 : 5, 0]);
 });
 
 test('a pending backup is written on leaving the foreground, or at the next launch, and holds no draft', async () => {
@@ -110,7 +106,7 @@ test("a new phone is offered Restore first, never backs up nothing, and never pr
     await wait(15_000);
   }
   await openTab('Settings');
-  await tap('Restore');
+  await openRestore();
   const rows = screen.getAllByTestId('backup-row');
   expect(rows.map((row) => textOf(row).match(/M(\d+) trips$/)[1]).join()).toBe('6,5,4,3,2,40,40,40,40,40');
   await press(rows[5]);
@@ -122,7 +118,7 @@ test('the wrong file: both counts are shown, declining keeps 42, and accepting c
   putInICloud(someTrips(4), 1);
   await launch({ trips: someTrips(42) });
   await openTab('Settings');
-  await tap('Restore');
+  await openRestore();
   await press(screen.getByTestId('backup-row'));
   expect(screen.getByText(/This device has 42 trips\. The backup has 4 trips\./)).toBeVisible();
   await tap('Cancel');
@@ -131,12 +127,12 @@ test('the wrong file: both counts are shown, declining keeps 42, and accepting c
   await tap('Replace');
   expect(tripCount()).toBe(4);
   await openTab('Settings');
-  await tap('Restore');
+  await openRestore();
   expect(button('Before restore', 'heading')).toBeVisible();
   await press(screen.getByTestId('copy-row'));
   await tap('Replace');
   expect(tripCount()).toBe(42);
-  expect(phone.excluded).toContain('file:///app/Documents/before-restore');
+  expect(phone.excluded.has('file:///app/Documents/before-restore')).toBe(onIPhone);
 });
 
 test('a restore stops if the present journal cannot be saved first', async () => {
@@ -170,11 +166,11 @@ test('a restore ends the offer to undo a delete', async () => {
   expect([screen.queryByText('Undo'), listed().slice(2)]).toEqual([null, ['Restored']]);
 });
 
-test('files that are not downloaded are listed, download on tap, and are never called corrupt', async () => {
+iPhoneTest('files that are not downloaded are listed, download on tap, and are never called corrupt', async () => {
   putInICloud(someTrips(3), 1, { downloaded: false });
   phone.online = false;
   await launch();
-  await tap('Restore');
+  await openRestore();
   expect(screen.getByTestId('backup-row')).toHaveTextContent(/Dec 1, 2026.*3 trips/);
   await press(screen.getByTestId('backup-row'));
   expect(screen.getByText(/still downloading from iCloud/)).toBeVisible();
@@ -185,7 +181,7 @@ test('files that are not downloaded are listed, download on tap, and are never c
   expect([tripCount(), phone.iCloud.downloads.length]).toEqual([3, 1]);
 });
 
-test('signed out of iCloud, the switch stays or turns off and says what to do', async () => {
+iPhoneTest('signed out of iCloud, the switch stays or turns off and says what to do', async () => {
   phone.iCloud.signedIn = false;
   await launchWithBackup();
   expect(button('Backup', 'switch').props.value).toBe(false);
@@ -204,13 +200,14 @@ test('a failed write shows a toast and leaves the time of the last backup', asyn
   await tap('Back up now');
   const before = phone.preferences.get('lastBackupAt');
   await wait(120_000);
-  phone.iCloud.writeError = 'The volume is read-only';
+  phone.writeError = 'write failed: ENOSPC (No space left on device)';
   await tap('Back up now');
   expect(screen.getByText('Backup failed')).toBeOnTheScreen();
+  expect(screen.getAllByText('This device is out of storage space. Free some, then try again')).toHaveLength(2);
   expect([phone.preferences.get('lastBackupAt'), before]).toEqual([before, expect.stringContaining('2027-01-06')]);
 });
 
-test('Settings tells waiting from uploaded, and shows a full iCloud', async () => {
+iPhoneTest('Settings tells waiting from uploaded, and shows a full iCloud', async () => {
   phone.iCloud.uploads = false;
   await launchWithBackup();
   await tap('Back up now');
@@ -255,15 +252,9 @@ test.each([
 });
 
 test('restored links that do not resolve stay in order and in the next backup, and return with access', async () => {
-  Object.assign(phone, {
-    photoAccess: 'limited',
-    photos: new Map([
-      ['A', {}],
-      ['B', { shared: true }],
-      ['C', {}],
-    ]),
-  });
-  phone.pickedDocument = { text: backupText([aTrip({ title: 'Rome', photos: linksTo(['A', 'B', 'C']) })]) };
+  phone.photoAccess = 'limited';
+  const links = linksTo([takePhoto('A'), takePhoto('B', { shared: true }), takePhoto('C')]);
+  phone.pickedDocument = { text: backupText([aTrip({ title: 'Rome', photos: links })]) };
   await launchWithBackup([]);
   await tap('Restore from file');
   await tap('Replace');
@@ -274,7 +265,7 @@ test('restored links that do not resolve stay in order and in the next backup, a
     'Photo unavailable',
   ]);
   await wait(10_000);
-  expect(files()[0].trips[0].photos).toEqual(linksTo(['A', 'B', 'C']));
+  expect(files()[0].trips[0].photos).toMatchObject(links);
   await tap('Share more photos');
   await wait(1000);
   await wait();

@@ -1,13 +1,24 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { photoLibrary } from '@/lib/device/photos/library';
-import { photoLibrary as androidLibrary } from '@/lib/device/photos/library.android';
-import { geocoder } from '@/lib/device/places/geocoder';
-import { button, fill, launch, openTab, openTrip, press, stored, tap, valueOf, wait } from '@/test/app';
+import {
+  addPhotos,
+  button,
+  fill,
+  launch,
+  openTab,
+  openTrip,
+  press,
+  stored,
+  tap,
+  textOf,
+  valueOf,
+  wait,
+} from '@/test/app';
+import { libraryChanged } from '@/test/fakes/photos';
 import { phone } from '@/test/phone';
+import { androidTest, iPhoneTest, onIPhone, takePhoto, uriOf } from '@/test/platform';
 import { aPlace, aTrip, linksTo } from '@/test/trips';
 
-const ids = (count) => Array.from({ length: count }, (_, index) => `P${index}`);
 const links = () => stored('SELECT asset_id FROM photo_links ORDER BY sort_index').map((row) => row.asset_id);
 
 async function edit(fields, others = []) {
@@ -22,8 +33,9 @@ async function search(query) {
   await wait(300);
 }
 
-function library(assetIds) {
-  Object.assign(phone, { photoAccess: 'all', photos: new Map(assetIds.map((id) => [id, { createdAt: 5 }])) });
+function library(count, fields = () => ({})) {
+  phone.photoAccess = 'all';
+  return Array.from({ length: count }, (_, index) => takePhoto(`P${index}`, fields(index)));
 }
 
 afterEach(() => jest.clearAllMocks());
@@ -63,16 +75,15 @@ test("places from the user's own trips are offered offline, with their pins", as
   expect(stored("SELECT lat FROM places WHERE label = 'Tromsø'")).toEqual([{ lat: '69.6' }, { lat: '69.6' }]);
 });
 
-test('where search needs a permission, it is explained first, and a refusal leads to manual entry', async () => {
-  geocoder.permission = { granted: async () => false, request: jest.fn(async () => false) };
+androidTest('where search needs a permission, it is explained first, and a refusal leads to manual entry', async () => {
+  phone.geocoder.permitted = false;
   await edit();
   await search('Paris');
   expect(screen.getByText(/never reads your position/)).toBeVisible();
-  expect(geocoder.permission.request).not.toHaveBeenCalled();
+  expect(phone.geocoder.asked).toBeUndefined();
   await tap('Allow address search');
   expect(screen.getByText('Search unavailable — enter address manually')).toBeVisible();
   expect(phone.geocoder.sent).toEqual([]);
-  geocoder.permission = undefined;
 });
 
 test('Open in Maps hands over dot decimals in a comma region', async () => {
@@ -80,21 +91,22 @@ test('Open in Maps hands over dot decimals in a comma region', async () => {
   await launch({ trips: [aTrip({ title: 'Holiday', place: aPlace('Springfield', { lat: 39.8, lon: -89.64 }) })] });
   await openTrip('Holiday');
   await tap('Open in Maps');
-  expect(Linking.openURL.mock.calls).toEqual([['maps://?ll=39.8,-89.64&q=Springfield']]);
+  expect(Linking.openURL.mock.calls).toEqual([
+    [onIPhone ? 'maps://?ll=39.8,-89.64&q=Springfield' : 'geo:39.8,-89.64?q=39.8,-89.64(Springfield)'],
+  ]);
 });
 
 test('photos are added once each, reordered and removed, and the first is the thumbnail, cached in memory only', async () => {
-  library(ids(3));
-  phone.photoPicks = ['P1', 'P0', 'P2'];
-  await edit({ photos: linksTo(['P0']) });
-  await tap('Add photos');
+  const ids = library(3);
+  await edit({ photos: linksTo([ids[0]]) });
+  await addPhotos([1, 0, 2]);
   await tap('Make first: photo 3');
   await tap('Remove photo 2');
   await tap('Save');
-  expect(links()).toEqual(['P2', 'P1']);
+  expect(links()).toEqual([ids[2], ids[1]]);
   await tap('Back');
   expect(screen.getByTestId('trip-thumbnail', { hidden: true }).props).toMatchObject({
-    source: [{ uri: 'ph://P2' }],
+    source: [{ uri: uriOf('P2') }],
     cachePolicy: 'memory',
   });
 });
@@ -113,9 +125,7 @@ test('access is asked on first use, and a refusal is explained with a link to sy
 });
 
 test('a trip with 200 photos opens with a few of them, pages in the viewer, and takes no more', async () => {
-  library(ids(201));
-  phone.photoPicks = ['P200'];
-  await launch({ trips: [aTrip({ title: 'Holiday', photos: linksTo(ids(200)) })] });
+  await launch({ trips: [aTrip({ title: 'Holiday', photos: linksTo(library(200)) })] });
   await openTrip('Holiday');
   expect([screen.getAllByTestId('photo').length, new Set(phone.photoLookUps).size]).toEqual([9, 9]);
   await tap('Photo 9 of 200');
@@ -128,16 +138,50 @@ test('a trip with 200 photos opens with a few of them, pages in the viewer, and 
   expect(new Set(phone.photoLookUps).size).toBeLessThan(30);
 });
 
-test("Android's chooser is a grid of the library", async () => {
-  const rows = [1, 2, 3].map((row) => `content://media/external/images/media/${row}`);
-  const chooser = jest.replaceProperty(photoLibrary, 'chooser', androidLibrary.chooser);
-  library(rows);
+test("the app's grid opens at the trip's dates, shows them, and keeps its selection when the library changes", async () => {
+  const ids = library(3, (index) => ({
+    shared: true,
+    createdAt: Date.parse(`2020-0${[5, 5, 8][index]}-0${index + 1}T20:00Z`),
+  }));
+  phone.photoAccess = 'limited';
   await edit();
   await tap('Add photos');
-  await tap('Library photo 3', 'checkbox');
+  expect(screen.getAllByText(/, 2020$/).map(textOf)).toEqual(['Fri, May 1, 2020', 'Sat, May 2, 2020']);
+  await tap('Library photo 2', 'checkbox');
+  const cell = button('Library photo 2', 'checkbox');
+  act(libraryChanged);
+  await wait();
+  expect(button('Library photo 2', 'checkbox') === cell).toBe(true);
+  await tap('All photos', 'radio');
   await tap('Library photo 1', 'checkbox');
   await tap('Add 2 photos');
   await tap('Save');
-  expect(links()).toEqual([`${rows[2]}#5`, `${rows[0]}#5`]);
-  chooser.restore();
+  expect([links(), screen.getAllByTestId('photo').length]).toEqual([ids.slice(1), 2]);
+});
+
+iPhoneTest(
+  "Save waits for the picker's slow answer, which brings back no photo that was removed meanwhile",
+  async () => {
+    phone.pickerDelay = 5000;
+    await edit({ photos: linksTo(library(2).slice(0, 1)) });
+    await addPhotos([1]);
+    await tap('Remove photo 1');
+    await tap('Save');
+    await wait(5000);
+    expect([links(), screen.queryByText('Edit trip')]).toEqual([['P1'], null]);
+  },
+);
+
+test('a photo that never loads says so and is not missing, and the viewer decodes no more than it can draw', async () => {
+  await launch({ trips: [aTrip({ title: 'Holiday', photos: linksTo(library(1)) })] });
+  await openTrip('Holiday');
+  await wait(3000);
+  expect([screen.getByText('Not loaded'), stored('SELECT * FROM photo_links WHERE missing')]).toEqual([
+    expect.anything(),
+    [],
+  ]);
+  fireEvent(screen.getByTestId('photo'), 'load', { nativeEvent: {} });
+  expect(screen.queryByText('Not loaded')).toBeNull();
+  await tap('Photo 1 of 1');
+  expect(screen.getByTestId('photo').props.allowDownscaling).not.toBe(false);
 });

@@ -1,5 +1,5 @@
 import { selectJson, type Sql } from '@/lib/db/sql';
-import { repairMoment } from '@/lib/formats/version1';
+import { repairDates, repairMoment } from '@/lib/formats/version1';
 
 const TABLES = `
   CREATE TABLE trip_days (
@@ -64,7 +64,17 @@ async function repairMoments(sql: Sql, column: string): Promise<void> {
   }
 }
 
+async function repairRolledDates(sql: Sql): Promise<void> {
+  const rolled = `SELECT json_group_array(json_object('id', id, 'startDate', start_date, 'endDate', end_date))
+    FROM trips WHERE date(start_date) IS NULL OR date(end_date) IS NULL`;
+  for (const trip of await selectJson<Record<'id' | 'startDate' | 'endDate', string>[]>(sql, rolled)) {
+    const { id, startDate, endDate } = repairDates(trip);
+    await sql.runAsync('UPDATE trips SET start_date = ?, end_date = ? WHERE id = ?', [startDate, endDate, id]);
+  }
+}
+
 export async function toVersion2(sql: Sql): Promise<void> {
   await sql.execAsync(TABLES + IMPOSSIBLE_LINKS);
+  await repairRolledDates(sql);
   for (const column of ['created_at', 'updated_at']) await repairMoments(sql, column);
 }

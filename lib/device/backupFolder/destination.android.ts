@@ -1,40 +1,21 @@
-import { Directory, File } from 'expo-file-system';
-import { type BackupDestination, FolderUnavailable } from '@/lib/device/backupFolder/types';
-import { readText, withScratchFile, writeParts } from '@/lib/device/files/scratch';
+import { Directory } from 'expo-file-system';
+import { filesByName, pickedFolder } from '@/lib/device/backupFolder/pickedFolder';
+import type { BackupDestination } from '@/lib/device/backupFolder/types';
+import { readText, removeIfPresent, withScratchFile, writeParts } from '@/lib/device/files/scratch';
 import { setPreference, usePreferences } from '@/lib/device/preferences';
 import { readBackupName } from '@/lib/formats/backup/names';
 
 /** A picked folder cannot rename, so an empty file with this ending marks its namesake as unfinished. */
 const MARK = '.unfinished';
 
-function pickedFolder(): Directory {
-  const uri = usePreferences.getState().backupFolderUri;
-  const folder = uri ? new Directory(uri) : null;
-  if (!folder?.exists) throw new FolderUnavailable('Choose the folder for your backups');
-  return folder;
-}
-
-/** Some providers' URIs do not hold a file's name. `info()` lists the names, in the order of `list()`. */
-function filesByName(): Map<string, File> {
-  const folder = pickedFolder();
-  const entries = folder.list();
-  const names = folder.info().files ?? [];
-  const again = folder.list();
-  if (names.length !== entries.length || again.some(({ uri }, index) => uri !== entries[index]?.uri)) {
-    throw new Error('The backup folder changed while it was being read. Try again');
-  }
-  return new Map(entries.flatMap((entry, index) => (entry instanceof File ? [[names[index], entry]] : [])));
-}
-
 /** Clears what an interrupted write of this install left behind. */
-function removeUnfinished(installId: string | undefined): void {
-  const files = filesByName();
-  for (const [markName, mark] of files) {
-    const name = markName.slice(0, -MARK.length);
-    if (!markName.endsWith(MARK) || readBackupName(name)?.installId !== installId) continue;
-    files.get(name)?.delete();
-    mark.delete();
-  }
+async function removeUnfinished(installId: string | undefined): Promise<void> {
+  const isOwnMark = (name: string): boolean =>
+    name.endsWith(MARK) && readBackupName(name.slice(0, -MARK.length))?.installId === installId;
+  const marks = [...(await filesByName()).keys()].filter(isOwnMark);
+  if (marks.length === 0) return;
+  const files = await filesByName({ all: true });
+  for (const mark of marks) for (const name of [mark.slice(0, -MARK.length), mark]) files.get(name)?.delete();
 }
 
 export const destination: BackupDestination = {
@@ -54,28 +35,35 @@ export const destination: BackupDestination = {
       throw error;
     }
   },
-  async list() {
-    const files = filesByName();
+  async list(all) {
+    const files = await filesByName({ all });
     const finished = [...files.keys()].filter((name) => !name.endsWith(MARK) && !files.has(name + MARK));
     return finished.map((name) => ({ name, upload: 'done' }));
   },
   write: (name, parts) =>
     withScratchFile(name, async (staged) => {
+      const clear = (): Promise<void> => removeUnfinished(readBackupName(name)?.installId);
       await writeParts(staged, parts);
-      removeUnfinished(readBackupName(name)?.installId);
+      await clear();
       const folder = pickedFolder();
       const mark = folder.createFile(name + MARK, 'application/octet-stream');
-      await staged.copy(folder);
+      try {
+        await filesByName({ created: name + MARK });
+        await staged.copy(folder);
+        await filesByName({ created: name });
+      } catch (error) {
+        // What cannot be cleared now is cleared by the next write.
+        return clear().finally(() => Promise.reject(error));
+      }
       mark.delete();
     }),
   async read(name) {
-    const file = filesByName().get(name);
+    const file = (await filesByName()).get(name);
     if (!file) throw new Error('This file is no longer in the folder');
     return readText(file);
   },
   async prune(names) {
     if (names.length === 0) return;
-    const files = filesByName();
-    for (const name of names) files.get(name)?.delete();
+    for (const [name, file] of await filesByName()) if (names.includes(name)) removeIfPresent(file);
   },
 };

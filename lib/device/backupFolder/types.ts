@@ -5,8 +5,8 @@ export type FolderEntry = { name: string; upload: UploadState };
 
 /** A folder of files. It holds no policy: which files to write and prune is decided above it. */
 export type BackupFolder = {
-  /** Names only, so files that are not downloaded yet are listed too. */
-  list(): Promise<FolderEntry[]>;
+  /** Names only, so files that are not downloaded are listed too. Without `all`, others' files may be left out. */
+  list(all?: boolean): Promise<FolderEntry[]>;
   /** Writes the parts as one file, which is listed whole or not at all. */
   write(name: string, parts: string[]): Promise<void>;
   read(name: string): Promise<string>;

@@ -23,7 +23,8 @@ export function deviceFolder(folder: string): BackupFolder {
     },
     read: async (name) => readText(await (await (await open()).getFileHandle(name)).getFile()),
     async prune(names) {
-      for (const name of names) await (await open()).removeEntry(name);
+      const directory = await open();
+      for await (const { name } of directory.values()) if (names.includes(name)) await directory.removeEntry(name);
     },
   };
 }

@@ -7,14 +7,14 @@ const ROW = 'content://media/external/images/media/12';
 
 test('on iPhone a bare identifier is stored and resolves, a null one is counted, and no copy remains', async () => {
   Object.assign(phone, { photoAccess: 'all', photos: new Map([['AB/L0/001', {}]]), photoPicks: ['AB/L0/001', null] });
-  expect(await iPhone.chooser.pick(10)).toEqual({ assetIds: ['AB/L0/001'], skipped: 1 });
+  expect(await iPhone.pick(10)).toEqual({ assetIds: ['AB/L0/001'], skipped: 1 });
   expect(await iPhone.resolve('AB/L0/001')).toBe('ph://AB/L0/001');
   expect(phone.files.size).toBe(0);
 });
 
 test('a pick that fails halfway leaves no copy either', async () => {
   phone.photoPicks = ['A', new Error('Cannot load an offloaded photo')];
-  await expect(iPhone.chooser.pick(10)).rejects.toThrow('offloaded');
+  await expect(iPhone.pick(10)).rejects.toThrow('offloaded');
   expect(phone.files.size).toBe(0);
 });
 
@@ -42,7 +42,7 @@ test.each([
   [{ name: 'Screenshot #1.png' }, { name: 'Receipt.png' }],
 ])("on Android a link to %j never shows another phone's photo in the same row", async (mine, other) => {
   Object.assign(phone, { photoAccess: 'all', photos: new Map([[ROW, mine]]) });
-  const assetId = await android.chooser.identify((await android.chooser.page(0, 10))[0]);
+  const assetId = (await android.list(0, 10))[0].assetId;
   expect(await android.resolve(assetId)).toBe(ROW);
   phone.photos.set(ROW, other);
   expect(await Promise.all([assetId, ROW, 'AB/L0/001'].map(android.resolve))).toEqual([null, null, null]);

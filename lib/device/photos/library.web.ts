@@ -59,18 +59,15 @@ export const photoLibrary: PhotoLibrary = {
     window.addEventListener('focus', onChange);
     return () => window.removeEventListener('focus', onChange);
   },
-  chooser: {
-    kind: 'system',
-    async pick() {
-      const picked = await (window as Picking)
-        .showOpenFilePicker?.({ multiple: true, types: [IMAGES] })
-        .catch((error) => {
-          if (error.name !== 'AbortError') throw error;
-        });
-      const known = await entries<string, Handle>(handles);
-      const assetIds: string[] = [];
-      for (const handle of picked ?? []) assetIds.push(await identify(handle, known));
-      return { assetIds, skipped: 0 };
-    },
+  async pick() {
+    const picked = await (window as Picking)
+      .showOpenFilePicker?.({ multiple: true, types: [IMAGES] })
+      .catch((error) => {
+        if (error.name !== 'AbortError') throw error;
+      });
+    const known = await entries<string, Handle>(handles);
+    const assetIds: string[] = [];
+    for (const handle of picked ?? []) assetIds.push(await identify(handle, known));
+    return { assetIds, skipped: 0 };
   },
 };

@@ -1,3 +1,5 @@
+import type { PhotoLink } from '@/lib/rules/trips/schema';
+
 export type PhotoAccess = 'unasked' | 'all' | 'limited' | 'denied' | 'unsupported';
 
 export function canReadPhotos(access: PhotoAccess): boolean {
@@ -14,15 +16,19 @@ export type PhotoLibrary = {
   resolve(assetId: string): Promise<string | null>;
   /** Calls back when photos or access to them change. Returns how to stop. */
   watch(onChange: () => void): () => void;
-  chooser: SystemPicker | LibraryGrid;
+  /** The system's picker, where it gives identifiers. `skipped` counts picks that came without one. */
+  pick?(most: number): Promise<{ assetIds: string[]; skipped: number }>;
+  /** The readable photos, where they can be listed: all from the newest, or those of a period from the oldest. */
+  list?: ListPhotos;
 };
 
-/** `skipped` counts picks that came without an identifier, and so cannot be linked. */
-export type SystemPicker = { kind: 'system'; pick(most: number): Promise<{ assetIds: string[]; skipped: number }> };
+/** Times are in milliseconds since 1970. Android can leave out any of the three. */
+export type PhotoDetails = Pick<PhotoLink, 'takenAt' | 'width' | 'height'>;
 
-export type LibraryGrid = {
-  kind: 'grid';
-  /** URIs of the library's photos, newest first. */
-  page(offset: number, size: number): Promise<string[]>;
-  identify(uri: string): Promise<string>;
-};
+export type LibraryPhoto = PhotoDetails & { assetId: string; uri: string };
+
+export type ListPhotos = (
+  offset: number,
+  size: number,
+  period?: { from: number; to: number },
+) => Promise<LibraryPhoto[]>;

@@ -1,5 +1,6 @@
 import { SCHEMA_VERSION } from '@/lib/formats/backup/write';
-import { reasonOf } from '@/lib/rules/text/plain';
+import { repairDates } from '@/lib/formats/version1';
+import { reasonOf } from '@/lib/rules/text/reason';
 import { BLANK_FIELDS } from '@/lib/rules/trips/blank';
 import { momentRules, type WholeTrip, wholeTripRules } from '@/lib/rules/trips/schema';
 
@@ -26,7 +27,7 @@ export function readEnvelope(text: string, now: string): Envelope {
 }
 
 /** Reads a file's trips, in order, into today's. What it throws names the trip, the field and the cause. */
-export function createTripReader({ exportedAt }: Omit<Envelope, 'trips'>): (raw: unknown) => WholeTrip {
+export function createTripReader({ version, exportedAt }: Omit<Envelope, 'trips'>): (raw: unknown) => WholeTrip {
   const defaults = Object.entries({ ...BLANK_FIELDS, days: [], createdAt: exportedAt, updatedAt: exportedAt });
   const positions = new Map<string, number>();
 
@@ -39,7 +40,7 @@ export function createTripReader({ exportedAt }: Omit<Envelope, 'trips'>): (raw:
       return new Error(`Trip ${position}${title}, ${cause}`);
     };
     for (const [key, value] of defaults) raw[key] ??= value;
-    const { data, error } = wholeTripRules.safeParse(raw);
+    const { data, error } = wholeTripRules.safeParse(version === 1 ? repairDates(raw) : raw);
     if (error) throw refuse(`${error.issues[0].path.join('.')}: ${error.issues[0].message}`);
     // Ids are compared exactly, as the database compares them.
     const twin = positions.get(data.id);

@@ -5,12 +5,15 @@ import { formatDay, formatSpan } from '@/lib/rules/dates/format';
 import { parseDay } from '@/lib/rules/dates/parseDay';
 import { nightsOf, standingOn, statusOn } from '@/lib/rules/trips/status';
 import cases from '@/test/cases/dates.json';
+import { rollMonthsOver } from '@/test/fakes/hermes';
+import { asReported } from '@/test/locales';
 import { phone } from '@/test/phone';
 
 const TODAY = '2027-01-06';
 const anyDay = fc.integer({ min: -40000, max: 40000 }).map((days) => new Date(days * 864e5).toISOString().slice(0, 10));
 
 afterEach(() => jest.useRealTimers());
+rollMonthsOver();
 
 test.each(cases)('in $zone at $now, $startDate to $endDate is $status', ({ zone, now, status, nights, ...span }) => {
   jest.useFakeTimers({ now: new Date(now) });
@@ -87,11 +90,12 @@ test.each([
   ['de-DE', 'Dienstag, 5. August 2014', '2014-08-05'],
   ['ar-EG', '٥/٨/٢٠١٤', '2014-08-05'],
 ])('in %s, "%s" is %s', (locale, typed, day) => {
-  expect(parseDay(typed, locale, TODAY)).toEqual({ value: day });
+  expect(parseDay(typed, asReported(locale), TODAY)).toEqual({ value: day });
 });
 
 test.each([
   ['2001-02-30', 'February 2001 has no day 30'],
+  ['2027-25-03', 'There is no month 25'],
   ['2100-02-29', 'February 2100 has no day 29'],
   ['13/5/2014', 'There is no month 13. The order here is month, day, year'],
   ['Aug 5', 'Add the year'],

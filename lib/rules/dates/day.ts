@@ -7,6 +7,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 export type Day = string;
 
 const SHAPE = /^[1-9]\d{3}-\d\d-\d\d$/;
+const MONTH_LENGTHS = [31, 28, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31];
 
 /** The instant that stands for a day in arithmetic, formatting and pickers, all of which work in UTC. */
 export function noonOf(day: Day): Date {
@@ -17,9 +18,12 @@ export function dayOf(instant: Date): Day {
   return instant.toISOString().slice(0, 10);
 }
 
-/** Whether text is a day that exists, in the years 1000 to 9999. */
+/** Whether text is a day that exists, in the years 1000 to 9999. Hermes' Date would take a 25th month. */
 export function isDay(text: string): boolean {
-  return SHAPE.test(text) && noonOf(text).getUTCDate() === Number(text.slice(8));
+  if (!SHAPE.test(text)) return false;
+  const [year, month, date] = text.split('-').map(Number);
+  const leapDay = month === 2 && year % (year % 100 === 0 ? 400 : 4) === 0;
+  return date >= 1 && date <= (MONTH_LENGTHS[month - 1] ?? 0) + Number(leapDay);
 }
 
 export function toDay(year: number, month: number, date: number): Day {

@@ -1,4 +1,7 @@
 import { type Day, noonOf, toDay, yearOf } from '@/lib/rules/dates/day';
+import { regionalLocale, withoutRegion } from '@/lib/rules/locales';
+import { remembered } from '@/lib/rules/remembered';
+import { plainDigits } from '@/lib/rules/text/digits';
 
 const STYLES = {
   full: { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' },
@@ -21,15 +24,39 @@ export type DayStyle = keyof typeof STYLES;
 
 const formatters = new Map<string, Intl.DateTimeFormat>();
 
-/** Formatters are slow to make, so each is kept. The calendar is Gregorian everywhere, as the month grid is. */
-function formatter(locale: string, style: DayStyle, timeZone: string | undefined): Intl.DateTimeFormat {
-  const key = `${locale} ${style} ${timeZone}`;
+/** Formatters are slow to make, so each is kept. */
+function formatterFor(tag: string, style: DayStyle, timeZone: string | undefined): Intl.DateTimeFormat {
+  const key = `${tag} ${style} ${timeZone}`;
   let made = formatters.get(key);
   if (!made) {
-    made = new Intl.DateTimeFormat(`${locale}-u-ca-gregory`, { ...STYLES[style], timeZone });
+    made = new Intl.DateTimeFormat(tag, { ...STYLES[style], timeZone });
     formatters.set(key, made);
   }
   return made;
+}
+
+const sampleIn = (tag: string): string => plainDigits(formatterFor(tag, 'medium', 'UTC').format(noonOf('2033-11-22')));
+
+/**
+ * Every date is Gregorian, as the month grid is. Android can ignore the request for that, so the printed year is
+ * checked. The ISO calendar is the same, though some systems name no months in it. Failing both, dates are English.
+ */
+const gregorian = remembered((locale) => {
+  const [asked, iso] = ['gregory', 'iso8601'].map((calendar) => `${locale}-u-ca-${calendar}`);
+  if (sampleIn(asked).includes('2033')) return asked;
+  return sampleIn(iso).includes('2033') && /\p{L}/u.test(sampleIn(iso)) ? iso : 'en-GB-u-ca-gregory';
+});
+
+/** Digits follow the region. Names follow the language, which for English also has the region's order. */
+const tagsOf = remembered((locale) => {
+  const regional = gregorian(regionalLocale(locale));
+  if (regionalLocale(locale) === locale) return { numeric: regional, named: regional };
+  const dayFirst = withoutRegion(locale) === 'en' && sampleIn(regional).startsWith('22');
+  return { numeric: `${regional}-nu-latn`, named: gregorian(dayFirst ? 'en-GB' : locale) };
+});
+
+function formatter(locale: string, style: DayStyle, timeZone: string | undefined): Intl.DateTimeFormat {
+  return formatterFor(tagsOf(locale)[style === 'numeric' ? 'numeric' : 'named'], style, timeZone);
 }
 
 export function formatDay(day: Day, locale: string, style: DayStyle): string {
@@ -46,13 +73,18 @@ export function formatSpan(start: Day, end: Day, locale: string): string {
     : `${formatDay(start, locale, 'noYear')} – ${last}`;
 }
 
-export function formatMoment(iso: string, locale: string, zone: string | undefined): string {
-  return formatter(locale, 'moment', zone).format(new Date(iso));
+export function formatInstant(
+  instant: string | number,
+  locale: string,
+  zone: string | undefined,
+  style: DayStyle = 'moment',
+): string {
+  return formatter(locale, style, zone).format(new Date(instant));
 }
 
 /** What the calendar and the clock show in a zone at an instant. */
 export function timeInZone(instant: Date, zone: string | undefined): { day: Day; hour: number } {
-  const printed = formatter('en-US', 'parts', zone).format(instant);
+  const printed = formatterFor('en-US-u-ca-gregory', 'parts', zone).format(instant);
   const [month, date, year, hour] = printed.split(/\D+/).map(Number);
   // An iPhone's 24-hour setting can override the form that was asked for, so both forms are read.
   const half = /[AP]M/.exec(printed)?.[0];

@@ -1,5 +1,6 @@
 import { toDay } from '@/lib/rules/dates/day';
 import { formatDay } from '@/lib/rules/dates/format';
+import { remembered } from '@/lib/rules/remembered';
 import { plainDigits } from '@/lib/rules/text/digits';
 import { fold } from '@/lib/rules/text/fold';
 
@@ -8,15 +9,12 @@ type Vocabulary = { order: Part[]; months: string[][]; weekdays: Set<string>; fi
 
 /** The Han signs for year, month and day only separate, and a weekday can follow one with no space. */
 const WORD = /(?:(?![年月日])[\p{L}\p{M}])+/gu;
-const vocabularies = new Map<string, Vocabulary>();
 
 /** Dots are dropped first, since some regions shorten a month with dots inside it. */
 export const wordsOf = (text: string): string[] => fold(text).replaceAll('.', '').match(WORD) ?? [];
 
 /** Learns a region's order, month and weekday names and filler words ("de", "г") from the way it prints dates. */
-function vocabulary(locale: string): Vocabulary {
-  const known = vocabularies.get(locale);
-  if (known) return known;
+const vocabulary = remembered((locale): Vocabulary => {
   const sample = plainDigits(formatDay('2033-11-22', locale, 'numeric'));
   const at = { day: sample.indexOf('22'), month: sample.indexOf('11'), year: sample.indexOf('33') };
   const printed = Array.from({ length: 12 }, (_, index) =>
@@ -25,7 +23,7 @@ function vocabulary(locale: string): Vocabulary {
     ),
   );
   const fillers = new Set(printed[0].filter((word) => printed[6].includes(word)));
-  const learned = {
+  return {
     order: (['day', 'month', 'year'] as Part[]).sort((a, b) => at[a] - at[b]),
     months: printed.map((words) => words.filter((word) => !fillers.has(word))),
     weekdays: new Set(
@@ -37,9 +35,7 @@ function vocabulary(locale: string): Vocabulary {
     ),
     fillers,
   };
-  vocabularies.set(locale, learned);
-  return learned;
-}
+});
 
 /** The month that a word names or begins, from 1, or 0 when it fits none or several. */
 function monthNamed(word: string, locale: string): number {

@@ -3,11 +3,12 @@ import { formatAmount, parseAmount } from '@/lib/rules/money/amount';
 import { currencyChoices, regionCurrency } from '@/lib/rules/money/currencies';
 import { blankForm, formOf, formRules } from '@/lib/rules/trips/form';
 import cases from '@/test/cases/budgets.json';
+import { asReported } from '@/test/locales';
 import { aTrip } from '@/test/trips';
 
 function budgetOf(budget, locale) {
   const form = { ...blankForm('2027-01-06'), title: 'Trip', currency: 'EUR', budget };
-  const { data, error } = formRules(locale, '2027-01-06').safeParse(form);
+  const { data, error } = formRules(asReported(locale), '2027-01-06').safeParse(form);
   return error ? `error in ${error.issues[0].path}` : data.budget;
 }
 

@@ -1,3 +1,4 @@
+import { regionalLocale } from '@/lib/rules/locales';
 import { plainDigits } from '@/lib/rules/text/digits';
 import type { Reading } from '@/types/reading';
 
@@ -33,8 +34,13 @@ export function parseAmount(typed: string, locale: string): Reading<number | nul
   return { value: Number(`${whole}.${grouped[5] ?? ''}0`) };
 }
 
-/** An amount in the region's form, with cents only when it has some. */
-export function formatAmount(amount: number, locale: string, useGrouping = true): string {
+/** An amount in the region's form, with cents only when it has some. For typing it has plain digits and no groups. */
+export function formatAmount(amount: number, locale: string, forTyping = false): string {
+  const regional = regionalLocale(locale);
   const digits = Number.isInteger(amount) ? 0 : 2;
-  return amount.toLocaleString(locale, { minimumFractionDigits: digits, maximumFractionDigits: digits, useGrouping });
+  return amount.toLocaleString(forTyping || regional !== locale ? `${regional}-u-nu-latn` : locale, {
+    minimumFractionDigits: digits,
+    maximumFractionDigits: digits,
+    useGrouping: !forTyping,
+  });
 }

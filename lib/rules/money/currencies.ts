@@ -1,4 +1,5 @@
 import names from '@/constants/currencies.json';
+import { regionOf } from '@/lib/rules/locales';
 
 const NAMES: Record<string, string | undefined> = names;
 
@@ -12,7 +13,7 @@ const EURO_AREA = 'AD AT BE BG CY DE EE ES FI FR GR HR IE IT LT LU LV MC ME MT N
 
 /** For browsers, which report no currency. Outside the euro, a national currency's code begins with its country's. */
 export function regionCurrency(locale: string): string | null {
-  const region = /-([A-Z]{2})$/.exec(locale)?.[1];
+  const region = regionOf(locale);
   if (!region) return null;
   return EURO_AREA.includes(region) ? 'EUR' : (Object.keys(NAMES).find((code) => code.startsWith(region)) ?? null);
 }

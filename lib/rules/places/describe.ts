@@ -7,6 +7,8 @@ export type ReverseAddress = Partial<
   Record<'name' | 'streetNumber' | 'street' | 'city' | 'region' | 'country' | 'isoCountryCode', string | null>
 >;
 
+const [CITY, COUNTRY] = [2, 4];
+
 /**
  * Names a hit. A system geocoder answers with coordinates only, and looking those up gives whatever stands there:
  * "Paris" comes back as a house in Paris. So the address is kept from the finest part that the user named, and when
@@ -20,11 +22,18 @@ export function describeHit(query: string, lat: number, lon: number, address: Re
   const finestFirst = [sameAsStreet ? null : address.name, street, address.city, address.region, address.country];
   const wordsIn = finestFirst.map((part) => queryWords(part ?? ''));
 
+  // The last word may be unfinished, unless it is a whole word of the address.
+  const [all, last] = [wordsIn.flat(), words.pop() ?? ''];
+  const unfinished = last.length >= 3 && !all.includes(last) && !/\d/.test(last);
+  words.push((unfinished && all.findLast((word) => word.startsWith(last))) || last);
+
   const named = wordsIn.findIndex(
     (partWords) => partWords.length > 0 && partWords.every((word) => words.includes(word)),
   );
   const accounted = named >= 0 && words.every((word) => wordsIn.slice(named).some((part) => part.includes(word)));
-  const parts = finestFirst.map((part, index) => (index >= (accounted ? named : 2) && part) || null);
+  // Words that name no part may be a whole region, whose middle lies in some village. A house number rules that out.
+  const finestKept = accounted ? named : /\d/.test(query) ? CITY : named < 0 ? COUNTRY : Math.max(CITY, named);
+  const parts = finestFirst.map((part, index) => (index >= finestKept && part) || null);
   const distinct = parts.filter(
     (part, index) => part && parts.findIndex((other) => fold(other ?? '') === fold(part)) === index,
   );

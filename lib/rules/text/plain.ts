@@ -30,8 +30,3 @@ export function overLimit(text: string, limit: number): string | undefined {
 export function countNearLimit(text: string, limit: number): string | undefined {
   return text.length > limit * 0.8 ? `${countCharacters(text)} / ${limit}` : undefined;
 }
-
-/** What went wrong, in the words of whatever was thrown. */
-export function reasonOf(error: unknown): string {
-  return (error instanceof Error ? error.message : String(error)).replace(/^(Error: )+/, '');
-}

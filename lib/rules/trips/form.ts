@@ -57,7 +57,7 @@ export function blankForm(start: string): TripForm {
 }
 
 function typedAmount(amount: number | null, locale: string): string {
-  return amount === null ? '' : formatAmount(amount, `${locale}-u-nu-latn`, false);
+  return amount === null ? '' : formatAmount(amount, locale, true);
 }
 
 export function formOf(trip: TripFields, locale: string): TripForm {

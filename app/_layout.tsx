@@ -35,6 +35,7 @@ export default function RootLayout() {
               <Stack.Screen name="write" options={SHEET} />
               <Stack.Screen name="paste" options={SHEET} />
               <Stack.Screen name="restore" />
+              <Stack.Screen name="deleted" />
             </Stack.Protected>
             <Stack.Protected guard={!onboarded}>
               <Stack.Screen name="onboarding" />

@@ -17,6 +17,9 @@ export const LIMITS = {
   barsPerDay: 3,
   backupBytes: 64 * 1024 * 1024,
   backupsKept: 5,
+  /** A deleted trip waits for this many days, and until the app has been opened on so many others. */
+  deletedDays: 30,
+  deletedOpenings: 3,
 } as const;
 
 export const TOO_MANY_PHOTOS = `A trip holds at most ${LIMITS.photos} photos`;
@@ -26,6 +29,8 @@ export const TOO_MANY_DAYS = 'A trip holds at most 2,000 written days';
 export const WAITS = {
   draft: 300,
   backup: 10_000,
+  backupRetry: 30_000,
+  folder: 30_000,
   addressPause: 300,
   addressTimeout: 8000,
   mapStyle: 6000,

@@ -54,8 +54,17 @@ test('50 edits leave exactly 5 files', async ({ app }) => {
   for (let edit = 1; edit <= 50; edit++) {
     await app.tap('Box', 'checkbox');
     await expect(app.button('Box', 'checkbox')).toBeChecked({ checked: edit % 2 === 1 });
-    await app.page.clock.fastForward(10_000);
-    await expect.poll(numbers, { intervals: [20] }).toContain(edit);
+    // A tick shows before it is saved, and the wait for its backup begins only then.
+    await expect
+      .poll(
+        () =>
+          app.page.clock
+            .fastForward(10_000)
+            .then(() => new Promise((resolve) => setTimeout(resolve, 100)))
+            .then(numbers),
+        { intervals: [500, 3000] },
+      )
+      .toContain(edit);
   }
   await expect.poll(numbers).toEqual([46, 47, 48, 49, 50]);
 });
@@ -78,7 +87,7 @@ test('bad files are refused by cause, and the journal stays', async ({ app }, te
   const text = readFileSync('test/fixtures/backup-v1.json', 'utf8');
   await app.addTrip({ Title: 'Mine' });
   for (const [file, cause] of [
-    [text.slice(0, 500), 'not valid JSON'],
+    [text.slice(0, 500), 'damaged or cut short'],
     ['[]', 'not a journal backup'],
     ['{"schemaVersion":3}', 'Update the app to restore this backup'],
     [Buffer.from(text, 'latin1'), 'UTF-8'],

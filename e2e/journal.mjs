@@ -36,6 +36,13 @@ export class Journal {
     await this.tap('Back');
   }
 
+  async deleteOpenTrip() {
+    await this.tap('More actions');
+    await this.tap('Delete', 'menuitem');
+    await this.tap('Delete');
+    await this.text('Trip deleted').waitFor();
+  }
+
   async pickAddress(query) {
     await this.tap('Address');
     await this.fill({ 'Search address': query });

@@ -174,4 +174,14 @@ export async function tour(app, stop) {
   await app.id('backup-row').first().click();
   await app.button('Replace').waitFor();
   await stop('replace');
+  await app.tap('Cancel');
+  await app.tap('Back');
+  await app.openTab('Trips');
+  await app.openTrip('Kyoto');
+  await app.deleteOpenTrip();
+  await app.openTab('Settings');
+  await app.page.clock.fastForward(8000);
+  await app.tap('Recently deleted');
+  await app.button('Put back').waitFor();
+  await stop('deleted');
 }

@@ -1,14 +1,13 @@
 import { AppState } from 'react-native';
-import { backUpIfDue, backUpSoon } from '@/lib/backup/service';
+import { backUpIfDue, backUpSoon, stopBackups } from '@/lib/backup/service';
 import { refreshClock, runClock } from '@/lib/device/clock';
 import { recordFailure } from '@/lib/device/failures';
 import { sweepCache } from '@/lib/device/files/scratch';
 import { recheckPhotos } from '@/lib/device/photos/state';
-import { loadPreferences, usePreferences } from '@/lib/device/preferences';
+import { loadPreferences } from '@/lib/device/preferences';
 import { flushDrafts } from '@/lib/journal/drafts';
+import { noteOpening } from '@/lib/journal/recentlyDeleted';
 import { openJournal, useJournal } from '@/lib/journal/store';
-
-const backupIsOn = (): boolean => usePreferences.getState().backupEnabled && !useJournal.getState().failure;
 
 /** Opens the journal, and ties the clock, drafts, photos and backup to the app's life. Returns how to stop. */
 export function startApp(): () => void {
@@ -19,22 +18,22 @@ export function startApp(): () => void {
 
   const stopFollowing = useJournal.subscribe((journal, before) => {
     if (journal.restores > before.restores) recheckPhotos();
-    if (journal.changes > before.changes && backupIsOn()) backUpSoon();
+    if (journal.changes > before.changes) backUpSoon();
   });
 
   const foreground = AppState.addEventListener('change', (state) => {
     if (state === 'active') {
       refreshClock();
       recheckPhotos();
-      return;
-    }
-    flushDrafts();
-    if (backupIsOn()) void backUpIfDue();
+      noteOpening();
+    } else flushDrafts();
+    void backUpIfDue();
   });
 
   return () => {
     void clock.then((stopClock) => stopClock());
     stopFollowing();
+    stopBackups();
     foreground.remove();
   };
 }
@@ -44,6 +43,7 @@ function sweepThenBackUp(): void {
   try {
     sweepCache();
   } finally {
-    if (backupIsOn()) void backUpIfDue();
+    noteOpening();
+    void backUpIfDue();
   }
 }

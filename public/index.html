@@ -12,6 +12,8 @@
       content="default-src 'self' blob: data: 'unsafe-inline' 'unsafe-eval'; form-action 'none'"
     />
     <meta name="color-scheme" content="only light" />
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="apple-touch-icon" href="/icon-192.png" />
     <title>%WEB_TITLE%</title>
     <style>
       html,

@@ -2,9 +2,10 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { makeServiceWorker } from './makeServiceWorker.mjs';
 import { runExpo } from './runExpo.mjs';
 
-const FOLDERS = ['app', 'assets', 'components', 'constants', 'hooks', 'lib', 'public'];
+const FOLDERS = ['app', 'assets', 'components', 'constants', 'hooks', 'lib', 'public', 'scripts'];
 const FILES = [
   'index.web.ts',
   'launch.ts',
@@ -26,5 +27,6 @@ const sources = hash.digest('hex');
 
 if (!process.argv.includes('--if-stale') || !existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== sources) {
   runExpo(['export', '--platform', 'web']);
+  await makeServiceWorker('dist');
   writeFileSync(STAMP, sources);
 }

@@ -6,6 +6,7 @@ import { chromiumOptions } from './chromium.mjs';
 const mark = readFileSync('assets/mark.svg', 'utf8');
 const PICTURES = [
   { name: 'icon', side: 1024, ground: '#163F8C', radius: 0, zoom: 1.5 },
+  ...[192, 512].map((side) => ({ name: `../public/icon-${side}`, side, ground: '#163F8C', radius: 0, zoom: 1.5 })),
   { name: 'mark', side: 1024, ground: 'transparent', radius: 0, zoom: 1 },
   { name: 'splash', side: 512, ground: '#163F8C', radius: 50, zoom: 1.35 },
   { name: 'favicon', side: 96, ground: '#163F8C', radius: 22, zoom: 1.7 },

@@ -6,7 +6,7 @@ import { startApp } from '@/lib/startup';
 import { rows } from './fakes/sqlite';
 import { phone } from './phone';
 import { onIPhone } from './platform';
-import { storeTrips } from './trips';
+import { backupText, storeTrips } from './trips';
 
 /** Noon on Wednesday 6 January 2027 in the phone's first zone. */
 const NOON = '2027-01-06T20:00:00Z';
@@ -51,7 +51,7 @@ export const button = (name, role = 'button') =>
   role === 'switch' ? screen.getByLabelText(name) : screen.getByRole(role, { name });
 
 export async function press(element) {
-  if (/Switch$/.test(element.type)) fireEvent(element, 'valueChange', !element.props.value);
+  if (/Switch$/.test(element.type)) fireEvent(element, 'valueChange', !(element.props.value ?? element.props.on));
   else fireEvent.press(element);
   await settle();
 }
@@ -117,6 +117,13 @@ export async function addPhotos(positions) {
 export async function openRestore() {
   await tap('Restore');
   if (screen.queryByText('Choose the folder for your backups')) await tap(/^Choose folder/);
+}
+
+export async function restoreFile(trips, answer = 'Replace') {
+  phone.pickedDocument = { text: backupText(trips) };
+  await openTab('Settings');
+  await tap('Restore from file');
+  if (answer) await tap(answer);
 }
 
 /** Nothing is laid out under Jest, so the map is told its size. */

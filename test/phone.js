@@ -4,7 +4,9 @@ export const phone = {};
 /** What goes with the app when it is removed. */
 export function uninstall() {
   Object.assign(phone, {
+    /** The database that was opened last, and the others by name. */
     database: null,
+    databases: new Map(),
     preferences: new Map(),
     files: new Map(),
     directories: new Set(),
@@ -40,6 +42,8 @@ export function resetPhone() {
     pickerDelay: 0,
     geocoder: { hits: [], address: null, error: null, reverseError: null, sent: [], permitted: true },
     writeError: null,
+    /** Awaited before each change to the backup folder. */
+    beforeWrite: null,
     pickedFolder: 'content://com.android.externalstorage.documents/tree/primary%3ATrips',
     folderWalks: 0,
     failingQueries: 0,

@@ -44,6 +44,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
-fc.configureGlobal({ seed: 20270106 });
+fc.configureGlobal({ seed: Number(process.env.SEED ?? 20270106) });
 
 beforeEach(resetPhone);

@@ -1,3 +1,6 @@
+import { fileBackup, pruneFolder } from '@/lib/backup/backUp';
+import { replaceJournal } from '@/lib/backup/replaceJournal';
+import { takeSnapshot } from '@/lib/backup/snapshot';
 import { createDatabase } from '@/lib/db/database';
 import { insertTrips } from '@/lib/db/tripRows';
 import { connectTo, newDatabase } from './fakes/sqlite';
@@ -71,6 +74,15 @@ export async function databaseWith(trips, before) {
 /** Puts trips on the phone before the app starts. */
 export async function storeTrips(trips) {
   phone.database = (await databaseWith(trips)).raw;
+}
+
+export async function backUp(database, folder) {
+  await fileBackup(database, folder, await takeSnapshot(database));
+  await pruneFolder(database, folder, []);
+}
+
+export async function restoreInto(database, copies, trips) {
+  await replaceJournal(database, copies, { present: await takeSnapshot(database), trips });
 }
 
 export function memoryFolder(files = new Map()) {

@@ -8,16 +8,17 @@ import { TripNotHere } from '@/components/detail/TripNotHere';
 import { CopyPlus, Ellipsis, Pencil, Trash } from '@/components/icons';
 import { InnerPage } from '@/components/Page';
 import { RoundButton } from '@/components/RoundButton';
-import { ask } from '@/components/shell/dialogs';
+import { confirmDeletion } from '@/components/shell/dialogs';
 import { goBack, openEditor } from '@/components/shell/navigate';
 import { notifyFailure } from '@/components/shell/notify';
 import { showOverlay } from '@/components/shell/overlays';
 import { offerUndo } from '@/components/shell/undoOffers';
 import { ViewSwitch } from '@/components/ViewSwitch';
+import { LIMITS } from '@/constants/limits';
 import { space } from '@/constants/theme';
 import { useTrip } from '@/hooks/useTrip';
 import { useClock } from '@/lib/device/clock';
-import { deleteTrip } from '@/lib/journal/actions';
+import { deleteTrip } from '@/lib/journal/recentlyDeleted';
 import { type Day, isDay } from '@/lib/rules/dates/day';
 import type { Trip } from '@/lib/rules/trips/schema';
 import { covers } from '@/lib/rules/trips/status';
@@ -25,13 +26,8 @@ import { covers } from '@/lib/rules/trips/status';
 const VIEWS = ['Overview', 'Days'] as const;
 
 async function confirmDelete({ id, title }: Trip): Promise<void> {
-  const answer = await ask({
-    icon: Trash,
-    title: 'Delete this trip?',
-    message: `"${title}" will be removed. Its photos stay in your library.`,
-    choices: [{ label: 'Delete', kind: 'danger' }, { label: 'Cancel' }],
-  });
-  if (answer !== 'Delete') return;
+  const message = `"${title}" waits in Recently deleted, in Settings, for ${LIMITS.deletedDays} days. Its photos stay in your library.`;
+  if (!(await confirmDeletion('Delete this trip?', message))) return;
   goBack();
   offerUndo('Trip deleted', title, await deleteTrip(id));
 }

@@ -1,6 +1,16 @@
 import { ErrorScreen } from '@/components/ErrorScreen';
+import { DamageScreen } from '@/components/recovery/DamageNotice';
 import { goBack } from '@/components/shell/navigate';
+import { useJournal } from '@/lib/journal/store';
 
-export function TripNotHere({ reason = 'It may have been deleted.' }: { reason?: string }) {
-  return <ErrorScreen title="This trip is not here" hint={reason} action="Back" onAction={goBack} />;
+export function TripNotHere({ reason }: { reason?: string }) {
+  if (useJournal((journal) => journal.damaged) && reason) return <DamageScreen onBack={goBack} />;
+  return (
+    <ErrorScreen
+      title="This trip is not here"
+      hint={reason ?? 'It may have been deleted.'}
+      action="Back"
+      onAction={goBack}
+    />
+  );
 }

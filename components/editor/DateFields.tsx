@@ -11,12 +11,10 @@ import { useJournal } from '@/lib/journal/store';
 import type { Day } from '@/lib/rules/dates/day';
 import { formatDay } from '@/lib/rules/dates/format';
 import { parseDay } from '@/lib/rules/dates/parseDay';
-import { counted } from '@/lib/rules/text/plain';
+import { counted, someOf } from '@/lib/rules/text/plain';
 import { endAfter } from '@/lib/rules/trips/form';
 import { nightsOf, type Span, standingOn, statusOn } from '@/lib/rules/trips/status';
 import { tripsDuring } from '@/lib/rules/trips/summary';
-
-const NAMED = 3;
 
 type DateProps = ReturnType<typeof useField<'startDate'>> & {
   label: string;
@@ -52,8 +50,6 @@ function Outcome({ tripId, span }: { tripId: string; span: Span }) {
   const today = useClock((clock) => clock.today);
   const trips = useJournal((journal) => journal.trips);
   const others = tripsDuring(trips, span).filter((trip) => trip.id !== tripId);
-  const titles = others.slice(0, NAMED).map((trip) => trip.title);
-  const rest = others.length > NAMED ? ` and ${others.length - NAMED} more` : '';
   return (
     <View testID="date-outcome" style={styles.outcome}>
       <View style={styles.line}>
@@ -62,7 +58,7 @@ function Outcome({ tripId, span }: { tripId: string; span: Span }) {
           style={[type.caption, styles.shrinks]}
         >{`${counted(nightsOf(span), 'night')} · ${standingOn(today, span)}`}</Text>
       </View>
-      {others.length > 0 && <Notice message={`Overlaps ${titles.join(', ')}${rest}`} />}
+      {others.length > 0 && <Notice message={`Overlaps ${someOf(others.map((trip) => trip.title))}`} />}
     </View>
   );
 }

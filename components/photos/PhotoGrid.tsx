@@ -8,8 +8,9 @@ import { Section } from '@/components/Section';
 import { notifyFailure } from '@/components/shell/notify';
 import { showOverlay } from '@/components/shell/overlays';
 import { Tappable } from '@/components/Tappable';
+import { useFindPhotos } from '@/hooks/useFindPhotos';
 import { usePhotoAccess } from '@/hooks/usePhotoAccess';
-import { recordPhotoCheck } from '@/lib/journal/actions';
+import { recordPhotoCheck } from '@/lib/journal/photoLinks';
 import type { Trip } from '@/lib/rules/trips/schema';
 
 const FIRST = 9;
@@ -32,6 +33,7 @@ export function PhotoGrid({ trip: { id, photos } }: { trip: Trip }) {
     },
     [id],
   );
+  useFindPhotos(id, photos.map((link) => link.assetId).join());
   const isMissing = (assetId: string): boolean => missing.includes(assetId);
 
   return (

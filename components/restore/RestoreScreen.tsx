@@ -1,65 +1,68 @@
-import { useMemo, useState } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useMemo, useReducer } from 'react';
 import { ScrollView, StyleSheet, Text } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/Button';
-import { FolderIcon, HistoryIcon } from '@/components/icons';
+import { FolderIcon } from '@/components/icons';
 import { Notice } from '@/components/Notice';
 import { OptionRow } from '@/components/OptionRow';
 import { InnerPage, pageContent } from '@/components/Page';
+import { DamageNotice, RecoveredNotice } from '@/components/recovery/DamageNotice';
 import { FromFileRow } from '@/components/restore/FromFileRow';
-import { runRestore } from '@/components/restore/runRestore';
-import { Card, Section } from '@/components/Section';
+import { SourceList } from '@/components/restore/SourceList';
+import { Card } from '@/components/Section';
 import { notifyFailure } from '@/components/shell/notify';
 import { space } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
-import { useLoaded } from '@/hooks/useLoaded';
-import { listBackups, listCopies, type RestoreSource } from '@/lib/backup/restore';
+import { type Loaded, useLoaded } from '@/hooks/useLoaded';
+import * as folders from '@/lib/backup/folders';
+import { listSources, type RestoreSource } from '@/lib/backup/sources';
 import { destination } from '@/lib/device/backupFolder/destination';
-import { useClock } from '@/lib/device/clock';
-import { formatInstant } from '@/lib/rules/dates/format';
-import { counted } from '@/lib/rules/text/plain';
+import type { BackupFolder } from '@/lib/device/backupFolder/types';
 
-type ListProps = { title: string; sources: RestoreSource[]; testID: string };
+const LOOK_AGAIN_MS = 3000;
 
-function SourceList({ title, sources, testID }: ListProps) {
-  const { locale, zone } = useClock();
-  if (sources.length === 0) return null;
-  return (
-    <Section flush title={title}>
-      {sources.map(({ name, facts, read }) => (
-        <OptionRow
-          key={name}
-          testID={testID}
-          icon={HistoryIcon}
-          label={facts ? formatInstant(facts.exportedAt, locale, zone) : name}
-          hint={facts ? counted(facts.trips, 'trip') : 'Not named by this app'}
-          onPress={() => runRestore(read)}
-        />
-      ))}
-    </Section>
-  );
+function useSources(folder: BackupFolder, looks: number): Loaded<RestoreSource[]> {
+  // eslint-disable-next-line react-hooks/exhaustive-deps -- each look lists the folder anew
+  return useLoaded(useMemo(() => () => listSources(folder), [folder, looks]));
 }
 
 export function RestoreScreen() {
   const { bottom } = useSafeAreaInsets();
-  const [looks, setLooks] = useState(0);
-  const lookAgain = (): void => setLooks(looks + 1);
-  // eslint-disable-next-line react-hooks/exhaustive-deps -- each look lists the folder anew
-  const backups = useLoaded(useMemo(() => () => listBackups(), [looks]));
-  const copies = useLoaded(listCopies);
+  const [looks, lookAgain] = useReducer((count: number) => count + 1, 0);
+  const [backups, copies] = [useSources(folders.backups, looks), useSources(folders.copies, looks)];
   const none = backups.error ?? (backups.value?.length === 0 && destination.words.empty);
+  const resting = useIsFocused() && backups.current;
+  useEffect(() => {
+    const timer = resting ? setTimeout(lookAgain, LOOK_AGAIN_MS) : undefined;
+    return () => clearTimeout(timer);
+  }, [resting, looks]);
 
   return (
     <InnerPage title="Restore">
       <ScrollView contentContainerStyle={[pageContent, { paddingBottom: bottom + space.xl }]}>
-        {!backups.current && <Text style={[type.caption, styles.centred]}>Looking for backups…</Text>}
-        {backups.current && none && (
+        <DamageNotice />
+        <RecoveredNotice />
+        {!backups.value && !backups.error && <Text style={[type.caption, styles.centred]}>Looking for backups…</Text>}
+        {none && (
           <Notice error={Boolean(backups.error)} message={none}>
             <Button label="Look again" onPress={lookAgain} />
           </Notice>
         )}
-        <SourceList title="Backups" sources={backups.value ?? []} testID="backup-row" />
-        <SourceList title="Before restore" sources={copies.value ?? []} testID="copy-row" />
+        <SourceList
+          title="Backups"
+          noun="backup"
+          folder={folders.backups}
+          sources={backups.value}
+          onDeleted={lookAgain}
+        />
+        <SourceList
+          title="Before restore"
+          noun="copy"
+          folder={folders.copies}
+          sources={copies.value}
+          onDeleted={lookAgain}
+        />
         {copies.error && <Notice error message={`The "Before restore" copies could not be listed. ${copies.error}`} />}
         <Card flush>
           {destination.choose && (

@@ -3,23 +3,48 @@ import { ask, explainFailure, withProgress } from '@/components/shell/dialogs';
 import { showTrips } from '@/components/shell/navigate';
 import { notify } from '@/components/shell/notify';
 import { parseBackup } from '@/lib/backup/parseBackup';
-import { countStoredTrips, restoreTrips } from '@/lib/backup/restore';
-import { counted } from '@/lib/rules/text/plain';
+import { addMissingTrips, compareWithJournal, type Comparison, restoreTrips } from '@/lib/backup/restore';
+import { counted, someOf } from '@/lib/rules/text/plain';
+
+function changes(label: string, titles: string[]): string {
+  return titles.length > 0 ? `${label}: ${someOf(titles, 5)}` : '';
+}
+
+function describe({ trips, present, lost, changed, missing }: Comparison): string {
+  const differences = [
+    changes('Lost', lost),
+    changes('Changed', changed),
+    changes(
+      'Added',
+      missing.map((trip) => trip.title),
+    ),
+  ];
+  const counts = `This device has ${counted(present.trips, 'trip')}. The backup has ${counted(trips.length, 'trip')}.`;
+  const wayBack = present.trips > 0 && 'Your present journal is kept under "Before restore".';
+  return [counts, differences.filter(Boolean).join('\n') || 'They are the same.', wayBack].filter(Boolean).join('\n\n');
+}
 
 async function restore(read: () => Promise<string>): Promise<void> {
-  const [trips, present] = await withProgress(HistoryIcon, 'Reading the backup', async (report) =>
-    Promise.all([parseBackup(await read(), report), countStoredTrips()]),
-  );
-  const wayBack = present > 0 ? ' Your present journal is kept under "Before restore".' : '';
+  const comparison = await withProgress(HistoryIcon, 'Reading the backup', async (report) => {
+    const trips = await parseBackup(await read(), (part) => report(part / 2));
+    return compareWithJournal(trips, (part) => report((1 + part) / 2));
+  });
+  const { trips, present, missing } = comparison;
+  const adding =
+    present.trips > 0 && missing.length > 0 ? ([{ label: 'Add missing trips', kind: 'tinted' }] as const) : [];
   const answer = await ask({
     icon: HistoryIcon,
     title: 'Replace all trips on this device?',
-    message: `This device has ${counted(present, 'trip')}. The backup has ${counted(trips.length, 'trip')}.${wayBack}`,
-    choices: [{ label: 'Replace', kind: 'danger' }, { label: 'Cancel' }],
+    message: describe(comparison),
+    choices: [{ label: 'Replace', kind: 'danger' }, ...adding, { label: 'Cancel' }],
   });
-  if (answer !== 'Replace') return;
-  await withProgress(HistoryIcon, 'Restoring', (report) => restoreTrips(trips, report));
-  notify(`Restored ${counted(trips.length, 'trip')}`);
+  if (answer === 'Cancel') return;
+  await withProgress(HistoryIcon, 'Restoring', (report) =>
+    (answer === 'Replace' ? restoreTrips : addMissingTrips)(comparison, report),
+  );
+  notify(
+    answer === 'Replace' ? `Restored ${counted(trips.length, 'trip')}` : `Added ${counted(missing.length, 'trip')}`,
+  );
   showTrips();
 }
 

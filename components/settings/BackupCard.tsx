@@ -1,40 +1,34 @@
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CalendarDays, CloudUpload, HistoryIcon, ShieldCheck } from '@/components/icons';
+import { CalendarDays, CircleAlert, CloudUpload, HistoryIcon, ShareIcon, ShieldCheck, Trash } from '@/components/icons';
 import { Notice } from '@/components/Notice';
 import { OptionRow } from '@/components/OptionRow';
+import { FromFileRow } from '@/components/restore/FromFileRow';
 import { Section } from '@/components/Section';
+import { backUpByHand, runExport, switchBackupOn } from '@/components/settings/backupActions';
 import { SwitchRow } from '@/components/settings/SwitchRow';
-import { ask } from '@/components/shell/dialogs';
-import { notify } from '@/components/shell/notify';
+import { confirmDeletion } from '@/components/shell/dialogs';
+import { openRestore } from '@/components/shell/navigate';
+import { notifyFailure } from '@/components/shell/notify';
 import { space } from '@/constants/theme';
-import { backUpNow, refreshUpload, turnBackupOff, turnBackupOn, useBackupStatus } from '@/lib/backup/service';
+import { useLoaded } from '@/hooks/useLoaded';
+import { exportJournal } from '@/lib/backup/exportJournal';
+import { deleteDamagedFiles } from '@/lib/backup/recover';
+import { refreshUpload, turnBackupOff } from '@/lib/backup/service';
+import { useBackupStatus } from '@/lib/backup/status';
 import { destination } from '@/lib/device/backupFolder/destination';
 import { useClock } from '@/lib/device/clock';
+import { isStorageLasting } from '@/lib/device/lastingStorage';
 import { usePreferences } from '@/lib/device/preferences';
 import { formatInstant } from '@/lib/rules/dates/format';
-import { counted } from '@/lib/rules/text/plain';
 
 const UPLOAD_CHECK_MS = 5000;
 
-const openRestore = (): void => router.navigate('/restore');
-
-async function turnOn(): Promise<void> {
-  if (!(await turnBackupOn()).othersFound) return;
-  const answer = await ask({
-    icon: HistoryIcon,
-    title: 'There are backups here already',
-    message: 'You can bring one back before you go on. New backups never remove them.',
-    choices: [{ label: 'Restore first', kind: 'primary' }, { label: 'Not now' }],
-  });
-  if (answer === 'Restore first') openRestore();
-}
-
-async function backUpByHand(): Promise<void> {
-  const outcome = await backUpNow();
-  if (outcome === 'blank') notify('Nothing to back up yet');
-  else if (outcome !== undefined) notify(`Backed up ${counted(outcome, 'trip')}`);
+async function confirmDamagedFiles(): Promise<void> {
+  const message = 'It may hold writing that could not be recovered. This cannot be undone.';
+  if (await confirmDeletion('Delete the damaged file?', message))
+    await deleteDamagedFiles().catch(notifyFailure('The file was not deleted'));
 }
 
 export function BackupCard() {
@@ -42,6 +36,8 @@ export function BackupCard() {
   const lastAt = usePreferences((preferences) => preferences.lastBackupAt);
   const { locale, zone } = useClock();
   const { progress, upload, problem } = useBackupStatus();
+  const setAside = usePreferences((preferences) => preferences.damagedFiles.length > 0);
+  const fleeting = useLoaded(isStorageLasting).value === false;
   const uploading = upload === 'waiting' || upload === 'full';
 
   useFocusEffect(
@@ -58,19 +54,22 @@ export function BackupCard() {
   const trouble =
     problem ?? (upload === 'full' && 'iCloud is full. The newest backup stays on this phone until there is room.');
   return (
-    <Section flush title="Your copies">
+    <Section flush title="Backup and files">
       <SwitchRow
         icon={ShieldCheck}
         label="Backup"
         hint={destination.words.about}
         on={on}
-        onChange={(wanted) => (wanted ? turnOn() : turnBackupOff())}
+        onChange={(wanted) => (wanted ? switchBackupOn() : turnBackupOff())}
       />
-      {(trouble || !on) && (
+      {(trouble || !on || fleeting) && (
         <View style={styles.notices}>
           {trouble && <Notice error message={trouble} />}
           {!on && (
             <Notice message="Backup is off, so this device holds the only copy of your journal. The system's own backups leave it out." />
+          )}
+          {fleeting && (
+            <Notice message="This browser has refused lasting storage, so it may clear the journal when space runs low. Export it, or install the app." />
           )}
         </View>
       )}
@@ -90,6 +89,24 @@ export function BackupCard() {
         hint="Bring back an earlier journal"
         onPress={openRestore}
       />
+      <OptionRow
+        byLabel
+        icon={ShareIcon}
+        label="Export journal"
+        hint="One file with every trip, yours to keep"
+        onPress={() => runExport(exportJournal)}
+      />
+      <FromFileRow />
+      <OptionRow icon={Trash} label="Recently deleted" onPress={() => router.navigate('/deleted')} />
+      {setAside && (
+        <OptionRow
+          byLabel
+          icon={CircleAlert}
+          label="Delete damaged file"
+          hint="Set aside when the journal was recovered"
+          onPress={confirmDamagedFiles}
+        />
+      )}
     </Section>
   );
 }

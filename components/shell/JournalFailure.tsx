@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 import { ErrorScreen } from '@/components/ErrorScreen';
+import { DamageScreen } from '@/components/recovery/DamageNotice';
 import { type OpenFailure, openJournal } from '@/lib/journal/store';
 
 /** A browser's database worker stays broken after a failed start, so there the whole page starts again. */
@@ -9,6 +10,7 @@ function retry(): void {
 }
 
 export function JournalFailure({ kind, reason }: OpenFailure) {
+  if (kind === 'damaged') return <DamageScreen />;
   const [title, hint] = {
     newer: ['Update the app to open this journal', 'A newer version of the app wrote it. Nothing has been changed.'],
     otherTab: ['The journal is open in another tab', 'Use that tab, or close it and try again here.'],

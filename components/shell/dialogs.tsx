@@ -24,6 +24,12 @@ export async function confirmDiscard(title: string): Promise<boolean> {
   return (await ask({ icon: Trash, title, choices })) === 'Discard';
 }
 
+/** The question before something is deleted. */
+export async function confirmDeletion(title: string, message: string): Promise<boolean> {
+  const choices = [{ label: 'Delete', kind: 'danger' }, { label: 'Cancel' }] as const;
+  return (await ask({ icon: Trash, title, message, choices })) === 'Delete';
+}
+
 /** A `catch` handler for a failure that has to be read before anything else is done. */
 export function explainFailure(title: string): (error: unknown) => Promise<void> {
   return async (error) =>

@@ -27,6 +27,8 @@ export function openPaste(id: string, from?: 'notes'): void {
   router.navigate({ pathname: '/paste', params: { id, ...(from && { from }) } });
 }
 
+export const openRestore = (): void => router.navigate('/restore');
+
 export function showTrips(): void {
   if (router.canDismiss()) router.dismissAll();
   router.navigate('/');

@@ -1,35 +1,67 @@
 import { router } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { Chip, ChipRow } from '@/components/Chip';
+import { X } from '@/components/icons';
 import { Notice } from '@/components/Notice';
+import { RoundButton } from '@/components/RoundButton';
+import { runExport, switchBackupOn } from '@/components/settings/backupActions';
 import { space } from '@/constants/theme';
+import { type } from '@/constants/typeScale';
+import { exportJournal } from '@/lib/backup/exportJournal';
+import { useBackupStatus } from '@/lib/backup/status';
+import { destination } from '@/lib/device/backupFolder/destination';
 import { setPreference, usePreferences } from '@/lib/device/preferences';
 import { useJournal } from '@/lib/journal/store';
 
-const FROM_TRIP = 3;
+/** In characters: a few weeks of diary. */
+const MUCH_WRITING = 20_000;
 
-const dismiss = (): void => setPreference('backupReminderSeen', true);
-
-function setUp(): void {
-  dismiss();
-  router.navigate('/settings');
+function dismiss(): void {
+  setPreference('backupReminderSeen', true);
+  setPreference('backupReminderSeenAt', useJournal.getState().charactersWritten);
+  useBackupStatus.setState({ offered: false });
 }
 
-/** The system's own backups leave the journal out, so once there is something to lose the user is told, once. */
+/** Says when backup has stopped working, or, since the system's own backups leave the journal out, that there is none. */
 export function BackupReminder() {
-  const due = usePreferences(({ backupEnabled, backupReminderSeen }) => !backupEnabled && !backupReminderSeen);
-  const enough = useJournal(({ trips }) => trips.length >= FROM_TRIP);
-  if (!due || !enough) return null;
-  return (
-    <View style={styles.spaced}>
-      <Notice message="This device holds the only copy of your trips.">
+  const { backupEnabled, backupTrouble, backupReminderSeen, backupReminderSeenAt } = usePreferences();
+  const { offered, problem } = useBackupStatus();
+  const due = useJournal(
+    ({ trips, charactersWritten }) =>
+      trips.length > 0 && (offered || !backupReminderSeen || charactersWritten - backupReminderSeenAt >= MUCH_WRITING),
+  );
+  if (backupTrouble && !backupTrouble.dismissed) {
+    return (
+      <Notice
+        error
+        message={`${backupEnabled ? 'Backup keeps failing' : 'Backup has turned itself off'}. ${backupTrouble.reason}`}
+      >
         <ChipRow>
-          <Chip filled label="Keep a copy" onPress={setUp} />
-          <Chip label="Dismiss" onPress={dismiss} />
+          <Chip label="Open Settings" onPress={() => router.navigate('/settings')} />
+          <Chip label="Dismiss" onPress={() => setPreference('backupTrouble', { ...backupTrouble, dismissed: true })} />
         </ChipRow>
       </Notice>
+    );
+  }
+  if (backupEnabled || !due) return null;
+  const turnOn = destination.words.turnOn ?? (offered && 'Turn on backup');
+  return (
+    <View style={styles.line}>
+      <View style={styles.offer}>
+        <Text style={[type.meta, styles.words]}>{problem ?? 'This device holds the only copy of your trips.'}</Text>
+        {turnOn ? (
+          <Chip label={turnOn} onPress={switchBackupOn} />
+        ) : (
+          <Chip label="Export journal" onPress={async () => (await runExport(exportJournal)) && dismiss()} />
+        )}
+      </View>
+      <RoundButton bare label="Dismiss" icon={X} onPress={dismiss} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ spaced: { marginTop: space.sm } });
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center' },
+  offer: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 116 },
+});

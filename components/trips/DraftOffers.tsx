@@ -1,11 +1,7 @@
-import { StyleSheet, Text, View } from 'react-native';
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Section';
+import { KeepOrDropCard } from '@/components/KeepOrDropCard';
 import { openEditor, openPaste, openTrip, openWriter } from '@/components/shell/navigate';
 import { notifyFailure } from '@/components/shell/notify';
 import { offerUndo } from '@/components/shell/undoOffers';
-import { space } from '@/constants/theme';
-import { type } from '@/constants/typeScale';
 import { useClock } from '@/lib/device/clock';
 import type { Draft } from '@/lib/formats/draft';
 import { loadTrip } from '@/lib/journal/actions';
@@ -45,29 +41,15 @@ export function DraftOffers({ tripId }: { tripId?: string }) {
   return drafts.map((draft) => {
     const [what, title] = describe(draft);
     return (
-      <Card key={nameOfDraft(draft)} style={styles.card}>
-        <View>
-          <Text style={type.label}>{what}</Text>
-          <Text numberOfLines={2} style={type.strong}>
-            {title}
-          </Text>
-        </View>
-        <View style={styles.buttons}>
-          <Button
-            kind="tinted"
-            label="Continue draft"
-            onPress={() => resume(draft, Boolean(tripId)).catch(notifyFailure('The draft could not be opened'))}
-            style={styles.button}
-          />
-          <Button kind="danger" label="Discard draft" onPress={() => discard(draft)} style={styles.button} />
-        </View>
-      </Card>
+      <KeepOrDropCard
+        key={nameOfDraft(draft)}
+        about={what}
+        title={title}
+        keep="Continue draft"
+        onKeep={() => resume(draft, Boolean(tripId)).catch(notifyFailure('The draft could not be opened'))}
+        drop="Discard draft"
+        onDrop={() => discard(draft)}
+      />
     );
   });
 }
-
-const styles = StyleSheet.create({
-  card: { marginTop: space.sm },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  button: { flexGrow: 1, flexShrink: 1 },
-});

@@ -2,14 +2,16 @@ import { StyleSheet, Text, View } from 'react-native';
 import { LinkedImage } from '@/components/photos/LinkedImage';
 import { color, corner } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
+import { useFindPhotos } from '@/hooks/useFindPhotos';
 import { usePalette } from '@/hooks/usePalette';
 import { usePhoto } from '@/hooks/usePhoto';
 import { useClock } from '@/lib/device/clock';
 import { formatDay } from '@/lib/rules/dates/format';
 import type { TripSummary } from '@/lib/rules/trips/summary';
 
-function Cover({ assetId }: { assetId: string }) {
+function Cover({ tripId, assetId }: { tripId: string; assetId: string }) {
   const uri = usePhoto(assetId);
+  useFindPhotos(tripId, uri === null ? assetId : '');
   return uri ? <LinkedImage uri={uri} testID="trip-thumbnail" /> : null;
 }
 
@@ -26,7 +28,7 @@ export function TripTile({ trip, past }: { trip: TripSummary; past: boolean }) {
       <Text allowFontScaling={false} style={[type.numeral, ink]}>
         {Number(trip.startDate.slice(8))}
       </Text>
-      {trip.cover && <Cover assetId={trip.cover} />}
+      {trip.cover && <Cover tripId={trip.id} assetId={trip.cover} />}
     </View>
   );
 }

@@ -6,6 +6,7 @@ import { EmptyCard } from '@/components/EmptyCard';
 import { Luggage, Search } from '@/components/icons';
 import { Notice } from '@/components/Notice';
 import { TabPage } from '@/components/Page';
+import { DamageNotice } from '@/components/recovery/DamageNotice';
 import { SearchBox } from '@/components/SearchBox';
 import { openEditor } from '@/components/shell/navigate';
 import { BackupReminder } from '@/components/trips/BackupReminder';
@@ -35,6 +36,7 @@ export function TripsScreen() {
 
   const header = (
     <>
+      <DamageNotice />
       {!searching && <DraftOffers />}
       {!searching && <BackupReminder />}
       {error && <Notice error message={`Notes could not be searched. ${error}`} />}

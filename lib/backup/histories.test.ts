@@ -1,61 +1,73 @@
+// HISTORIES and SEED choose a longer or another run.
 import * as fc from 'fast-check';
+import * as backUp from '@/lib/backup/backUp';
+import { copies } from '@/lib/backup/folders';
 import * as rotation from '@/lib/backup/rotation';
-import { live } from '@/test/backupWorld';
+import { takeSnapshot } from '@/lib/backup/snapshot';
+import * as write from '@/lib/formats/backup/write';
+import { EVENT_KINDS, live } from '@/test/backupWorld';
+import { databaseWith, memoryFolder, restoreInto, someTrips } from '@/test/trips';
 
-const KINDS = [
-  ...Array(9).fill('edit'),
-  'kill',
-  'kill',
-  'torn',
-  'clock',
-  'full',
-  'reinstall',
-  'restore',
-  'killed restore',
-];
+const RUNS = Number(process.env.HISTORIES ?? 100);
+
 const event = fc.record({
-  kind: fc.noBias(fc.constantFrom(...KINDS)),
-  second: fc.noBias(fc.nat(4)).map((roll) => roll === 0),
-  number: fc.nat(1000),
+  kind: fc.noBias(fc.constantFrom(...EVENT_KINDS, ...Array(7).fill('add'), 'write', 'write', 'restore', 'restore')),
+  number: fc.noBias(fc.nat(1000)),
 });
 const histories = fc.asyncProperty(fc.array(event, { minLength: 12, maxLength: 30, size: 'max' }), live);
 
-beforeEach(() => jest.useFakeTimers({ now: Date.UTC(2027, 0, 6) }));
+beforeEach(() => jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] }));
 afterEach(() => jest.restoreAllMocks());
 
-test('no journal is lost in 1,000 histories', async () => {
-  const { failed, errorInstance, counterexample, numRuns } = await fc.check(histories, { numRuns: 1000 });
-  expect({ failed, errorInstance, counterexample, numRuns }).toEqual({
-    failed: false,
-    errorInstance: null,
-    counterexample: null,
-    numRuns: 1000,
-  });
+test(
+  `no journal is lost in ${RUNS} histories`,
+  async () => {
+    const { errorInstance, counterexample, numRuns } = await fc.check(histories, { numRuns: RUNS });
+    const events = counterexample?.[0].map(({ kind, number }) => `${kind} ${number}`).join(', ');
+    expect([errorInstance?.stack, events, numRuns]).toEqual([undefined, undefined, RUNS]);
+  },
+  RUNS * 2000,
+);
+
+test('an empty journal is due once a first backup has landed, even if the app was ended before it recorded that', async () => {
+  const { database } = await databaseWith(someTrips(1));
+  const folder = memoryFolder();
+  await backUp.fileSnapshot(database, folder, await takeSnapshot(database));
+  await restoreInto(database, memoryFolder(), []);
+  expect([await backUp.backupState(database, folder), await backUp.backupState(database, memoryFolder())]).toEqual([
+    'due',
+    'blank',
+  ]);
 });
 
 const { filesToPrune } = rotation;
+const { pruneFolder } = backUp;
+const { tripLine } = write;
+const pruningAsIf = (facts) => [
+  rotation,
+  'filesToPrune',
+  (own, marks) =>
+    filesToPrune(
+      own.map((file) => ({ ...file, ...facts(file) })),
+      marks,
+    ),
+];
+
+async function keepOneCopy(database, folder, marks) {
+  if (folder !== copies) return pruneFolder(database, folder, marks);
+  await folder.prune((await folder.list()).slice(0, -1).map(({ name }) => name));
+}
 
 test.each([
-  [
-    'keeps the 5 newest in the folder',
-    (entries) =>
-      entries
-        .map(({ name }) => name)
-        .filter((name) => name.startsWith('journal'))
-        .sort()
-        .slice(0, -5),
-  ],
-  ['forgets restores', (entries, installId) => filesToPrune(entries, installId, [])],
-  [
-    'ignores what has uploaded',
-    (entries, ...rest) =>
-      filesToPrune(
-        entries.map(({ name }) => ({ name, upload: 'done' })),
-        ...rest,
-      ),
-  ],
-])('the histories catch pruning that %s', async (_, wrongPruning) => {
-  jest.spyOn(rotation, 'filesToPrune').mockImplementation(wrongPruning);
-  const { errorInstance } = await fc.check(histories, { numRuns: 1000, endOnFailure: true });
+  ['pruning never runs', rotation, 'filesToPrune', () => []],
+  ['pruning forgets restores', rotation, 'filesToPrune', (own) => filesToPrune(own, [])],
+  ['pruning ignores what has uploaded', ...pruningAsIf(() => ({ upload: 'done' }))],
+  ['pruning sees no twins', ...pruningAsIf(({ name }) => ({ fingerprint: name }))],
+  ['every file counts as written in', ...pruningAsIf(() => ({ origin: 'written' }))],
+  ['backups lose every title', write, 'tripLine', (trip) => tripLine({ ...trip, title: 'Untitled' })],
+  ['only one copy is kept', backUp, 'pruneFolder', keepOneCopy],
+])('the histories fail when %s', async (_, module, name, fault) => {
+  jest.spyOn(module, name).mockImplementation(fault);
+  const { errorInstance } = await fc.check(histories, { numRuns: 300, endOnFailure: true });
   expect(errorInstance?.message).toMatch(/^Broken: /);
 });

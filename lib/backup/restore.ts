@@ -1,48 +1,73 @@
-import { pruneCopies, replaceJournal } from '@/lib/backup/replaceJournal';
+import isEqual from 'fast-deep-equal';
+import { pruneFolder } from '@/lib/backup/backUp';
+import { copies } from '@/lib/backup/folders';
+import { replaceJournal } from '@/lib/backup/replaceJournal';
 import { inTurn } from '@/lib/backup/service';
-import { takeSnapshot } from '@/lib/backup/snapshot';
-import { readCounters } from '@/lib/db/backupCounters';
-import { destination } from '@/lib/device/backupFolder/destination';
-import type { BackupFolder } from '@/lib/device/backupFolder/types';
+import { type Snapshot, takeSnapshot } from '@/lib/backup/snapshot';
+import { useBackupStatus } from '@/lib/backup/status';
 import { recordFailure } from '@/lib/device/failures';
-import { deviceFolder } from '@/lib/device/files/deviceFolder';
-import { shareFile } from '@/lib/device/files/transfer';
-import { type BackupName, nameBackup, readBackupName } from '@/lib/formats/backup/names';
+import { Tally } from '@/lib/formats/backup/tally';
+import { tripLine } from '@/lib/formats/backup/write';
+import { addTrips } from '@/lib/journal/addTrips';
 import { journalDatabase, reloadAfterRestore } from '@/lib/journal/store';
 import type { Progress } from '@/lib/rules/queue';
+import { agreeOn, FIELD_NAMES } from '@/lib/rules/trips/merge';
 import type { WholeTrip } from '@/lib/rules/trips/schema';
 
-/** A file that can be restored. One that the app did not name has no `facts` until it is opened. */
-export type RestoreSource = { name: string; facts: BackupName | null; read: () => Promise<string> };
+/** A backup's trips beside the present journal. `lost` and `changed` are the titles that they have now. */
+export type Comparison = {
+  trips: WholeTrip[];
+  present: Snapshot;
+  lost: string[];
+  changed: string[];
+  missing: WholeTrip[];
+};
 
-const copies = deviceFolder('before-restore');
-
-async function sourcesIn(folder: BackupFolder): Promise<RestoreSource[]> {
-  const timeOf = ({ facts }: RestoreSource): number => (facts ? Date.parse(facts.exportedAt) : 0);
-  return (await folder.list(true))
-    .filter(({ name }) => name.toLowerCase().endsWith('.json'))
-    .map(({ name }) => ({ name, facts: readBackupName(name), read: () => folder.read(name) }))
-    .sort((a, b) => timeOf(b) - timeOf(a) || (b.facts?.sequence ?? 0) - (a.facts?.sequence ?? 0));
+export async function compareWithJournal(trips: WholeTrip[], onProgress?: Progress): Promise<Comparison> {
+  const incoming = new Map(trips.map((trip) => [trip.id, trip]));
+  const fates = new Map<string, [fate: 'lost' | 'changed' | 'same', title: string]>();
+  const present = await takeSnapshot(journalDatabase(), onProgress, (mine) => {
+    const theirs = incoming.get(mine.id);
+    const same = theirs && FIELD_NAMES.every((name) => agreeOn(name, mine, theirs)) && isEqual(mine.days, theirs.days);
+    fates.set(mine.id, [same ? 'same' : theirs ? 'changed' : 'lost', mine.title]);
+  });
+  if (present.unreadable > 0)
+    throw new Error('Part of the present journal cannot be read. Use "Recover journal" first');
+  const titles = (wanted: string): string[] =>
+    [...fates.values()].flatMap(([fate, title]) => (fate === wanted ? title : []));
+  return {
+    trips,
+    present,
+    lost: titles('lost'),
+    changed: titles('changed'),
+    missing: trips.filter((trip) => !fates.has(trip.id)),
+  };
 }
 
-export const listBackups = (): Promise<RestoreSource[]> => sourcesIn(destination);
-
-export const listCopies = (): Promise<RestoreSource[]> => sourcesIn(copies);
-
-export async function countStoredTrips(): Promise<number> {
-  return (await journalDatabase().read(readCounters)).trips;
+/** A journal that arrives on an empty device has probably just outlived a phone. */
+function offerBackup({ present }: Comparison): void {
+  if (present.trips === 0) useBackupStatus.setState({ offered: true });
 }
 
-/** Puts checked trips in place of the journal. */
-export function restoreTrips(trips: WholeTrip[], onProgress: Progress): Promise<void> {
+export function restoreTrips(comparison: Comparison, onProgress?: Progress): Promise<void> {
   return inTurn(async () => {
-    await replaceJournal(journalDatabase(), copies, trips, onProgress);
+    await replaceJournal(journalDatabase(), copies, comparison, onProgress);
     await reloadAfterRestore();
-    await pruneCopies(journalDatabase(), copies).catch(recordFailure('Restored, but old copies could not be removed'));
+    offerBackup(comparison);
+    await pruneFolder(journalDatabase(), copies, []).catch(
+      recordFailure('Restored, but old copies could not be removed'),
+    );
   });
 }
 
-export async function exportJournal(onProgress: Progress): Promise<void> {
-  const { parts, exportedAt, counters } = await takeSnapshot(journalDatabase(), onProgress);
-  await shareFile(nameBackup(exportedAt, counters.trips), parts);
+/** Adds trips to the `present` journal, unless it could then no longer be backed up. */
+export async function addWithinLimit(present: Snapshot, trips: WholeTrip[], onProgress?: Progress): Promise<void> {
+  const tally = new Tally(present.bytes);
+  for (const trip of trips) tally.add(tripLine(trip));
+  await addTrips(trips, onProgress);
+}
+
+export async function addMissingTrips(comparison: Comparison, onProgress?: Progress): Promise<void> {
+  await addWithinLimit(comparison.present, comparison.missing, onProgress);
+  offerBackup(comparison);
 }

@@ -1,4 +1,5 @@
 import { LIMITS } from '@/constants/limits';
+import type { FileFacts } from '@/lib/db/writtenFiles';
 import type { FolderEntry } from '@/lib/device/backupFolder/types';
 import { readBackupName } from '@/lib/formats/backup/names';
 
@@ -14,19 +15,43 @@ export function ownFiles(entries: FolderEntry[], installId: string): OwnFile[] {
     .sort((a, b) => b.sequence - a.sequence);
 }
 
-/**
- * The files that may go. An install keeps its newest five, and besides them the newest file and the newest uploaded
- * file from before each restore, and its newest uploaded file of all.
- */
-export function filesToPrune(entries: FolderEntry[], installId: string, restoreMarks: number[]): string[] {
-  const own = ownFiles(entries, installId);
-  const uploaded = own.filter((file) => file.upload === 'done');
-  const pinned = new Set(
-    restoreMarks.flatMap((mark) => [own, uploaded].map((files) => files.find((file) => file.sequence <= mark))),
+export type KnownFile = OwnFile & FileFacts;
+
+const hasNewerTwin = (file: KnownFile, index: number, files: KnownFile[]): boolean =>
+  files.findIndex((other) => other.fingerprint === file.fingerprint) < index;
+
+/** The journals that restores replaced: the newest written file from before each, and the newest uploaded one. */
+function replacedByRestores(own: KnownFile[], restoreMarks: number[]): KnownFile[] {
+  const written = own.filter((file) => file.origin === 'written');
+  const uploaded = written.filter((file) => file.upload === 'done');
+  const marked = new Set(
+    restoreMarks.flatMap((mark) => [written, uploaded].map((files) => files.find((file) => file.sequence <= mark))),
   );
-  return own
-    .filter((file) => !pinned.has(file))
-    .slice(LIMITS.backupsKept)
-    .filter((file) => file !== uploaded[0])
-    .map((file) => file.name);
+  return own.filter((file) => marked.has(file)).filter((...file) => !hasNewerTwin(...file));
+}
+
+/**
+ * Which of an install's files, given newest first, may go. Five stay in the rotation, and five that restores replaced
+ * stay beside it. Older twins go first, then files that hold nothing newly written. A written journal is pushed out only
+ * by five newer ones, and the newest uploaded file never goes.
+ */
+export function filesToPrune(own: KnownFile[], restoreMarks: number[]): KnownFile[] {
+  const replaced = replacedByRestores(own, restoreMarks);
+  const pinned = replaced.slice(0, LIMITS.backupsKept);
+  const isSpare = (file: KnownFile): boolean => file.origin !== 'written' || replaced.includes(file);
+  const kept = own.filter((file) => !pinned.includes(file));
+  const pruned: KnownFile[] = [];
+  while (kept.length > LIMITS.backupsKept) {
+    const next =
+      kept.findLast(hasNewerTwin) ??
+      kept.findLast((file) => file !== own[0] && isSpare(file)) ??
+      kept
+        .filter((file) => !isSpare(file))
+        .slice(LIMITS.backupsKept)
+        .pop();
+    if (!next) break;
+    pruned.push(...kept.splice(kept.indexOf(next), 1));
+  }
+  const newestWhole = own.find((file) => file.upload === 'done' && file.origin !== 'partial');
+  return pruned.filter((file) => file !== newestWhole && (own[0].origin !== 'partial' || file.origin === 'partial'));
 }

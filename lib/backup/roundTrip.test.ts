@@ -1,13 +1,12 @@
 import * as fc from 'fast-check';
 import { parseBackup } from '@/lib/backup/parseBackup';
-import { replaceJournal } from '@/lib/backup/replaceJournal';
 import { takeSnapshot } from '@/lib/backup/snapshot';
 import { readTripPage } from '@/lib/db/tripRows';
 import { saveTrip } from '@/lib/journal/saveTrip';
 import { journalDatabase, openJournal } from '@/lib/journal/store';
 import { blankForm, formRules } from '@/lib/rules/trips/form';
 import { uninstall } from '@/test/phone';
-import { backupText, databaseWith, memoryFolder } from '@/test/trips';
+import { backupText, databaseWith, memoryFolder, restoreInto } from '@/test/trips';
 
 const awkward = fc.constantFrom('\0', '\ud83c', ' ', '\r\n', '"', '\\', '\ufeff', '\u2028', 'null', '{}');
 const text = fc.string({
@@ -38,7 +37,7 @@ const allIn = async (database) => (await database.read((sql) => readTripPage(sql
 
 async function afterBackupAndRestore(database) {
   const other = (await databaseWith([])).database;
-  await replaceJournal(other, memoryFolder(), await parseBackup((await takeSnapshot(database)).parts.join('')));
+  await restoreInto(other, memoryFolder(), await parseBackup((await takeSnapshot(database)).parts.join('')));
   return allIn(other);
 }
 

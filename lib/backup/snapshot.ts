@@ -1,14 +1,22 @@
 import { type BackupCounters, readCounters, readRevision } from '@/lib/db/backupCounters';
 import type { Database } from '@/lib/db/database';
-import { readTripPage } from '@/lib/db/tripRows';
+import { type ReadablePage, readReadablePage } from '@/lib/db/salvage';
+import type { FileFacts } from '@/lib/db/writtenFiles';
 import { timestamp } from '@/lib/device/clock';
-import { createTripReader } from '@/lib/formats/backup/read';
 import { Tally } from '@/lib/formats/backup/tally';
-import { BETWEEN_TRIPS, FILE_TAIL, fileHead, SCHEMA_VERSION, tripLine } from '@/lib/formats/backup/write';
+import { BETWEEN_TRIPS, FILE_TAIL, fileHead, tripLine } from '@/lib/formats/backup/write';
 import type { Progress } from '@/lib/rules/queue';
+import { type WholeTrip, wholeTripRules } from '@/lib/rules/trips/schema';
 
-/** The journal at one revision, as the pieces of a backup file. */
-export type Snapshot = { parts: string[]; exportedAt: string; counters: BackupCounters };
+/** The journal at one revision, as the pieces of a backup file. It leaves out trips that are `unreadable`. */
+export type Snapshot = FileFacts & {
+  parts: string[];
+  exportedAt: string;
+  counters: BackupCounters;
+  bytes: number;
+  trips: number;
+  unreadable: number;
+};
 
 /** Few enough trips that checking them fits in a frame. */
 const PAGE = 50;
@@ -17,22 +25,42 @@ const PAGE = 50;
  * Reads a page at a time, so that typing and saving go on meanwhile, and starts again if a trip changes. Each trip
  * passes Restore's own checks, so the app never writes a file that it would refuse.
  */
-export async function takeSnapshot(database: Database, onProgress?: Progress): Promise<Snapshot> {
+export async function takeSnapshot(
+  database: Database,
+  onProgress?: Progress,
+  onTrip?: (trip: WholeTrip) => void,
+): Promise<Snapshot> {
   const counters = await database.read(readCounters);
   const exportedAt = timestamp();
-  const check = createTripReader({ version: SCHEMA_VERSION, exportedAt });
   const tally = new Tally();
   const parts = [fileHead(exportedAt)];
-  let after = 0;
-  for (let done = 0; done < counters.trips; done += PAGE) {
-    const page = await database.read(async (sql) =>
-      (await readRevision(sql)) === counters.revision ? readTripPage(sql, after, PAGE) : null,
+  const readAfter = (after: number): Promise<ReadablePage | null> =>
+    database.read(async (sql) =>
+      (await readRevision(sql)) === counters.revision ? readReadablePage(sql, after, PAGE) : null,
     );
-    if (!page) return takeSnapshot(database, onProgress);
-    const lines = page.trips.map((trip) => tally.add(tripLine(check(trip))));
-    parts.push((done ? BETWEEN_TRIPS : '') + lines.join(BETWEEN_TRIPS));
-    after = page.last;
-    onProgress?.(done / counters.trips);
+
+  let trips = 0;
+  for (let after: number | null = 0; after !== null;) {
+    const page = await readAfter(after);
+    if (!page) return takeSnapshot(database, onProgress, onTrip);
+    const sound = page.trips.flatMap((trip) => wholeTripRules.safeParse(trip).data ?? []);
+    if (onTrip) sound.forEach(onTrip);
+    parts.push(sound.map((trip) => (trips++ ? BETWEEN_TRIPS : '') + tally.add(tripLine(trip))).join(''));
+    after = page.next;
+    onProgress?.(trips / (counters.trips || 1));
   }
-  return { parts: [...parts, FILE_TAIL], exportedAt, counters };
+
+  const unreadable = counters.trips - trips;
+  if (unreadable > 0) database.reportDamage();
+  const origin = unreadable > 0 ? 'partial' : counters.revision === counters.restoredRevision ? 'restored' : 'written';
+  return {
+    parts: [...parts, FILE_TAIL],
+    exportedAt,
+    counters,
+    trips,
+    unreadable,
+    origin,
+    bytes: tally.bytes,
+    fingerprint: tally.fingerprint,
+  };
 }

@@ -4,8 +4,11 @@ import { selectJson, type Sql } from '@/lib/db/sql';
 export type BackupCounters = {
   installId: string;
   revision: number;
-  /** Null until this install's first backup to the present folder. */
+  /** What the last backup held, and its file's number. */
   backedUpRevision: number | null;
+  backedUpSequence: number | null;
+  /** Equal to `revision` for as long as the user has not written in a restored journal. */
+  restoredRevision: number | null;
   /** The last file number at each restore. */
   restoreMarks: number[];
   trips: number;
@@ -15,6 +18,7 @@ export function readCounters(sql: Sql): Promise<BackupCounters> {
   return selectJson(
     sql,
     `SELECT json_object('installId', install_id, 'revision', revision, 'backedUpRevision', backed_up_revision,
+      'backedUpSequence', backed_up_sequence, 'restoredRevision', restored_revision,
       'restoreMarks', json(restore_marks), 'trips', (SELECT count(*) FROM trips)) FROM backup_counters`,
   );
 }
@@ -23,22 +27,29 @@ export function readRevision(sql: Sql): Promise<number> {
   return selectJson(sql, 'SELECT revision FROM backup_counters');
 }
 
-export function recordChange(sql: Sql): Promise<void> {
-  return sql.execAsync('UPDATE backup_counters SET revision = revision + 1');
+export function readCharactersWritten(sql: Sql): Promise<number> {
+  return selectJson(sql, 'SELECT characters_written FROM backup_counters');
+}
+
+export async function recordChange(sql: Sql, written = 0): Promise<void> {
+  await sql.runAsync(
+    'UPDATE backup_counters SET revision = revision + 1, characters_written = characters_written + ?',
+    [written],
+  );
+}
+
+/** A change that the app made by itself. It is backed up, but a restored journal still counts as unedited. */
+export function recordUpkeep(sql: Sql): Promise<void> {
+  return sql.execAsync('UPDATE backup_counters SET revision = revision + 1, restored_revision = restored_revision + 1');
 }
 
 export function recordRestore(sql: Sql): Promise<void> {
   return sql.execAsync(
-    `UPDATE backup_counters SET revision = revision + 1, restore_marks = json_insert(restore_marks, '$[#]', last_sequence)`,
+    `UPDATE backup_counters SET revision = revision + 1, restored_revision = revision + 1,
+      restore_marks = json_insert(restore_marks, '$[#]', last_sequence)`,
   );
 }
 
-export async function recordBackup(sql: Sql, revision: number | null): Promise<void> {
-  await sql.runAsync('UPDATE backup_counters SET backed_up_revision = ?', [revision]);
-}
-
-/** The next file number. It is stored before the file is written, so no number is ever used twice. */
-export async function takeSequence(sql: Sql): Promise<number> {
-  await sql.execAsync('UPDATE backup_counters SET last_sequence = last_sequence + 1');
-  return selectJson(sql, 'SELECT last_sequence FROM backup_counters');
+export async function recordBackup(sql: Sql, revision: number, sequence: number): Promise<void> {
+  await sql.runAsync('UPDATE backup_counters SET backed_up_revision = ?, backed_up_sequence = ?', [revision, sequence]);
 }

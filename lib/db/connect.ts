@@ -1,9 +1,14 @@
-import { openDatabaseAsync } from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import type { Sql } from '@/lib/db/sql';
-import { privateDirectory } from '@/lib/device/files/privateDirectory';
+import { journalFileName, readJournalNumber } from '@/lib/device/journalFile';
+import { prepareStorage } from '@/lib/device/lastingStorage';
 
-/** Opens the journal in expo-sqlite's usual folder, once that folder is out of the system's own backups. */
-export async function connect(): Promise<Sql> {
-  await privateDirectory('SQLite');
-  return openDatabaseAsync('journal.db');
+/** Opens the journal in use, or the one with a given number. */
+export async function connect(number?: number): Promise<Sql> {
+  const [inUse] = await Promise.all([readJournalNumber(), prepareStorage()]);
+  return openDatabaseAsync(journalFileName(number ?? inUse));
+}
+
+export function deleteJournalFile(number: number): Promise<void> {
+  return deleteDatabaseAsync(journalFileName(number));
 }

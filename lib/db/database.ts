@@ -1,3 +1,4 @@
+import { isDamage } from '@/lib/db/damage';
 import { toVersion1 } from '@/lib/db/migrations/toVersion1';
 import { toVersion2 } from '@/lib/db/migrations/toVersion2';
 import { rebuildCache } from '@/lib/db/rebuildCache';
@@ -9,6 +10,10 @@ export type Database = {
   read<T>(work: Work<T>): Promise<T>;
   /** Runs the work as one transaction. */
   write<T>(work: Work<T>): Promise<T>;
+  /** Runs the work even if the database could not be made ready. */
+  salvage<T>(work: Work<T>): Promise<T>;
+  /** For damage that SQLite itself does not notice. */
+  reportDamage(): void;
 };
 
 export class NewerDatabase extends Error {}
@@ -36,12 +41,21 @@ async function prepare(sql: Sql, onProgress?: Progress): Promise<Sql> {
   return sql;
 }
 
+type Listeners = { onPreparing?: Progress; onDamage?: () => void };
+
 /** Work given before the connection is ready waits for it, and fails with its error if it never is. */
-export function createDatabase(connection: Promise<Sql>, onPreparing?: Progress): Database {
+export function createDatabase(connection: Promise<Sql>, { onPreparing, onDamage }: Listeners = {}): Database {
   const ready = connection.then((sql) => prepare(sql, onPreparing));
   const enqueue = createQueue();
+  const read = <T>(work: Work<T>): Promise<T> =>
+    enqueue(async () => work(await ready)).catch((error) => {
+      if (isDamage(error)) onDamage?.();
+      throw error;
+    });
   return {
-    read: (work) => enqueue(async () => work(await ready)),
-    write: (work) => enqueue(async () => transaction(await ready, work)),
+    read,
+    write: (work) => read((sql) => transaction(sql, work)),
+    salvage: (work) => enqueue(async () => work(await connection)),
+    reportDamage: () => onDamage?.(),
   };
 }

@@ -9,9 +9,12 @@ export function readDraftRows(sql: Sql): Promise<DraftRow[]> {
   return selectJson(sql, `SELECT json_group_array(${row} ORDER BY rowid) FROM drafts`);
 }
 
-export async function writeDraft(sql: Sql, draft: Draft): Promise<void> {
-  const { kind, tripId, date = '' } = draft;
-  await sql.runAsync('INSERT OR REPLACE INTO drafts VALUES (?, ?, ?, ?)', [kind, tripId, date, draftBody(draft)]);
+export async function writeDraftRow(sql: Sql, { kind, tripId, date = '', body }: DraftRow): Promise<void> {
+  await sql.runAsync('INSERT OR REPLACE INTO drafts VALUES (?, ?, ?, ?)', [kind, tripId, date, body]);
+}
+
+export function writeDraft(sql: Sql, draft: Draft): Promise<void> {
+  return writeDraftRow(sql, { ...draft, body: draftBody(draft) });
 }
 
 export async function eraseDraft(sql: Sql, { kind, tripId, date = '' }: DraftKey): Promise<void> {

@@ -20,7 +20,9 @@ test('a cache of another version is rebuilt, with progress, at whichever step th
     finished = await new Promise((resolve) => {
       let steps = 0;
       const connection = connectTo(raw, () => steps++ === endAt && new Promise(() => resolve(false)));
-      createDatabase(Promise.resolve(connection), (part) => reports.push(part)).read(async () => resolve(true));
+      createDatabase(Promise.resolve(connection), { onPreparing: (part) => reports.push(part) }).read(async () =>
+        resolve(true),
+      );
     });
     await createDatabase(Promise.resolve(connectTo(raw))).read(async () => {});
     expect(cacheIn(raw)).toEqual(right);

@@ -1,6 +1,6 @@
 import type { SQLiteDatabase } from 'expo-sqlite';
 
-export type Sql = Pick<SQLiteDatabase, 'execAsync' | 'runAsync' | 'getFirstAsync'>;
+export type Sql = Pick<SQLiteDatabase, 'execAsync' | 'runAsync' | 'getFirstAsync' | 'closeAsync'>;
 export type Work<T> = (sql: Sql) => Promise<T>;
 
 type Cell = string | number | null;

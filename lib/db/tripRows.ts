@@ -1,27 +1,29 @@
 import { CACHE_TABLES, cacheTrips } from '@/lib/db/cacheRows';
 import { insertDays, SELECT_DAYS } from '@/lib/db/dayRows';
 import { insertRows, orUpdate, selectJson, type Sql } from '@/lib/db/sql';
+import { inBatches, type Progress } from '@/lib/rules/queue';
 import type { Trip, WholeTrip } from '@/lib/rules/trips/schema';
 import type { TripSummary } from '@/lib/rules/trips/summary';
 
 const LINK = `'assetId', asset_id, 'sortIndex', sort_index`;
 
-/** A row of `trips` as the app's Trip. Some versions of SQLite forget that a subquery gave JSON, hence each json(). */
-const TRIP = `
+/** The parts of the app's Trip. Some versions of SQLite forget that a subquery gave JSON, hence each json(). */
+export const OWN_FIELDS = `
   'id', id, 'title', title, 'description', description, 'notes', notes,
   'startDate', start_date, 'endDate', end_date, 'rating', rating, 'companions', json(companions),
-  'budget', json(budget), 'currency', currency, 'createdAt', created_at, 'updatedAt', updated_at,
-  'place', json((
+  'budget', json(budget), 'currency', currency, 'createdAt', created_at, 'updatedAt', updated_at`;
+export const PLACE = `'place', json((
     SELECT json_object('label', label, 'street', street, 'city', city, 'region', region,
       'country', country, 'countryCode', country_code, 'lat', json(lat), 'lon', json(lon), 'source', source)
-    FROM places WHERE trip_id = trips.id)),
-  'photos', json((
+    FROM places WHERE trip_id = trips.id))`;
+export const PHOTOS = `'photos', json((
     SELECT json_group_array(
       iif(coalesce(taken_at, width, height) IS NULL, json_object(${LINK}),
         json_patch('{}', json_object(${LINK}, 'takenAt', taken_at, 'width', width, 'height', height)))
       ORDER BY sort_index, asset_id)
     FROM photo_links WHERE trip_id = trips.id))`;
 
+const TRIP = `${OWN_FIELDS}, ${PLACE}, ${PHOTOS}`;
 const WHOLE_TRIP = `${TRIP}, 'days', json((${SELECT_DAYS} WHERE trip_id = trips.id))`;
 
 const CHILD_TABLES = [...CACHE_TABLES, 'places', 'photo_links', 'trip_days'];
@@ -76,6 +78,15 @@ export async function insertTrips(sql: Sql, trips: WholeTrip[]): Promise<TripSum
   return cacheTrips(sql, trips);
 }
 
+const BATCH = 250;
+
+export async function insertInBatches(sql: Sql, trips: WholeTrip[], onProgress?: Progress): Promise<void> {
+  for (const [batch, start] of inBatches(trips, BATCH)) {
+    onProgress?.(start / trips.length);
+    await insertTrips(sql, batch);
+  }
+}
+
 async function deleteFrom(sql: Sql, tables: string[], id: string): Promise<void> {
   for (const table of tables) await sql.runAsync(`DELETE FROM ${table} WHERE trip_id = ?`, [id]);
 }
@@ -101,10 +112,4 @@ export async function eraseTrip(sql: Sql, id: string): Promise<void> {
 
 export async function eraseAllTrips(sql: Sql): Promise<void> {
   await sql.execAsync([...CHILD_TABLES, 'trips'].map((table) => `DELETE FROM ${table};`).join(''));
-}
-
-export async function markLink(sql: Sql, tripId: string, assetId: string, missing: boolean): Promise<void> {
-  const flag = Number(missing);
-  const statement = 'UPDATE photo_links SET missing = ? WHERE trip_id = ? AND asset_id = ? AND missing != ?';
-  await sql.runAsync(statement, [flag, tripId, assetId, flag]);
 }

@@ -13,6 +13,12 @@ export type Preferences = {
   /** Android only: the names of the files in that folder, by URI. Null is a file whose name is not known. */
   backupFileNames: Record<string, string | null>;
   backupReminderSeen: boolean;
+  /** How many characters had been written when the reminder was dismissed. */
+  backupReminderSeenAt: number;
+  /** Why backup has turned itself off or keeps failing. */
+  backupTrouble: { reason: string; dismissed: boolean } | null;
+  /** The numbers of the damaged journal files that have been set aside. */
+  damagedFiles: number[];
   mapTiles: boolean;
 };
 
@@ -25,6 +31,9 @@ const DEFAULTS: Preferences = {
   backupFolderUri: null,
   backupFileNames: {},
   backupReminderSeen: false,
+  backupReminderSeenAt: 0,
+  backupTrouble: null,
+  damagedFiles: [],
   mapTiles: false,
 };
 

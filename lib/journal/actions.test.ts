@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
-import { deleteTrip, loadTrip } from '@/lib/journal/actions';
+import { loadTrip } from '@/lib/journal/actions';
+import { deleteTrip } from '@/lib/journal/recentlyDeleted';
 import { saveTrip } from '@/lib/journal/saveTrip';
 import { openJournal, useJournal } from '@/lib/journal/store';
 import { tickLine } from '@/lib/journal/writing';
@@ -43,9 +44,9 @@ test('any saves, edits, ticks, deletes, undos and restarts leave what a plain ma
         } else if (kind === 'delete' && known) {
           deleted = { trip: known, undo: await deleteTrip(id) };
           model.delete(id);
-        } else if (kind === 'undo' && deleted) {
+        } else if (kind === 'undo' && deleted && !model.has(deleted.trip.id)) {
           await deleted.undo();
-          if (!model.has(deleted.trip.id)) model.set(deleted.trip.id, deleted.trip);
+          model.set(deleted.trip.id, deleted.trip);
           deleted = null;
         } else if (kind === 'restart') {
           deleted = null;

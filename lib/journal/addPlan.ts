@@ -38,7 +38,8 @@ export async function addPlan(
       ...stretchTo,
       notes: withinLimit('The notes', notes, LIMITS.notes),
     });
-    return { ...changed, days, notes, before, daysBefore };
+    const written = plan.days.reduce((sum, day) => sum + day.text.length, notes.length - before.notes.length);
+    return { ...changed, written, days, notes, before, daysBefore };
   };
   const added = await changeTrip(tripId, add, fromNotes === undefined ? { kind: 'paste', tripId } : undefined);
 

@@ -1,4 +1,4 @@
-import { recordChange } from '@/lib/db/backupCounters';
+import { recordChange, recordUpkeep } from '@/lib/db/backupCounters';
 import { eraseDraft, rewriteDrafts } from '@/lib/db/draftRows';
 import type { Sql } from '@/lib/db/sql';
 import { readTrip, writeTrip } from '@/lib/db/tripRows';
@@ -28,6 +28,11 @@ export type Changed = {
   days?: TripDay[];
   /** Where the text of a day went, so that its draft can follow. */
   moved?: DayMove;
+  isNew?: boolean;
+  /** About how many characters the user added. */
+  written?: number;
+  /** The app made the change by itself. */
+  upkeep?: boolean;
 };
 
 export async function storeTrip(sql: Sql, changed: Trip): Promise<Changed> {
@@ -44,6 +49,8 @@ function withSummary(journal: TripSummary[], id: string, summary: TripSummary | 
   return trips;
 }
 
+const writtenIn = ({ written = 0 }: Changed): number => Math.max(0, written);
+
 /** Every change to a trip: one transaction that does the work, clears its draft and raises the revision. */
 export async function changeTrip<T extends Changed>(
   id: string,
@@ -56,16 +63,18 @@ export async function changeTrip<T extends Changed>(
     const result = await work(sql);
     if (draft) await eraseDraft(sql, draft);
     if (result.moved) await rewriteDrafts(sql, id, movedDrafts(id, result.moved, draft));
-    await recordChange(sql);
+    await (result.upkeep ? recordUpkeep(sql) : recordChange(sql, writtenIn(result)));
     return result;
   });
   if (draft) forgetDraft(draft);
   if (changed.moved) useJournal.setState({ drafts: movedDrafts(id, changed.moved) });
   if (changed.days) showDays(id, changed.days);
-  useJournal.setState(({ trips, changes }) => ({
+  useJournal.setState(({ trips, changes, arrivals, charactersWritten }) => ({
     trips: changed.summary === undefined ? trips : withSummary(trips, id, changed.summary),
     lastSaved: changed.trip,
     changes: changes + 1,
+    arrivals: arrivals + (changed.isNew ? 1 : 0),
+    charactersWritten: charactersWritten + writtenIn(changed),
   }));
   return changed;
 }

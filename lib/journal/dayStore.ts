@@ -50,8 +50,8 @@ export function showDays(tripId: string, days: TripDay[]): void {
   });
 }
 
-useJournal.subscribe(({ restores, loaded }, before) => {
-  if (restores === before.restores && loaded !== 'none') return;
+useJournal.subscribe(({ arrivals, loaded }, before) => {
+  if (arrivals === before.arrivals && loaded !== 'none') return;
   underWay.clear();
   useKnownDays.setState({}, true);
 });

@@ -1,8 +1,9 @@
 import * as fc from 'fast-check';
 import { readWholeTrip } from '@/lib/db/tripRows';
-import { deleteTrip, loadTrip } from '@/lib/journal/actions';
+import { loadTrip } from '@/lib/journal/actions';
 import { addPlan } from '@/lib/journal/addPlan';
 import { loadDays, useKnownDays } from '@/lib/journal/dayStore';
+import { deleteTrip } from '@/lib/journal/recentlyDeleted';
 import { saveTrip } from '@/lib/journal/saveTrip';
 import { journalDatabase, openJournal } from '@/lib/journal/store';
 import { openWriting, saveWriting, tickLine } from '@/lib/journal/writing';

@@ -27,11 +27,16 @@ export function keepDraft(draft: Draft): void {
   timer ??= setTimeout(flushDrafts, WAITS.draft);
 }
 
+/** Puts a draft among those that are offered. The caller stores its row. */
+export function showDraft(draft: Draft): void {
+  useJournal.setState({ drafts: [...without(draft), draft] });
+}
+
 export function flushDrafts(): void {
   clearTimeout(timer);
   timer = undefined;
   for (const draft of waiting.values()) {
-    useJournal.setState({ drafts: [...without(draft), draft] });
+    showDraft(draft);
     journalDatabase()
       .write((sql) => writeDraft(sql, draft))
       .catch(recordFailure('Your draft could not be kept'));

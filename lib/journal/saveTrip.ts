@@ -64,6 +64,8 @@ export async function saveTrip(save: Save): Promise<void> {
     const { merged, clash } = mergeEdit({ base: base ?? BLANK_FIELDS, fields }, saved);
     if (clash.length > 0) throw new FieldClash(clash, saved);
     return {
+      isNew: !found,
+      written: JSON.stringify(merged).length - JSON.stringify(found).length,
       ...(await storeTrip(sql, { ...saved, ...merged })),
       ...(await (found
         ? followStart(sql, save, daysBetween(found.startDate, merged.startDate))

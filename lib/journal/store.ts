@@ -1,6 +1,8 @@
 import { create } from 'zustand';
+import { readCharactersWritten } from '@/lib/db/backupCounters';
 import { readFirstScreen, readSummariesAfter } from '@/lib/db/cacheRows';
 import { connect } from '@/lib/db/connect';
+import { isDamage } from '@/lib/db/damage';
 import { createDatabase, type Database, NewerDatabase } from '@/lib/db/database';
 import type { Sql } from '@/lib/db/sql';
 import { useClock } from '@/lib/device/clock';
@@ -10,7 +12,7 @@ import { fullReasonOf, reasonOf } from '@/lib/rules/text/reason';
 import type { Trip } from '@/lib/rules/trips/schema';
 import type { TripSummary } from '@/lib/rules/trips/summary';
 
-export type OpenFailure = { kind: 'newer' | 'otherTab' | 'unreadable'; reason: string };
+export type OpenFailure = { kind: 'newer' | 'otherTab' | 'damaged' | 'unreadable'; reason: string };
 
 type Journal = {
   /** Latest first. Until `loaded` is "all" it holds only the top of the list. */
@@ -19,11 +21,16 @@ type Journal = {
   /** From 0 to 1, while a long journal is made ready for a new version of the app. */
   preparing: number | null;
   failure: OpenFailure | null;
+  /** Damage has been met. Whatever it does not touch still works. */
+  damaged: boolean;
   drafts: Draft[];
   /** The trip saved last, so that Detail shows a change without reading it back. */
   lastSaved: Trip | null;
   changes: number;
   restores: number;
+  /** Rises when trips are added or restored. */
+  arrivals: number;
+  charactersWritten: number;
 };
 
 const CLOSED: Journal = {
@@ -31,10 +38,13 @@ const CLOSED: Journal = {
   loaded: 'none',
   preparing: null,
   failure: null,
+  damaged: false,
   drafts: [],
   lastSaved: null,
   changes: 0,
   restores: 0,
+  arrivals: 0,
+  charactersWritten: 0,
 };
 const FIRST_SCREEN = 30;
 const PAGE = 1000;
@@ -50,7 +60,8 @@ export function journalDatabase(): Database {
 function failWith(error: unknown): void {
   const reason = reasonOf(error);
   const lockedByTab = /NoModificationAllowedError|createSyncAccessHandle/.test(fullReasonOf(error));
-  const kind = error instanceof NewerDatabase ? 'newer' : lockedByTab ? 'otherTab' : 'unreadable';
+  const kind =
+    error instanceof NewerDatabase ? 'newer' : lockedByTab ? 'otherTab' : isDamage(error) ? 'damaged' : 'unreadable';
   useJournal.setState({ failure: { kind, reason } });
 }
 
@@ -83,12 +94,23 @@ async function load(alsoRead?: (sql: Sql) => Promise<Partial<Journal>>): Promise
 
 export function openJournal(): Promise<void> {
   useJournal.setState(CLOSED);
-  opened = createDatabase(connect(), (preparing) => useJournal.setState({ preparing }));
-  return load(async (sql) => ({ preparing: null, drafts: await readDrafts(sql) }));
+  opened = createDatabase(connect(), {
+    onPreparing: (preparing) => useJournal.setState({ preparing }),
+    onDamage: () => useJournal.setState({ damaged: true }),
+  });
+  return load(async (sql) => {
+    const [drafts, charactersWritten] = await Promise.all([readDrafts(sql), readCharactersWritten(sql)]);
+    return { preparing: null, drafts, charactersWritten };
+  });
 }
 
-/** Shows the journal that a restore has just put in the database. */
-export function reloadAfterRestore(): Promise<void> {
-  useJournal.setState(({ changes, restores }) => ({ lastSaved: null, changes: changes + 1, restores: restores + 1 }));
+/** Shows the journal after many trips have come or gone at once. */
+export function reloadTrips(): Promise<void> {
+  useJournal.setState(({ changes, arrivals }) => ({ lastSaved: null, changes: changes + 1, arrivals: arrivals + 1 }));
   return load();
+}
+
+export function reloadAfterRestore(): Promise<void> {
+  useJournal.setState(({ restores }) => ({ restores: restores + 1 }));
+  return reloadTrips();
 }

@@ -45,7 +45,14 @@ export type Writing = { base: string; text: string; to?: Day };
 /** Saves a text, together with whatever was saved there since it began. */
 export async function saveWriting(target: TextTarget, { base, text, to }: Writing): Promise<void> {
   const typed = text.trim() ? storableText(text) : '';
-  await changeTrip(target.tripId, (sql) => rewrite(sql, target, (saved) => keepBoth(base, saved, typed), to), target);
+  await changeTrip(
+    target.tripId,
+    async (sql) => ({
+      ...(await rewrite(sql, target, (saved) => keepBoth(base, saved, typed), to)),
+      written: typed.length - base.length,
+    }),
+    target,
+  );
 }
 
 export type WriterSession = Writing & { trip: Trip; resumed: boolean };

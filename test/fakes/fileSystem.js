@@ -31,8 +31,8 @@ export class File {
     const file = phone.files.get(this.uri);
     file.text = (append ? file.text : '') + text;
   }
-  async text() {
-    return phone.files.get(this.uri).text;
+  async arrayBuffer() {
+    return Uint8Array.from(Buffer.from(phone.files.get(this.uri).text)).buffer;
   }
   delete() {
     if (!phone.files.delete(this.uri)) throw nativeError(`uri '${this.uri}' does not exist`);
@@ -43,7 +43,8 @@ export class File {
     this.uri = target.uri;
   }
   async copy(folder) {
-    const text = await this.text();
+    const { text } = phone.files.get(this.uri);
+    await phone.beforeWrite?.();
     folder.createFile(this.name).write(phone.tearCopy ? text.slice(0, 40) : text);
     if (phone.tearCopy) throw new Error('The copy was cut off');
   }

@@ -12,6 +12,7 @@ export const ICloudFolder = {
     }));
   },
   async write(name, fromUri) {
+    await phone.beforeWrite?.();
     const { uploads, full, files } = phone.iCloud;
     if (phone.writeError) throw nativeError(phone.writeError);
     files.set(name, { text: phone.files.get(fromUri).text, uploaded: uploads && !full, downloaded: true });
@@ -27,7 +28,10 @@ export const ICloudFolder = {
     return true;
   },
   async prune(names) {
-    for (const name of names) phone.iCloud.files.delete(name);
+    for (const name of names) {
+      await phone.beforeWrite?.();
+      phone.iCloud.files.delete(name);
+    }
   },
   async excludeFromBackup(uri) {
     phone.excluded.add(uri);

@@ -23,6 +23,7 @@ export class Asset {
   static delete = (assets) => Promise.all(assets.map((asset) => asset.delete()));
   delete = async () => void phone.photos.delete(this.key);
   getWidth = async () => (await this.photo()) && 4032;
+  getShape = async () => this.photo().then(({ width = 4032, height = 3024 }) => ({ width, height }));
   getCreationTime = async () => (await this.photo()).createdAt ?? null;
   getFilename = async () => (await this.photo()).name;
 }

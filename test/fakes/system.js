@@ -39,6 +39,7 @@ export const network = {
 
 export const storage = {
   multiGet: async (keys) => keys.map((key) => [key, phone.preferences.get(key) ?? null]),
+  getItem: async (key) => phone.preferences.get(key) ?? null,
   setItem: async (key, value) => void phone.preferences.set(key, value),
 };
 

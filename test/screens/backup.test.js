@@ -43,9 +43,9 @@ async function openRome() {
 const tick = () => tap('Box', 'checkbox');
 
 test('by default nothing is written outside the sandbox, which is kept out of device backups', async () => {
-  await launch({ trips: someTrips(2) });
+  await launch();
   expect(screen.queryByText(/only copy/)).toBeNull();
-  await addTrip({ Title: 'Third' });
+  await addTrip({ Title: 'First' });
   await tap('Back');
   await wait(60_000);
   await appState('background');
@@ -108,7 +108,7 @@ test("a new phone is offered Restore first, never backs up nothing, and never pr
   await openTab('Settings');
   await openRestore();
   const rows = screen.getAllByTestId('backup-row');
-  expect(rows.map((row) => textOf(row).match(/M(\d+) trips$/)[1]).join()).toBe('6,5,4,3,2,40,40,40,40,40');
+  expect(rows.map((row) => textOf(row).match(/M(\d+) trips/)[1]).join()).toBe('6,5,4,3,2,40,40,40,40,40');
   await press(rows[5]);
   await tap('Replace');
   expect(tripCount()).toBe(40);

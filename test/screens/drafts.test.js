@@ -2,12 +2,12 @@ import { screen } from '@testing-library/react-native';
 import {
   appState,
   button,
-  deleteOpenTrip,
   fill,
   launch,
   listed,
   openTrip,
   press,
+  restoreFile,
   stored,
   tap,
   valueOf,
@@ -77,10 +77,9 @@ test('each new trip has its own draft, a trip has one, and all are offered', asy
   expect(stored('SELECT * FROM drafts')).toHaveLength(3);
 });
 
-test('a draft whose trip has been deleted is saved as a new one', async () => {
+test('a draft whose trip a restore has removed is saved as a new one', async () => {
   await leaveDraft();
-  await press(screen.getByTestId('trip-row'));
-  await deleteOpenTrip();
+  await restoreFile([]);
   await tap('Continue draft');
   await tap('Save');
   expect(screen.getByText('This trip has been deleted')).toBeVisible();
@@ -217,8 +216,7 @@ test('an unsaved note comes back in its box', async () => {
 
 test('an unsaved note outlives its trip, as the draft of a new one', async () => {
   await leaveNote();
-  await press(screen.getByTestId('trip-row'));
-  await deleteOpenTrip();
+  await restoreFile([]);
   await tap('Continue draft');
   expect([valueOf('Title'), valueOf('Notes')]).toEqual(['Rome', 'Half a thought']);
   await fill({ 'Start date': '2027-03-01' });

@@ -35,6 +35,7 @@ const TABLES = `
   DROP TABLE undated_drafts;
 
   ALTER TABLE ledger RENAME TO backup_counters;
+  ALTER TABLE backup_counters ADD backed_up_sequence INTEGER;
   ALTER TABLE backup_counters ADD restored_revision INTEGER;
   ALTER TABLE backup_counters ADD characters_written INTEGER NOT NULL DEFAULT 0;
   CREATE TABLE written_files (

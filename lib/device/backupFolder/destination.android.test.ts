@@ -1,11 +1,10 @@
-import { backUp } from '@/lib/backup/backUp';
 import { parseBackup } from '@/lib/backup/parseBackup';
 import { destination } from '@/lib/device/backupFolder/destination.android';
 import { FolderUnavailable } from '@/lib/device/backupFolder/types';
 import { loadPreferences } from '@/lib/device/preferences';
 import { Directory, File } from '@/test/fakes/fileSystem';
 import { phone } from '@/test/phone';
-import { databaseWith, someTrips } from '@/test/trips';
+import { backUp, databaseWith, someTrips } from '@/test/trips';
 
 const namesOnDisk = () => [...phone.files.values()].map((file) => file.name);
 

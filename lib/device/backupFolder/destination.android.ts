@@ -1,7 +1,8 @@
 import { Directory } from 'expo-file-system';
 import { filesByName, pickedFolder } from '@/lib/device/backupFolder/pickedFolder';
 import type { BackupDestination } from '@/lib/device/backupFolder/types';
-import { readText, removeIfPresent, withScratchFile, writeParts } from '@/lib/device/files/scratch';
+import { readText } from '@/lib/device/files/readText';
+import { removeIfPresent, withScratchFile, writeParts } from '@/lib/device/files/scratch';
 import { setPreference, usePreferences } from '@/lib/device/preferences';
 import { readBackupName } from '@/lib/formats/backup/names';
 
@@ -21,6 +22,7 @@ async function removeUnfinished(installId: string | undefined): Promise<void> {
 export const destination: BackupDestination = {
   words: {
     about: 'Saves to a folder that you choose. Pick one that syncs if the copy should outlive this phone.',
+    turnOn: 'Back up to a folder',
     saved: 'In your folder',
     privacy: 'With backup on, your trips go to the folder that you choose, and to whoever syncs it. Photos never do.',
     empty: 'This folder holds no backups. Choose the folder that you backed up to, or restore from a file.',

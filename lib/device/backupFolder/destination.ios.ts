@@ -1,5 +1,6 @@
 import { type BackupDestination, FolderUnavailable } from '@/lib/device/backupFolder/types';
-import { readText, withScratchFile, writeParts } from '@/lib/device/files/scratch';
+import { readText } from '@/lib/device/files/readText';
+import { withScratchFile, writeParts } from '@/lib/device/files/scratch';
 import { ICloudFolder } from '@/modules/icloud-folder';
 
 async function requireICloud(): Promise<void> {
@@ -9,6 +10,7 @@ async function requireICloud(): Promise<void> {
 export const destination: BackupDestination = {
   words: {
     about: 'Saves to your own iCloud Drive, which must be on for this app.',
+    turnOn: 'Back up to iCloud',
     saved: 'In iCloud',
     privacy: 'With backup on, your trips go to your own iCloud Drive, at Apple. Photos never do.',
     empty: 'No backups have shown up yet. On a new phone iCloud can take a few minutes to list them.',

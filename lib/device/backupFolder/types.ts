@@ -15,7 +15,14 @@ export type BackupFolder = {
 
 /** Where this platform keeps backups, and how the screens speak of it. */
 export type BackupDestination = BackupFolder & {
-  words: { about: string; saved: string; privacy: string; empty: string };
+  words: {
+    about: string;
+    saved: string;
+    privacy: string;
+    empty: string;
+    /** The button that turns backup on, where that takes a copy off the device. */
+    turnOn?: string;
+  };
   /** Lets the user pick the folder, where that is theirs to do. False if they cancel. */
   choose?(): Promise<boolean>;
   /** Asks the system for time to finish after the app leaves the foreground. */

@@ -1,7 +1,8 @@
 import { File } from 'expo-file-system';
 import type { BackupFolder } from '@/lib/device/backupFolder/types';
 import { privateDirectory } from '@/lib/device/files/privateDirectory';
-import { readText, removeIfPresent, withScratchFile, writeParts } from '@/lib/device/files/scratch';
+import { readText } from '@/lib/device/files/readText';
+import { removeIfPresent, withScratchFile, writeParts } from '@/lib/device/files/scratch';
 
 /** A folder that never leaves the device. */
 export function deviceFolder(folder: string): BackupFolder {

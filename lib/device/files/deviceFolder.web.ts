@@ -1,7 +1,13 @@
 import type { BackupFolder } from '@/lib/device/backupFolder/types';
-import { readText } from '@/lib/device/files/scratch.web';
+import { readText } from '@/lib/device/files/readText';
 
 type Folder = FileSystemDirectoryHandle & { values(): AsyncIterable<FileSystemFileHandle> };
+
+/** The browser puts a file's contents in place all at once on closing it, so an unfinished file is empty. */
+async function isFinished(entry: FileSystemFileHandle): Promise<boolean> {
+  const file = await entry.getFile().catch((error) => (error.name === 'NotFoundError' ? null : Promise.reject(error)));
+  return Boolean(file?.size);
+}
 
 /** A folder in the origin's private file system. */
 export function deviceFolder(folder: string): BackupFolder {
@@ -10,16 +16,23 @@ export function deviceFolder(folder: string): BackupFolder {
   return {
     async list() {
       const names: string[] = [];
-      // The browser puts a file's contents in place all at once on closing it, so an unfinished file is empty.
       for await (const entry of (await open()).values()) {
-        if (entry.name.endsWith('.json') && (await entry.getFile()).size > 0) names.push(entry.name);
+        if (/\.json$/i.test(entry.name) && (await isFinished(entry))) names.push(entry.name);
       }
       return names.map((name) => ({ name, upload: 'done' }));
     },
     async write(name, parts) {
-      const stream = await (await (await open()).getFileHandle(name, { create: true })).createWritable();
-      for (const part of parts) await stream.write(part);
-      await stream.close();
+      const directory = await open();
+      const file = await directory.getFileHandle(name, { create: true });
+      try {
+        await new Blob(parts).stream().pipeTo(await file.createWritable());
+      } finally {
+        for await (const entry of directory.values()) {
+          // A write that hangs holds its file, which the next write then clears.
+          if (entry.name.endsWith('.json') && !(await isFinished(entry)))
+            await directory.removeEntry(entry.name).catch(() => undefined);
+        }
+      }
     },
     read: async (name) => readText(await (await (await open()).getFileHandle(name)).getFile()),
     async prune(names) {

@@ -1,6 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { getInfoAsync } from 'expo-file-system/legacy';
-import { refuseOversize } from '@/lib/formats/backup/sizeLimit';
 
 /** Ours, and those where the two system pickers leave copies. No system backup includes the cache. */
 const CACHE_FOLDERS = ['scratch', 'ImagePicker', 'DocumentPicker'];
@@ -42,11 +41,6 @@ export async function writeParts(file: File, parts: string[]): Promise<void> {
     file.write(part, { append: true });
     await getInfoAsync(file.uri);
   }
-}
-
-export function readText(file: File): Promise<string> {
-  refuseOversize(file.size);
-  return file.text();
 }
 
 export function sweepCache(folders: string[] = CACHE_FOLDERS): void {

@@ -1,7 +1,8 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { readText, removeIfPresent, scratchFile, writeParts } from '@/lib/device/files/scratch';
+import { readText } from '@/lib/device/files/readText';
+import { removeIfPresent, scratchFile, writeParts } from '@/lib/device/files/scratch';
 
 /** The receiving app may read the file after the sheet closes, so it stays in the cache until the next launch. */
 export async function shareFile(name: string, parts: string[]): Promise<void> {

@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { readText } from '@/lib/device/files/scratch.web';
+import { readText } from '@/lib/device/files/readText';
 
 const DOWNLOAD_GRACE_MS = 60_000;
 

@@ -1,5 +1,5 @@
 import { Asset, type AssetMetadata } from 'expo-media-library';
-import { listBy, phoneAccess, whenReadable } from '@/lib/device/photos/phoneAccess';
+import { detailsAt, listBy, phoneAccess, whenReadable } from '@/lib/device/photos/phoneAccess';
 import type { PhotoLibrary } from '@/lib/device/photos/types';
 
 /**
@@ -12,6 +12,7 @@ function identify({ id, creationTime, filename }: Pick<AssetMetadata, 'id' | 'cr
 
 export const photoLibrary: PhotoLibrary = {
   ...phoneAccess,
+  describe: (assetId) => photoLibrary.resolve(assetId).then(detailsAt),
   resolve: (assetId) =>
     whenReadable(async () => {
       const [id] = assetId.split('#');

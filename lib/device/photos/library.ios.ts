@@ -2,7 +2,7 @@ import { File } from 'expo-file-system';
 import { launchImageLibraryAsync, UIImagePickerPreferredAssetRepresentationMode } from 'expo-image-picker';
 import { Asset } from 'expo-media-library';
 import { removeIfPresent, sweepCache } from '@/lib/device/files/scratch';
-import { listBy, phoneAccess, whenReadable } from '@/lib/device/photos/phoneAccess';
+import { detailsAt, listBy, phoneAccess, whenReadable } from '@/lib/device/photos/phoneAccess';
 import type { PhotoLibrary } from '@/lib/device/photos/types';
 
 /** The picker gives bare identifiers, and both expo-media-library and expo-image want this before them. */
@@ -10,6 +10,7 @@ const PREFIX = 'ph://';
 
 export const photoLibrary: PhotoLibrary = {
   ...phoneAccess,
+  describe: (assetId) => photoLibrary.resolve(assetId).then(detailsAt),
   resolve: (assetId) =>
     whenReadable(async () => {
       const uri = PREFIX + assetId;

@@ -1,5 +1,6 @@
 import {
   addListener,
+  Asset,
   AssetField,
   type AssetMetadata,
   getPermissionsAsync,
@@ -9,7 +10,13 @@ import {
   Query,
   requestPermissionsAsync,
 } from 'expo-media-library';
-import { canReadPhotos, type ListPhotos, type PhotoAccess, type PhotoLibrary } from '@/lib/device/photos/types';
+import {
+  canReadPhotos,
+  type ListPhotos,
+  type PhotoAccess,
+  type PhotoDetails,
+  type PhotoLibrary,
+} from '@/lib/device/photos/types';
 
 function accessOf({ granted, accessPrivileges, status }: PermissionResponse): PhotoAccess {
   if (accessPrivileges === 'limited') return 'limited';
@@ -55,4 +62,11 @@ export function listBy(identify: (photo: AssetMetadata) => string): ListPhotos {
       height: photo.height || undefined,
     }));
   };
+}
+
+export async function detailsAt(uri: string | null): Promise<PhotoDetails | null> {
+  if (!uri) return null;
+  const asset = new Asset(uri);
+  const [takenAt, shape] = await Promise.all([asset.getCreationTime(), asset.getShape()]);
+  return { takenAt: takenAt ?? undefined, width: shape?.width, height: shape?.height };
 }

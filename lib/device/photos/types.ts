@@ -14,6 +14,8 @@ export type PhotoLibrary = {
   shareMore(): Promise<void>;
   /** A URI to show, or null when the photo is gone or not shared. It downloads nothing and prompts for nothing. */
   resolve(assetId: string): Promise<string | null>;
+  /** A photo's time and size, where the library can be searched by them. Null when `resolve` gives null. */
+  describe?(assetId: string): Promise<PhotoDetails | null>;
   /** Calls back when photos or access to them change. Returns how to stop. */
   watch(onChange: () => void): () => void;
   /** The system's picker, where it gives identifiers. `skipped` counts picks that came without one. */

@@ -1,6 +1,7 @@
 import { getNetworkStateAsync } from 'expo-network';
 import { WAITS } from '@/constants/limits';
 import type { Geocoder } from '@/lib/device/places/types';
+import { withTimeLimit } from '@/lib/device/timeLimit';
 import type { PlaceResult } from '@/lib/rules/places/describe';
 import { createQueue } from '@/lib/rules/queue';
 
@@ -8,13 +9,6 @@ export type SearchState =
   { kind: 'idle' | 'searching' | 'unavailable' | 'needsPermission' } | { kind: 'found'; results: PlaceResult[] };
 
 const SHORTEST = 2;
-
-function withTimeLimit<T>(work: Promise<T>): Promise<T> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(new Error('The search took too long')), WAITS.addressTimeout);
-    work.then(resolve, reject).finally(() => clearTimeout(timer));
-  });
-}
 
 /**
  * Paces a geocoder, which cannot be cancelled and throttles heavy use: it waits for a pause in typing, sends one
@@ -29,7 +23,8 @@ export function createPlaceSearch(geocoder: Geocoder, report: (state: SearchStat
   async function lookUp(query: string): Promise<SearchState> {
     if ((await getNetworkStateAsync()).isConnected === false) return { kind: 'unavailable' };
     if (geocoder.permission && !(await geocoder.permission.granted())) return { kind: 'needsPermission' };
-    const results = answers.get(query) ?? (await withTimeLimit(geocoder.search(query)));
+    const results =
+      answers.get(query) ?? (await withTimeLimit(geocoder.search(query), WAITS.addressTimeout, 'The search'));
     answers.set(query, results);
     return { kind: 'found', results };
   }

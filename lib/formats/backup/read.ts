@@ -1,6 +1,5 @@
 import { SCHEMA_VERSION } from '@/lib/formats/backup/write';
 import { repairDates } from '@/lib/formats/version1';
-import { reasonOf } from '@/lib/rules/text/reason';
 import { BLANK_FIELDS } from '@/lib/rules/trips/blank';
 import { momentRules, type WholeTrip, wholeTripRules } from '@/lib/rules/trips/schema';
 
@@ -9,20 +8,29 @@ export type Envelope = { version: number; exportedAt: string; trips: unknown[] }
 const isRecord = (value: unknown): value is Record<string, unknown> =>
   typeof value === 'object' && value !== null && !Array.isArray(value);
 
+/** The file is something else altogether, as opposed to a backup with a fault. */
+export class NotABackup extends Error {
+  message = 'This is not a journal backup';
+}
+
 /** Opens a file of any version, and leaves its trips unchecked. `now` stands in for a missing time of export. */
 export function readEnvelope(text: string, now: string): Envelope {
   let file: unknown;
   try {
     file = JSON.parse(text.replace(/^\uFEFF/, ''));
-  } catch (error) {
-    throw new Error(`This file is damaged or cut short: it is not valid JSON (${reasonOf(error)})`);
+  } catch {
+    if (!text.trim()) throw new Error('This file is empty');
+    throw /^\s*\{/.test(text) && /"(schemaVersion|trips)"/.test(text)
+      ? new Error('This backup is damaged or cut short')
+      : new NotABackup();
   }
-  if (!isRecord(file) || !Number.isInteger(file.schemaVersion) || Number(file.schemaVersion) < 1) {
-    throw new Error('This is not a journal backup: it has no valid schemaVersion');
-  }
+  if (!isRecord(file) || !Number.isInteger(file.schemaVersion) || Number(file.schemaVersion) < 1)
+    throw new NotABackup();
+  // Other apps' files have a schemaVersion too.
+  const isOurs = 'trips' in file || Object.keys(file).every((key) => key === 'schemaVersion' || key === 'exportedAt');
   const version = Number(file.schemaVersion);
-  if (version > SCHEMA_VERSION) throw new Error('Update the app to restore this backup');
-  if (!Array.isArray(file.trips)) throw new Error('This is not a journal backup: it has no list of trips');
+  if (isOurs && version > SCHEMA_VERSION) throw new Error('Update the app to restore this backup');
+  if (!Array.isArray(file.trips)) throw new NotABackup();
   return { version, exportedAt: momentRules.safeParse(file.exportedAt).data ?? now, trips: file.trips };
 }
 

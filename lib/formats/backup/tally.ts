@@ -1,15 +1,26 @@
-import { refuseOversize } from '@/lib/formats/backup/sizeLimit';
+import { buf } from 'crc-32';
+import { LIMITS } from '@/constants/limits';
 import { BETWEEN_TRIPS, FILE_TAIL, fileHead } from '@/lib/formats/backup/write';
 
 const encoder = new TextEncoder();
 
 /** Adds up a backup file line by line, and refuses one that grows too large to be restored. */
 export class Tally {
-  bytes = fileHead('2000-01-01T00:00:00.000Z').length + FILE_TAIL.length;
+  private checksums = 0;
+
+  constructor(public bytes = fileHead('2000-01-01T00:00:00.000Z').length + FILE_TAIL.length) {}
 
   add(line: string): string {
-    this.bytes += encoder.encode(line).length + BETWEEN_TRIPS.length;
-    refuseOversize(this.bytes);
+    const encoded = encoder.encode(line);
+    this.bytes += encoded.length + BETWEEN_TRIPS.length;
+    if (this.bytes > LIMITS.backupBytes)
+      throw new Error('A backup can be at most 64 MiB, and this journal would be larger');
+    this.checksums += buf(encoded);
     return line;
+  }
+
+  /** The same for the same trips, in whatever order. */
+  get fingerprint(): string {
+    return `${this.bytes} ${this.checksums}`;
   }
 }

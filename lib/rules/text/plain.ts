@@ -30,3 +30,8 @@ export function overLimit(text: string, limit: number): string | undefined {
 export function countNearLimit(text: string, limit: number): string | undefined {
   return text.length > limit * 0.8 ? `${countCharacters(text)} / ${limit}` : undefined;
 }
+
+/** "Rome, Oslo, Lima and 4 more". */
+export function someOf(names: string[], most = 3): string {
+  return names.slice(0, most).join(', ') + (names.length > most ? ` and ${names.length - most} more` : '');
+}

@@ -1,0 +1,104 @@
+import { appendFileSync, cpSync } from 'node:fs';
+import { makeServiceWorker } from '../scripts/makeServiceWorker.mjs';
+import { serve } from '../scripts/serve.mjs';
+import { expect, test } from './fixtures.mjs';
+import { Journal } from './journal.mjs';
+
+/** Zeroes the database's header, or the page that holds some text, from a page on which the app does not run. */
+async function damage(app, text) {
+  await app.page.goto(`${app.url}/metadata.json`);
+  const zero = async (text) => {
+    // expo-sqlite puts a page of its own, with the file's name, before SQLite's first.
+    const PAGE = 4096;
+    for await (const handle of (
+      await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite')
+    ).values()) {
+      const content = new TextDecoder('latin1').decode(await (await handle.getFile()).arrayBuffer());
+      if (!content.startsWith('SQLite format', PAGE)) continue;
+      const stream = await handle.createWritable({ keepExistingData: true });
+      await stream.write({
+        type: 'write',
+        position: text ? content.indexOf(text) & -PAGE : PAGE,
+        data: new Uint8Array(text ? PAGE : 100),
+      });
+      await stream.close();
+    }
+  };
+  await expect(() => app.page.evaluate(zero, text)).toPass();
+  await app.page.goto(app.url);
+}
+
+const TRIPS = ['Lima', 'Oslo', 'Rome'].map((title) => ({
+  title,
+  startDate: '2020-05-01',
+  notes: `${title} NOTES `.repeat(300),
+}));
+
+for (const [what, text, recovered, answer] of [
+  ['header', null, '0 trips', 'Replace'],
+  ['page', 'Oslo NOTES', '2 trips', 'Add missing trips'],
+]) {
+  test(`a journal with a zeroed ${what} is recovered, and made whole from a backup`, async ({ app }) => {
+    await app.load(TRIPS);
+    await app.openTab('Settings');
+    await app.tap('Backup', 'switch');
+    await app.tap('Back up now');
+    await app.text('Backed up 3 trips').waitFor();
+    await damage(app, text);
+    if (text) await app.openTrip('Oslo');
+    await app.tap('Recover journal');
+    await expect(app.page.getByText(`Recovered ${recovered}.`)).toBeVisible();
+    await app.id('backup-row').last().click();
+    await app.tap(answer);
+    await expect(app.id('trip-row').filter({ visible: true })).toHaveCount(3);
+    await app.page.reload();
+    await app.openTrip('Oslo');
+    await expect(app.id('notes')).toContainText('Oslo NOTES');
+  });
+}
+
+test('after one visit the app opens with no server, and a new build takes over at the next load', async ({
+  page,
+}, testInfo) => {
+  const folder = testInfo.outputPath('site');
+  cpSync('dist', folder, { recursive: true });
+  const { server, url } = await serve(folder, 0);
+  const app = await new Journal(page, url).start();
+  await page.evaluate(() => navigator.serviceWorker.ready);
+  await app.tap('Add trip');
+  await app.fill({ Title: 'Mid-edit' });
+
+  appendFileSync(`${folder}/index.html`, '<template id="next-build"></template>');
+  await makeServiceWorker(folder);
+  await page.evaluate(async () => {
+    const changed = new Promise((resolve) => (navigator.serviceWorker.oncontrollerchange = resolve));
+    await (await navigator.serviceWorker.ready).update();
+    await changed;
+  });
+  await expect(page.locator('#next-build')).toHaveCount(0);
+  await app.save();
+  const detail = page.url();
+  await page.reload();
+  await expect(page.locator('#next-build')).toHaveCount(1);
+
+  server.close();
+  server.closeAllConnections();
+  for (const [address, heading] of [
+    [detail, 'Mid-edit'],
+    [`${url}/calendar`, 'Calendar'],
+    [url, 'Trips'],
+    [`${url}/settings`, 'Settings'],
+  ]) {
+    await page.goto(address);
+    await expect(app.button(heading, 'heading')).toBeVisible();
+  }
+  await expect(page.locator('#next-build')).toHaveCount(1);
+  await expect(page.getByText('This browser has refused lasting storage')).toBeVisible();
+});
+
+test('the browser finds nothing against installing the app', async ({ app }) => {
+  const session = await app.page.context().newCDPSession(app.page);
+  const { errors, data } = await session.send('Page.getAppManifest');
+  expect([errors, JSON.parse(data).display]).toEqual([[], 'standalone']);
+  expect((await session.send('Page.getInstallabilityErrors')).installabilityErrors).toEqual([]);
+});

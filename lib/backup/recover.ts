@@ -1,0 +1,71 @@
+import { backUpSoon, inTurn } from '@/lib/backup/service';
+import { recordChange } from '@/lib/db/backupCounters';
+import { connect, deleteJournalFile } from '@/lib/db/connect';
+import { unlessDamaged } from '@/lib/db/damage';
+import { createDatabase } from '@/lib/db/database';
+import { insertDeleted, listDeleted, readDeleted } from '@/lib/db/deletedRows';
+import { readDraftRows, writeDraftRow } from '@/lib/db/draftRows';
+import { markSeen, readSeen } from '@/lib/db/photoRows';
+import { type ReadablePage, readAsCurrent, readReadablePage } from '@/lib/db/salvage';
+import type { Sql } from '@/lib/db/sql';
+import { eraseAllTrips, insertTrips } from '@/lib/db/tripRows';
+import { readJournalNumber, storeJournalNumber } from '@/lib/device/journalFile';
+import { setPreference, usePreferences } from '@/lib/device/preferences';
+import { repairDates } from '@/lib/formats/version1';
+import { journalDatabase, openJournal } from '@/lib/journal/store';
+import { type WholeTrip, wholeTripRules } from '@/lib/rules/trips/schema';
+
+/** `partial` counts those of the `trips` that lost their place, their photo links or some days. */
+export type Recovered = { trips: number; partial: number };
+
+const soundOnes = (trips: WholeTrip[]): WholeTrip[] =>
+  trips.flatMap((trip) => wholeTripRules.safeParse(repairDates(trip)).data ?? []);
+
+async function carryOver(from: Sql, to: Sql): Promise<Recovered> {
+  await readAsCurrent(from);
+  // An earlier attempt may have been cut off after it had filled this file.
+  await eraseAllTrips(to);
+  const recovered = { trips: 0, partial: 0 };
+  for (let after: number | null = 0; after !== null;) {
+    const page: ReadablePage = await readReadablePage(from, after, 100);
+    const partial = soundOnes(page.partial);
+    recovered.trips += (await insertTrips(to, [...soundOnes(page.trips), ...partial])).length;
+    recovered.partial += partial.length;
+    after = page.next;
+  }
+  for (const row of (await unlessDamaged(readDraftRows(from))) ?? []) await writeDraftRow(to, row);
+  for (const { id } of (await unlessDamaged(listDeleted(from))) ?? []) {
+    const deleted = await unlessDamaged(readDeleted(from, id));
+    if (deleted) await insertDeleted(to, deleted);
+  }
+  await markSeen(to, (await unlessDamaged(readSeen(from))) ?? []);
+  await recordChange(to);
+  return recovered;
+}
+
+/**
+ * Carries all that can be read into a new database, and leaves the damaged file as it is. The new one counts as
+ * another install, so its backups never push out those of the old.
+ */
+export function recoverJournal(): Promise<Recovered> {
+  return inTurn(async () => {
+    const [damaged, number] = [journalDatabase(), await readJournalNumber()];
+    const fresh = createDatabase(connect(number + 1));
+    const recovered = await damaged
+      .salvage((from) => fresh.write((to) => carryOver(from, to)))
+      .finally(() => fresh.salvage((sql) => sql.closeAsync()));
+    await storeJournalNumber(number + 1);
+    setPreference('damagedFiles', [...usePreferences.getState().damagedFiles, number]);
+    await damaged.salvage((sql) => sql.closeAsync()).finally(openJournal);
+    backUpSoon();
+    return recovered;
+  });
+}
+
+export async function deleteDamagedFiles(): Promise<void> {
+  const numbers = usePreferences.getState().damagedFiles;
+  for (const [index, number] of numbers.entries()) {
+    await deleteJournalFile(number);
+    setPreference('damagedFiles', numbers.slice(index + 1));
+  }
+}

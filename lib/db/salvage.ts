@@ -1,0 +1,63 @@
+// Reads what can still be read of a damaged database.
+import { unlessDamaged } from '@/lib/db/damage';
+import { readDays, readWrittenDates, SELECT_DAYS } from '@/lib/db/dayRows';
+import { selectJson, type Sql } from '@/lib/db/sql';
+import { OWN_FIELDS, PHOTOS, PLACE, readTripPage } from '@/lib/db/tripRows';
+import type { Trip, TripDay, WholeTrip } from '@/lib/rules/trips/schema';
+
+/** `partial` trips have lost their place, their photo links or some days. `next` is null after the last page. */
+export type ReadablePage = { trips: WholeTrip[]; partial: WholeTrip[]; next: number | null };
+
+const attempt = <T>(sql: Sql, query: string, ...params: (string | number)[]): Promise<T | null> =>
+  unlessDamaged(selectJson<T>(sql, query, ...params));
+
+/** A table and its index lie on different pages, so where one fails the other is tried. */
+async function readableDays(sql: Sql, id: string): Promise<{ days: TripDay[]; whole: boolean }> {
+  const all =
+    (await unlessDamaged(readDays(sql, id))) ??
+    (await attempt<TripDay[]>(sql, `${SELECT_DAYS} NOT INDEXED WHERE trip_id = ?`, id));
+  if (all) return { days: all, whole: true };
+  const days: TripDay[] = [];
+  for (const date of (await unlessDamaged(readWrittenDates(sql, id))) ?? [])
+    days.push(...((await unlessDamaged(readDays(sql, id, [date]))) ?? []));
+  return { days, whole: false };
+}
+
+async function readOneByOne(sql: Sql, after: number, size: number): Promise<ReadablePage> {
+  const end =
+    (await attempt<number>(sql, 'SELECT max(rowid) FROM trips')) ??
+    (await attempt<number>(sql, 'SELECT max(+rowid) FROM trips INDEXED BY sqlite_autoindex_trips_1')) ??
+    0;
+  const page: ReadablePage = { trips: [], partial: [], next: after + size < end ? after + size : null };
+  for (let position = after + 1; position <= Math.min(after + size, end || Infinity); position++) {
+    const part = (keys: string): Promise<Trip | null> =>
+      attempt(sql, `SELECT json_object(${keys}) FROM trips WHERE rowid = ?`, position);
+    const own = await part(OWN_FIELDS);
+    if (!own) continue;
+    const [place, photos, { days, whole }] = [await part(PLACE), await part(PHOTOS), await readableDays(sql, own.id)];
+    (place && photos && whole ? page.trips : page.partial).push({
+      ...own,
+      place: place?.place ?? null,
+      photos: photos?.photos ?? [],
+      days,
+    });
+  }
+  return page;
+}
+
+/** The trips after a position. Damage costs only the trips that it touches. */
+export async function readReadablePage(sql: Sql, after: number, size: number): Promise<ReadablePage> {
+  const page = await unlessDamaged(readTripPage(sql, after, size));
+  if (!page) return readOneByOne(sql, after, size);
+  return { trips: page.trips, partial: [], next: page.trips.length < size ? null : page.last };
+}
+
+/** Lets today's queries read a version 1 database that damage kept from being migrated. Its file is not written to. */
+export async function readAsCurrent(sql: Sql): Promise<void> {
+  if ((await attempt(sql, 'SELECT user_version FROM pragma_user_version')) !== 1) return;
+  await sql.execAsync(`
+    CREATE TEMP TABLE IF NOT EXISTS trip_days (trip_id, date, plan, diary);
+    CREATE TEMP VIEW IF NOT EXISTS drafts AS SELECT rowid, *, '' AS date FROM main.drafts;
+    CREATE TEMP VIEW IF NOT EXISTS photo_links AS
+      SELECT *, NULL AS taken_at, NULL AS width, NULL AS height FROM main.photo_links`);
+}

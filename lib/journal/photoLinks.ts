@@ -1,0 +1,65 @@
+import { markLink, markSeen, readSeen, updateLink } from '@/lib/db/photoRows';
+import { readTrip, writeTrip } from '@/lib/db/tripRows';
+import { recordFailure } from '@/lib/device/failures';
+import { photoLibrary } from '@/lib/device/photos/library';
+import { canReadPhotos } from '@/lib/device/photos/types';
+import { changeTrip } from '@/lib/journal/change';
+import { journalDatabase } from '@/lib/journal/store';
+import { type DescribedPhoto, onlyFit, secondOf } from '@/lib/rules/trips/relink';
+
+/** A scanner can give hundreds of pictures one time. Past this many, no fit is sure. */
+const MOST_IN_A_SECOND = 1000;
+
+const underWay = new Set<string>();
+
+/** Whether a link resolves depends on the device, so recording it is no change to the journal and starts no backup. */
+export function recordPhotoCheck(tripId: string, assetId: string, missing: boolean): Promise<void> {
+  return journalDatabase().read((sql) => markLink(sql, tripId, assetId, missing));
+}
+
+async function settleLinks(tripId: string): Promise<void> {
+  const { describe, list } = photoLibrary;
+  const access = await photoLibrary.access();
+  if (!describe || !list || !canReadPhotos(access)) return;
+  const [trip, seen] = await journalDatabase().read((sql) =>
+    Promise.all([readTrip(sql, tripId), readSeen(sql, tripId)]),
+  );
+  const links = trip?.photos ?? [];
+
+  // Under limited access a photo's twin may be out of sight.
+  const findAgain = async (link: DescribedPhoto): Promise<DescribedPhoto | undefined> => {
+    if (access !== 'all' || link.takenAt === undefined) return undefined;
+    const from = secondOf(link.takenAt);
+    const near = await list(0, MOST_IN_A_SECOND, { from: from - 1, to: from + 1000 });
+    return near.length < MOST_IN_A_SECOND ? onlyFit(link, links, near) : undefined;
+  };
+
+  const found = new Map<string, DescribedPhoto>();
+  for (const link of links.filter(({ assetId }) => !seen.includes(assetId))) {
+    const details = await describe(link.assetId);
+    const photo = details ? { assetId: link.assetId, ...details } : await findAgain(link);
+    if (photo) found.set(link.assetId, photo);
+  }
+  if (found.size === 0) return;
+  await changeTrip(tripId, async (sql) => {
+    for (const [was, photo] of found) await updateLink(sql, tripId, was, photo);
+    await markSeen(
+      sql,
+      [...found.values()].map((photo) => photo.assetId),
+    );
+    const settled = await readTrip(sql, tripId);
+    return { trip: settled, summary: settled && (await writeTrip(sql, settled)), upkeep: true };
+  });
+}
+
+/**
+ * Goes through a trip's links that have never resolved on this install. One that resolves gains its photo's time and
+ * size. One that does not is looked for by those. It asks for no access and reads no photo.
+ */
+export function findPhotos(tripId: string): void {
+  if (underWay.has(tripId)) return;
+  underWay.add(tripId);
+  settleLinks(tripId)
+    .catch(recordFailure('Photos could not be looked for'))
+    .finally(() => underWay.delete(tripId));
+}

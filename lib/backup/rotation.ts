@@ -36,6 +36,7 @@ function replacedByRestores(own: KnownFile[], restoreMarks: number[]): KnownFile
  * by five newer ones, and the newest uploaded file never goes.
  */
 export function filesToPrune(own: KnownFile[], restoreMarks: number[]): KnownFile[] {
+  if (own[0]?.origin === 'partial') return own.filter((file) => file.origin === 'partial').slice(1);
   const replaced = replacedByRestores(own, restoreMarks);
   const pinned = replaced.slice(0, LIMITS.backupsKept);
   const isSpare = (file: KnownFile): boolean => file.origin !== 'written' || replaced.includes(file);
@@ -53,5 +54,5 @@ export function filesToPrune(own: KnownFile[], restoreMarks: number[]): KnownFil
     pruned.push(...kept.splice(kept.indexOf(next), 1));
   }
   const newestWhole = own.find((file) => file.upload === 'done' && file.origin !== 'partial');
-  return pruned.filter((file) => file !== newestWhole && (own[0].origin !== 'partial' || file.origin === 'partial'));
+  return pruned.filter((file) => file !== newestWhole);
 }

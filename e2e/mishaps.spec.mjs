@@ -8,18 +8,19 @@ import { Journal } from './journal.mjs';
 async function damage(app, text) {
   await app.page.goto(`${app.url}/metadata.json`);
   const zero = async (text) => {
-    // expo-sqlite puts a page of its own, with the file's name, before SQLite's first.
-    const PAGE = 4096;
+    // expo-sqlite puts a header of its own before SQLite's.
+    const START = 4096;
     for await (const handle of (
       await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite')
     ).values()) {
       const content = new TextDecoder('latin1').decode(await (await handle.getFile()).arrayBuffer());
-      if (!content.startsWith('SQLite format', PAGE)) continue;
+      if (!content.startsWith('SQLite format', START)) continue;
+      const size = content.charCodeAt(START + 16) << 8;
       const stream = await handle.createWritable({ keepExistingData: true });
       await stream.write({
         type: 'write',
-        position: text ? content.indexOf(text) & -PAGE : PAGE,
-        data: new Uint8Array(text ? PAGE : 100),
+        position: text ? START + ((content.indexOf(text) - START) & -size) : START,
+        data: new Uint8Array(text ? size : 100),
       });
       await stream.close();
     }
@@ -31,7 +32,7 @@ async function damage(app, text) {
 const TRIPS = ['Lima', 'Oslo', 'Rome'].map((title) => ({
   title,
   startDate: '2020-05-01',
-  notes: `${title} NOTES `.repeat(300),
+  notes: `${title} NOTES `.repeat(600),
 }));
 
 for (const [what, text, recovered, answer] of [

@@ -1,9 +1,13 @@
-import type { SQLiteDatabase } from 'expo-sqlite';
+export type Cell = string | number | null;
 
-export type Sql = Pick<SQLiteDatabase, 'execAsync' | 'runAsync' | 'getFirstAsync' | 'closeAsync'>;
+export type Sql = {
+  execAsync(source: string): Promise<void>;
+  runAsync(source: string, params: Cell[]): Promise<unknown>;
+  getFirstAsync<T>(source: string, params?: Cell[]): Promise<T | null>;
+  closeAsync(): Promise<void>;
+};
+
 export type Work<T> = (sql: Sql) => Promise<T>;
-
-type Cell = string | number | null;
 
 export async function transaction<T>(sql: Sql, work: Work<T>): Promise<T> {
   await sql.execAsync('BEGIN IMMEDIATE');

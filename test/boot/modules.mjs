@@ -25,7 +25,7 @@ function sqlite(database) {
       return { firstRowValues: this.prepared.step() ? this.prepared.get() : [] };
     }
     getColumnNamesAsync = async () => this.prepared.getColumnNames();
-    finalizeAsync = async () => this.prepared.free();
+    resetAsync = async () => this.prepared.reset();
   }
   class NativeDatabase {
     initAsync = nothing;

@@ -46,7 +46,14 @@ export function connectTo(database, before = () => {}) {
 export async function openDatabaseAsync(name) {
   if (phone.database) phone.databases.set(phone.database.name ?? 'journal.db', phone.database);
   phone.database = Object.assign(phone.databases.get(name) ?? (await newDatabase()), { name });
-  return connectTo(phone.database, (source) => phone.onSql?.(source));
+  const { execAsync, closeAsync, getFirstAsync } = connectTo(phone.database, (source) => phone.onSql?.(source));
+  const prepareAsync = async (source) => ({
+    async executeAsync(params) {
+      const row = await getFirstAsync(source, params);
+      return { getFirstAsync: async () => row, resetAsync: async () => {} };
+    },
+  });
+  return { execAsync, closeAsync, prepareAsync };
 }
 
 export async function deleteDatabaseAsync(name) {

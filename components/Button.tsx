@@ -13,10 +13,11 @@ type Props = {
   kind?: ButtonKind;
   icon?: LucideIcon;
   disabled?: boolean;
+  steady?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
-export function Button({ label, onPress, kind = 'plain', icon: Icon, disabled, style }: Props) {
+export function Button({ label, kind = 'plain', icon: Icon, style, ...tappable }: Props) {
   const palette = usePalette();
   const [backgroundColor, borderColor, ink] = {
     primary: [palette.accent, palette.accent, palette.onAccent],
@@ -26,7 +27,7 @@ export function Button({ label, onPress, kind = 'plain', icon: Icon, disabled, s
     link: [color.clear, color.clear, palette.strong],
   }[kind];
   return (
-    <Tappable onPress={onPress} disabled={disabled} style={[styles.button, { backgroundColor, borderColor }, style]}>
+    <Tappable {...tappable} style={[styles.button, { backgroundColor, borderColor }, style]}>
       {Icon && <Icon size={18} color={ink} />}
       <Text style={[type.button, styles.label, { color: ink }]}>{label}</Text>
     </Tappable>

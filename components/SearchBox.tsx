@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { Search, X } from '@/components/icons';
 import { RoundButton } from '@/components/RoundButton';
@@ -5,9 +6,16 @@ import { LIMITS } from '@/constants/limits';
 import { color, corner, size, space } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
 
-type Props = { label: string; value: string; onChange: (text: string) => void; autoFocus?: boolean };
+type Props = {
+  label: string;
+  value: string;
+  onChange: (text: string) => void;
+  autoFocus?: boolean;
+  /** A button at the end of the field. */
+  children?: ReactNode;
+};
 
-export function SearchBox({ label, value, onChange, autoFocus }: Props) {
+export function SearchBox({ label, value, onChange, autoFocus, children }: Props) {
   return (
     <View style={styles.box}>
       <TextInput
@@ -16,21 +24,20 @@ export function SearchBox({ label, value, onChange, autoFocus }: Props) {
         placeholderTextColor={color.muted}
         value={value}
         onChangeText={onChange}
-        maxLength={LIMITS.addressPart}
+        maxLength={LIMITS.query}
         autoFocus={autoFocus}
         autoCorrect={false}
         autoComplete="off"
         enterKeyHint="search"
-        style={[type.body, styles.input]}
+        style={[type.body, styles.input, Boolean(children) && styles.beforeTwo]}
       />
       <View style={styles.magnifier}>
         <Search size={18} color={color.muted} />
       </View>
-      {value !== '' && (
-        <View style={styles.clear}>
-          <RoundButton bare label="Clear search" icon={X} onPress={() => onChange('')} />
-        </View>
-      )}
+      <View style={styles.buttons}>
+        {value !== '' && <RoundButton bare label="Clear search" icon={X} onPress={() => onChange('')} />}
+        {children}
+      </View>
     </View>
   );
 }
@@ -48,5 +55,6 @@ const styles = StyleSheet.create({
     backgroundColor: color.well,
   },
   magnifier: { position: 'absolute', left: space.md, pointerEvents: 'none' },
-  clear: { position: 'absolute', right: 0 },
+  beforeTwo: { paddingRight: 2 * size.touch },
+  buttons: { position: 'absolute', right: 0, flexDirection: 'row' },
 });

@@ -19,6 +19,7 @@ export { default as ImageOff } from 'lucide-react-native/icons/image-off';
 export { default as Images } from 'lucide-react-native/icons/images';
 export { default as Info } from 'lucide-react-native/icons/info';
 export { default as ListIcon } from 'lucide-react-native/icons/list';
+export { default as ListFilter } from 'lucide-react-native/icons/list-filter';
 export { default as Luggage } from 'lucide-react-native/icons/luggage';
 export { default as MapIcon } from 'lucide-react-native/icons/map';
 export { default as MapPin } from 'lucide-react-native/icons/map-pin';

@@ -9,6 +9,7 @@ export const LIMITS = {
   companions: 20,
   companionName: 40,
   addressPart: 300,
+  query: 2000,
   photos: 200,
   assetId: 1024,
   stars: 5,

@@ -11,6 +11,8 @@ export const color = {
   danger: '#CF222E',
   dangerTint: '#FFF1F1',
   memory: '#D9D9E0',
+  land: '#FAF8F2',
+  sea: '#D8E5F0',
   glass: 'rgba(255, 255, 255, 0.72)',
   scrim: 'rgba(0, 0, 0, 0.6)',
   veil: 'rgba(0, 0, 0, 0.16)',

@@ -78,6 +78,12 @@ export async function tour(app, stop) {
   await app.tap('Dismiss');
   await app.text('Restored 7 trips').waitFor({ state: 'hidden' });
   await stop('trips');
+  await app.tap('Filter');
+  await app.tap('2026', 'radio');
+  await stop('filter');
+  await app.tap('Show trips');
+  await stop('totals');
+  await app.tap('Clear filters');
   await app.openTrip('Kyoto');
   await app.id('status-badge').waitFor();
   await stop('detail');
@@ -151,8 +157,10 @@ export async function tour(app, stop) {
   await stop('draft');
   await app.openTab('Calendar');
   await stop('calendar');
-  await app.tap('Previous month');
-  await app.tap('Previous month');
+  await app.tap('January 2027');
+  await app.tap('Previous year');
+  await stop('months');
+  await app.tap('November');
   await app.id('day-2026-11-07').click();
   await stop('calendar-day');
   await app.openTab('Map');

@@ -14,6 +14,7 @@ export async function makeServiceWorker(folder) {
     maximumFileSizeToCacheInBytes: 10e6,
     directoryIndex: null,
     runtimeCaching: [
+      { urlPattern: /towns\.json$/, handler: 'StaleWhileRevalidate' },
       {
         urlPattern: ({ request }) => request.mode === 'navigate',
         handler: 'NetworkOnly',

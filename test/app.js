@@ -136,9 +136,9 @@ export const textOf = (node) => (typeof node === 'string' ? node : node.children
 /** The Trips list from top to bottom: each heading, and each row's title. A virtualized list mounts in any order. */
 export function listed() {
   const top = (node) => node.props.style?.top ?? top(node.parent);
-  const isTitle = (node) => node.type === 'Text' && node.props.numberOfLines === 2;
+  const isTitle = (node) => node.type === 'Text' && node.props.testID === 'row-title';
   const headings = screen.queryAllByRole('heading', {
-    name: /^(Ongoing|Upcoming|Memories|Also mentioned in|\d{4} ·.*)$/,
+    name: /^(Ongoing|Upcoming|Memories|Also mentioned in|Mentioned in|\d{4} ·.*)$/,
   });
   const titles = screen.queryAllByTestId('trip-row').map((row) => row.findAll(isTitle)[0]);
   return [...headings, ...titles].sort((a, b) => top(a) - top(b)).map(textOf);

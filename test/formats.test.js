@@ -37,7 +37,7 @@ test('a version 1 database opens whole: trips, list, search, drafts and backup s
   });
 
   await fill({ 'Search trips': 'zoe umbrella' });
-  expect(listed()).toEqual(['Also mentioned in', trips[0].title]);
+  expect(listed()).toEqual(['Mentioned in', trips[0].title]);
   await tap('Clear search');
 
   expect(screen.getByText('Unsaved note')).toBeVisible();

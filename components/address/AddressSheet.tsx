@@ -50,7 +50,7 @@ export function AddressSheet({ first, onWork, onFinish }: Props) {
             {work.step === 'pin' && <Text style={type.caption}>Pick a place for the pin. What you typed stays.</Text>}
             <PlaceResults query={work.query} onChoose={(found) => onFinish(chosenPlace(work, found))} />
             <OwnPlaces work={work} onChoose={onFinish} />
-            <Text style={type.hint}>{geocoder.about}</Text>
+            <Text style={type.hint}>{`Coordinates or a maps link work offline too. ${geocoder.about}`}</Text>
           </>
         )}
       </FormScroll>

@@ -22,6 +22,7 @@ export function PlaceResults({ query, onChoose }: Props) {
       </Notice>
     );
   }
+  if (state.kind === 'refused') return <Notice message={state.reason} />;
   if (state.kind === 'searching') return <Text style={type.caption}>Searching…</Text>;
   if (state.kind !== 'found') return null;
   if (state.results.length === 0) return <Notice message="No places found" />;

@@ -1,21 +1,25 @@
-import { useMemo, useRef, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, Text, useWindowDimensions, View } from 'react-native';
+import { Button } from '@/components/Button';
+import { MonthSheet } from '@/components/calendar/MonthSheet';
 import { WeekRow } from '@/components/calendar/WeekRow';
 import { Chip } from '@/components/Chip';
-import { ChevronLeft, ChevronRight } from '@/components/icons';
+import { ChevronDown, ChevronLeft, ChevronRight, Plus } from '@/components/icons';
 import { pageContent, TabPage } from '@/components/Page';
 import { RoundButton } from '@/components/RoundButton';
 import { Card, Section } from '@/components/Section';
 import { openEditor } from '@/components/shell/navigate';
+import { showOverlay } from '@/components/shell/overlays';
 import { StatusBadge } from '@/components/StatusBadge';
+import { Tappable } from '@/components/Tappable';
 import { FewTrips } from '@/components/trips/FewTrips';
-import { size, space } from '@/constants/theme';
+import { color, size, space } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
 import { useTabBarSpace } from '@/hooks/useTabBarSpace';
 import { useTrips } from '@/hooks/useTrips';
 import { useClock } from '@/lib/device/clock';
 import { useJournal } from '@/lib/journal/store';
-import { type DayCell, firstOfMonth, layOutMonth } from '@/lib/rules/calendar/month';
+import { type DayCell, firstOfMonth, isShownMonth, layOutMonth } from '@/lib/rules/calendar/month';
 import { type Day, shiftMonths } from '@/lib/rules/dates/day';
 import { formatDay } from '@/lib/rules/dates/format';
 
@@ -24,8 +28,7 @@ export function CalendarScreen() {
   const trips = useTrips();
   const empty = useJournal((journal) => journal.loaded === 'all' && journal.trips.length === 0);
   const { overBar } = useTabBarSpace();
-  const { width, height } = useWindowDimensions();
-  const scroll = useRef<ScrollView>(null);
+  const { width } = useWindowDimensions();
   const [turnedTo, setTurnedTo] = useState<Day | null>(null);
   const [selected, setSelected] = useState<Day | null>(null);
   const month = turnedTo ?? firstOfMonth(today);
@@ -33,17 +36,18 @@ export function CalendarScreen() {
   const listed = weeks.flatMap((week) => week.cells).find((cell) => cell.day === selected && cell.trips.length > 0);
 
   const turn = (to: Day | null): void => {
+    if (to && !isShownMonth(to)) return;
     setTurnedTo(to);
     setSelected(null);
   };
   const tap = ({ day, trips: here }: DayCell): void =>
-    here.length > 0 ? setSelected(day) : openEditor({ start: day });
+    here.length > 0 ? setSelected(day === selected ? null : day) : openEditor({ start: day });
   // On a narrow phone the card takes the gutter, so that a day stays a thumb wide.
   const spill = width - 2 * (space.lg + space.xs + 1) < 7 * size.touch && styles.spill;
 
   return (
     <TabPage title="Calendar" actions={<Chip steady label="Today" onPress={() => turn(null)} />}>
-      <ScrollView ref={scroll} contentContainerStyle={[pageContent, styles.content, { paddingBottom: overBar }]}>
+      <ScrollView contentContainerStyle={[pageContent, styles.content, { paddingBottom: overBar }]}>
         <View style={styles.selector}>
           <RoundButton
             bare
@@ -52,9 +56,16 @@ export function CalendarScreen() {
             icon={ChevronLeft}
             onPress={() => turn(shiftMonths(month, -1))}
           />
-          <Text role="heading" accessibilityLiveRegion="polite" style={[type.section, styles.centred]}>
-            {formatDay(month, locale, 'monthAndYear')}
-          </Text>
+          <Tappable
+            accessibilityHint="Goes to another month or year"
+            onPress={() => showOverlay((close) => <MonthSheet month={month} onChoose={turn} onClose={close} />)}
+            style={styles.title}
+          >
+            <Text role="heading" accessibilityLiveRegion="polite" style={[type.section, styles.month]}>
+              {formatDay(month, locale, 'monthAndYear')}
+            </Text>
+            <ChevronDown size={18} color={color.muted} />
+          </Tappable>
           <RoundButton bare steady label="Next month" icon={ChevronRight} onPress={() => turn(shiftMonths(month, 1))} />
         </View>
         <Card flush style={[styles.grid, spill]}>
@@ -70,16 +81,15 @@ export function CalendarScreen() {
           ))}
         </Card>
         {listed ? (
-          <View
-            key={listed.day}
-            onLayout={({ nativeEvent }) =>
-              scroll.current?.scrollTo({ y: Math.max(0, nativeEvent.layout.y - height * 0.4) })
-            }
-          >
-            <Section flush title={formatDay(listed.day, locale, 'full')}>
-              <FewTrips trips={listed.trips} testID="calendar-trip" planOn={listed.day} />
-            </Section>
-          </View>
+          <Section key={listed.day} flush title={formatDay(listed.day, locale, 'full')}>
+            <FewTrips trips={listed.trips} testID="calendar-trip" planOn={listed.day} />
+            <Button
+              kind="link"
+              icon={Plus}
+              label="Plan a trip from this day"
+              onPress={() => openEditor({ start: listed.day })}
+            />
+          </Section>
         ) : (
           <View style={styles.legend}>
             {!empty &&
@@ -99,6 +109,15 @@ export function CalendarScreen() {
 const styles = StyleSheet.create({
   content: { gap: space.md, paddingTop: 0 },
   selector: { flexDirection: 'row', alignItems: 'center' },
+  title: {
+    flex: 1,
+    minHeight: size.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+  },
+  month: { flexShrink: 1, textAlign: 'center' },
   centred: { flex: 1, textAlign: 'center' },
   grid: { paddingHorizontal: space.xs },
   spill: { marginHorizontal: -space.md, paddingHorizontal: 1 },

@@ -1,6 +1,4 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Button } from '@/components/Button';
 import { DaysView } from '@/components/days/DaysView';
 import { MoreMenu, type TripAction } from '@/components/detail/MoreMenu';
 import { Overview } from '@/components/detail/Overview';
@@ -15,7 +13,6 @@ import { showOverlay } from '@/components/shell/overlays';
 import { offerUndo } from '@/components/shell/undoOffers';
 import { ViewSwitch } from '@/components/ViewSwitch';
 import { LIMITS } from '@/constants/limits';
-import { space } from '@/constants/theme';
 import { useTrip } from '@/hooks/useTrip';
 import { useClock } from '@/lib/device/clock';
 import { deleteTrip } from '@/lib/journal/recentlyDeleted';
@@ -34,6 +31,7 @@ async function confirmDelete({ id, title }: Trip): Promise<void> {
 
 function TripPage({ trip, day }: { trip: Trip; day?: Day }) {
   const [view, setView] = useState(VIEWS[day ? 1 : 0]);
+  const [scrolled, setScrolled] = useState(false);
   const ongoing = useClock(({ today }) => covers(trip, today));
   const actions: TripAction[] = [
     { label: 'Plan again', icon: CopyPlus, run: () => openEditor({ again: trip.id }) },
@@ -46,7 +44,7 @@ function TripPage({ trip, day }: { trip: Trip; day?: Day }) {
   ];
   return (
     <InnerPage
-      title={ongoing || view === 'Days' ? trip.title : 'Trip'}
+      title={ongoing || scrolled || view === 'Days' ? trip.title : 'Trip'}
       echo={view === 'Overview'}
       actions={
         <>
@@ -59,24 +57,18 @@ function TripPage({ trip, day }: { trip: Trip; day?: Day }) {
         </>
       }
     >
-      <ViewSwitch views={VIEWS} shown={view} onShow={setView} />
+      <ViewSwitch
+        views={VIEWS}
+        shown={view}
+        onShow={(next) => {
+          setView(next);
+          setScrolled(false);
+        }}
+      />
       {view === 'Days' ? (
         <DaysView key={trip.startDate} trip={trip} day={day} />
       ) : (
-        <Overview trip={trip}>
-          <View style={styles.actions}>
-            {actions.map(({ label, icon, danger, run }) => (
-              <Button
-                key={label}
-                kind={danger ? 'danger' : 'plain'}
-                icon={icon}
-                label={label}
-                onPress={run}
-                style={styles.action}
-              />
-            ))}
-          </View>
-        </Overview>
+        <Overview trip={trip} onScrolled={setScrolled} />
       )}
     </InnerPage>
   );
@@ -89,8 +81,3 @@ export function DetailScreen({ id, day = '' }: DetailRequest) {
   if (trip) return <TripPage key={id} trip={trip} day={isDay(day) ? day : undefined} />;
   return trip === null || error ? <TripNotHere reason={error} /> : null;
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  action: { flexGrow: 1, flexShrink: 1 },
-});

@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { ScrollView, Text } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/Button';
@@ -20,14 +19,20 @@ import { checklistProgress } from '@/lib/rules/notes/boxes';
 import type { Trip } from '@/lib/rules/trips/schema';
 import { covers } from '@/lib/rules/trips/status';
 
+const TITLE_END = 64;
+
 /** All that belongs to the whole trip. */
-export function Overview({ trip, children }: { trip: Trip; children: ReactNode }) {
+export function Overview({ trip, onScrolled }: { trip: Trip; onScrolled: (pastTitle: boolean) => void }) {
   const { bottom } = useSafeAreaInsets();
   const today = useClock((clock) => clock.today);
   const notes = { tripId: trip.id, kind: 'note' } as const;
   const { done, total } = checklistProgress(trip.notes);
   return (
-    <ScrollView contentContainerStyle={[pageContent, { paddingBottom: bottom + space.xl }]}>
+    <ScrollView
+      scrollEventThrottle={50}
+      onScroll={({ nativeEvent }) => onScrolled(nativeEvent.contentOffset.y > TITLE_END)}
+      contentContainerStyle={[pageContent, { paddingBottom: bottom + space.xl }]}
+    >
       {(covers(trip, today) || covers(trip, shiftDays(today, -1))) && <TodayCard trip={trip} />}
       <DraftOffers tripId={trip.id} />
       <TripFacts trip={trip} />
@@ -44,7 +49,6 @@ export function Overview({ trip, children }: { trip: Trip; children: ReactNode }
         {trip.notes.trim() !== '' && <WrittenText {...notes} text={trip.notes} />}
         <Button kind="tinted" icon={NotebookPen} label="Add note" onPress={() => openWriter(notes)} />
       </Section>
-      {children}
     </ScrollView>
   );
 }

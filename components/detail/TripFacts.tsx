@@ -1,28 +1,57 @@
+import { useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
+import { Chip, ChipRow } from '@/components/Chip';
 import { FactRow } from '@/components/detail/FactRow';
-import { CalendarDays, Star, Users, Wallet } from '@/components/icons';
+import { Star, Users, Wallet } from '@/components/icons';
+import { LinkedImage } from '@/components/photos/LinkedImage';
 import { Section } from '@/components/Section';
 import { notifyFailure } from '@/components/shell/notify';
 import { StarPicker } from '@/components/StarPicker';
 import { StatusBadge } from '@/components/StatusBadge';
-import { space } from '@/constants/theme';
+import { color, corner, space } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
+import { useCover } from '@/hooks/useCover';
 import { useClock } from '@/lib/device/clock';
 import { rateTrip } from '@/lib/journal/actions';
-import { formatDay } from '@/lib/rules/dates/format';
+import { formatSpan } from '@/lib/rules/dates/format';
 import { formatAmount } from '@/lib/rules/money/amount';
-import { counted } from '@/lib/rules/text/plain';
 import type { Trip } from '@/lib/rules/trips/schema';
-import { nightsOf, standingOn, statusOn } from '@/lib/rules/trips/status';
+import { nightsInWords, nightsOf, standingOn, statusOn } from '@/lib/rules/trips/status';
 
-/** The top of Detail: the hero, and the card of dates, people and money. */
+function Cover({ trip: { id, photos } }: { trip: Trip }) {
+  const uri = useCover(id, photos[0].assetId, photos.length);
+  if (!uri) return null;
+  return (
+    <View aria-hidden style={styles.cover}>
+      <LinkedImage uri={uri} testID="trip-cover" />
+    </View>
+  );
+}
+
+/** An unrated memory shows no stars until they are asked for. */
+function Rating({ trip: { id, rating } }: { trip: Trip }) {
+  const [asked, setAsked] = useState(false);
+  const rate = (stars: number): void => {
+    rateTrip(id, stars).then(() => setAsked(false), notifyFailure('The rating was not saved'));
+  };
+  if (rating > 0 || asked) return <StarPicker rating={rating} onRate={rate} />;
+  return (
+    <ChipRow>
+      <Chip label="Rate" onPress={() => setAsked(true)} />
+    </ChipRow>
+  );
+}
+
+/** The top of Detail: the hero, and the card of people and money. */
 export function TripFacts({ trip }: { trip: Trip }) {
   const { today, locale } = useClock();
   const status = statusOn(today, trip);
   const { budget, currency, companions, rating } = trip;
+  const ratedAhead = status !== 'memory' && rating > 0;
   return (
     <>
       <View style={styles.hero}>
+        {trip.photos.length > 0 && <Cover trip={trip} />}
         <View style={styles.standing}>
           <StatusBadge status={status} testID="status-badge" />
           <Text style={type.caption}>{standingOn(today, trip)}</Text>
@@ -35,34 +64,35 @@ export function TripFacts({ trip }: { trip: Trip }) {
         >
           {trip.title}
         </Text>
-        <Text style={type.numeral}>{counted(nightsOf(trip), 'night')}</Text>
-        {status === 'memory' && (
-          <View style={styles.standing}>
-            <StarPicker
-              rating={rating}
-              onRate={(stars) => rateTrip(trip.id, stars).catch(notifyFailure('The rating was not saved'))}
-            />
-            {rating === 0 && <Text style={type.meta}>Not rated</Text>}
-          </View>
-        )}
+        <View style={styles.standing}>
+          <Text style={[type.body, styles.dates]}>{formatSpan(trip.startDate, trip.endDate, locale)}</Text>
+          <Text style={type.numeral}>{nightsInWords(nightsOf(trip))}</Text>
+        </View>
+        {status === 'memory' && <Rating trip={trip} />}
       </View>
-      <Section title="Details">
-        <FactRow icon={CalendarDays} label="Starts" value={formatDay(trip.startDate, locale, 'full')} />
-        <FactRow icon={CalendarDays} label="Ends" value={formatDay(trip.endDate, locale, 'full')} />
-        {companions.length > 0 && <FactRow icon={Users} label="With" value={companions.join(', ')} />}
-        {budget !== null && (
-          <FactRow amount icon={Wallet} label="Budget" value={`${formatAmount(budget, locale)} ${currency}`} />
-        )}
-        {budget === null && currency && <FactRow icon={Wallet} label="Currency" value={currency} />}
-        {status !== 'memory' && rating > 0 && (
-          <FactRow icon={Star} label="Rating" value={`${'★'.repeat(rating)} ${rating} of 5`} />
-        )}
-      </Section>
+      {(companions.length > 0 || currency !== null || ratedAhead) && (
+        <Section title="Details">
+          {companions.length > 0 && <FactRow icon={Users} label="With" value={companions.join(', ')} />}
+          {budget !== null && (
+            <FactRow amount icon={Wallet} label="Budget" value={`${formatAmount(budget, locale)} ${currency}`} />
+          )}
+          {budget === null && currency && <FactRow icon={Wallet} label="Currency" value={currency} />}
+          {ratedAhead && <FactRow icon={Star} label="Rating" value={`${'★'.repeat(rating)} ${rating} of 5`} />}
+        </Section>
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   hero: { gap: space.sm },
+  cover: {
+    aspectRatio: 2,
+    marginBottom: space.sm,
+    borderRadius: corner.card,
+    overflow: 'hidden',
+    backgroundColor: color.well,
+  },
   standing: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  dates: { flexGrow: 1, flexShrink: 1 },
 });

@@ -6,13 +6,14 @@ import { useJournal } from '@/lib/journal/store';
 import { withCompanions } from '@/lib/rules/trips/form';
 import { suggestCompanions } from '@/lib/rules/trips/suggestions';
 
-export function CompanionsField() {
+export function CompanionsField({ last = [] }: { last?: string[] }) {
   const { value: names, onChange, error, anchor } = useField('companions');
   const typed = useField('typedCompanion');
+  const together = names.length === 0 && !typed.value ? last : [];
   const suggestions = suggestCompanions(
     useJournal((journal) => journal.trips),
     typed.value,
-    names,
+    [...names, ...(together.length === 1 ? together : [])],
   );
   const set = (next: string[]): void => {
     typed.onChange('');
@@ -46,8 +47,17 @@ export function CompanionsField() {
         onChangeText={(text) => (text.endsWith(',') ? set(withCompanions(names, text)) : typed.onChange(text))}
         onSubmitEditing={() => set(withCompanions(names, typed.value))}
       />
-      {suggestions.length > 0 && (
+      {together.length + suggestions.length > 0 && (
         <ChipRow>
+          {together.length > 0 && (
+            <Chip
+              filled
+              icon={Plus}
+              label={together.join(', ')}
+              name={`Add ${together.join(', ')}`}
+              onPress={() => set(together)}
+            />
+          )}
           {suggestions.map((name) => (
             <Chip key={name} icon={Plus} label={name} name={`Add ${name}`} onPress={() => set([...names, name])} />
           ))}

@@ -1,37 +1,36 @@
-import { Platform, StyleSheet, Text, View } from 'react-native';
+import { useContext, useState } from 'react';
+import { Platform, StyleSheet, Text } from 'react-native';
+import { DatesOutcome } from '@/components/editor/DatesOutcome';
 import { DayPicker } from '@/components/editor/DayPicker';
-import { useField } from '@/components/editor/useField';
+import { Editor, useField } from '@/components/editor/useField';
 import { Field, Input } from '@/components/Field';
-import { Notice } from '@/components/Notice';
-import { StatusBadge } from '@/components/StatusBadge';
-import { space } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
 import { useClock } from '@/lib/device/clock';
-import { useJournal } from '@/lib/journal/store';
-import type { Day } from '@/lib/rules/dates/day';
+import type { EditorSession } from '@/lib/journal/editorSession';
+import { type Day, isDay } from '@/lib/rules/dates/day';
 import { formatDay } from '@/lib/rules/dates/format';
-import { parseDay } from '@/lib/rules/dates/parseDay';
-import { counted, someOf } from '@/lib/rules/text/plain';
 import { endAfter } from '@/lib/rules/trips/form';
-import { nightsOf, type Span, standingOn, statusOn } from '@/lib/rules/trips/status';
-import { tripsDuring } from '@/lib/rules/trips/summary';
+import { readDates, typedDay, typedMonth } from '@/lib/rules/trips/formDates';
+import { nightsOf } from '@/lib/rules/trips/status';
 
 type DateProps = ReturnType<typeof useField<'startDate'>> & {
   label: string;
   pickerLabel: string;
   day?: Day;
   near: Day;
+  onBlur: () => void;
 };
 
-function DateField({ label, pickerLabel, value, onChange, error, anchor, day, near }: DateProps) {
-  const locale = useClock((clock) => clock.locale);
+function DateField({ label, pickerLabel, value, onChange, onBlur, error, anchor, day, near }: DateProps) {
+  const { locale, today } = useClock();
   return (
     <Field ref={anchor} label={label} aside={day && formatDay(day, locale, 'full')} error={error}>
-      <DayPicker label={pickerLabel} day={day ?? near} onPick={onChange}>
+      <DayPicker label={pickerLabel} day={day ?? typedMonth(value, locale, today) ?? near} onPick={onChange}>
         <Input
           label={label}
           value={value}
           onChangeText={onChange}
+          onBlur={onBlur}
           invalid={Boolean(error)}
           placeholder="YYYY-MM-DD"
           keyboardType={Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'default'}
@@ -45,39 +44,45 @@ function DateField({ label, pickerLabel, value, onChange, error, anchor, day, ne
   );
 }
 
-/** What the dates give, and the trips that they overlap. An overlap never blocks a save. */
-function Outcome({ tripId, span }: { tripId: string; span: Span }) {
-  const today = useClock((clock) => clock.today);
-  const trips = useJournal((journal) => journal.trips);
-  const others = tripsDuring(trips, span).filter((trip) => trip.id !== tripId);
-  return (
-    <View testID="date-outcome" style={styles.outcome}>
-      <View style={styles.line}>
-        <StatusBadge status={statusOn(today, span)} />
-        <Text
-          style={[type.caption, styles.shrinks]}
-        >{`${counted(nightsOf(span), 'night')} · ${standingOn(today, span)}`}</Text>
-      </View>
-      {others.length > 0 && <Notice message={`Overlaps ${someOf(others.map((trip) => trip.title))}`} />}
-    </View>
-  );
-}
-
-export function DateFields({ tripId }: { tripId: string }) {
+export function DateFields({ session }: { session: EditorSession }) {
   const { today, locale } = useClock();
+  const editor = useContext(Editor);
   const [start, end, follow] = [useField('startDate'), useField('endDate'), useField('followNights')];
-  const read = (typed: string): Day | undefined => parseDay(typed, locale, today).value;
-  const [startDate, endDate] = [read(start.value), read(end.value)];
+  const [followed, setFollowed] = useState(false);
+  const read = (startDate: string) =>
+    readDates({ startDate, endDate: end.value, yearsFrom: session.form.yearsFrom }, locale, today);
+  const dates = read(start.value);
+  const [startDate, endDate] = [dates.start.value, dates.end.value];
 
   const changeStart = (typed: string): void => {
-    const day = read(typed);
-    if (day && follow.value !== null) end.onChange(endAfter(day, follow.value));
+    const next = read(typed);
+    const moved = next.start.value && follow.value !== null ? endAfter(next.start.value, follow.value) : undefined;
+    const day = next.range?.endDate ?? moved;
+    if (day !== undefined && (day !== endDate || next.start.value !== startDate)) {
+      end.onChange(isDay(typed) ? day : typedDay(day, locale));
+      setFollowed(!next.range);
+    }
     start.onChange(typed);
   };
   const changeEnd = (typed: string): void => {
     follow.onChange(null);
+    setFollowed(false);
     end.onChange(typed);
   };
+  // An ISO date reads the same everywhere, so it stays as it was typed.
+  const leaveStart = (): void => {
+    if (dates.range && dates.range.endDate >= dates.range.startDate) follow.onChange(nightsOf(dates.range));
+    if (startDate && !isDay(start.value)) start.onChange(typedDay(startDate, locale));
+    editor.check('startDate');
+    if (startDate) editor.check('endDate');
+  };
+  const leaveEnd = (): void => {
+    if (endDate && !isDay(end.value)) end.onChange(typedDay(endDate, locale));
+    editor.check('endDate');
+  };
+
+  // A blank form's dates are only a place to start from.
+  const untouched = !session.base && !session.resumed && startDate === today && end.value === session.form.endDate;
   return (
     <>
       <DateField
@@ -85,6 +90,7 @@ export function DateFields({ tripId }: { tripId: string }) {
         label="Start date"
         pickerLabel="Pick the first day"
         onChange={changeStart}
+        onBlur={leaveStart}
         day={startDate}
         near={endDate ?? today}
       />
@@ -93,17 +99,20 @@ export function DateFields({ tripId }: { tripId: string }) {
         label="End date"
         pickerLabel="Pick the last day"
         onChange={changeEnd}
+        onBlur={leaveEnd}
         day={endDate}
         near={startDate ?? today}
       />
-      {startDate && endDate && startDate <= endDate && <Outcome tripId={tripId} span={{ startDate, endDate }} />}
+      {followed && (
+        <Text accessibilityLiveRegion="polite" style={type.caption}>
+          The end moved with the start.
+        </Text>
+      )}
+      {startDate && endDate && startDate <= endDate && !untouched && (
+        <DatesOutcome tripId={session.tripId} span={{ startDate, endDate }} />
+      )}
     </>
   );
 }
 
-const styles = StyleSheet.create({
-  input: { flex: 1, minWidth: 0 },
-  outcome: { gap: space.sm },
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
-  shrinks: { flexShrink: 1 },
-});
+const styles = StyleSheet.create({ input: { flex: 1, minWidth: 0 } });

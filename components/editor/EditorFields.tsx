@@ -28,11 +28,11 @@ export const EditorFields = memo(function EditorFields({ session }: { session: E
     <>
       {session.resumed && <Notice message="This is your unsaved draft." />}
       <TitleField autoFocus={session.form.title === ''} />
-      <DateFields tripId={session.tripId} />
+      <DateFields session={session} />
       <AddressField />
       <DescriptionField />
       <NotesField />
-      <CompanionsField />
+      <CompanionsField last={session.lastCompanions} />
       <BudgetField />
       <CurrencyField />
       <RatingField />

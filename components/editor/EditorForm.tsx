@@ -40,33 +40,39 @@ export function EditorForm({ session, onSaved, onAddAnother, onOverfull }: Props
     resolver,
     shouldFocusError: false,
   });
-  const { control, getValues } = form;
+  const { control, getValues, trigger } = form;
   const awaited = useRef<Promise<void>>(undefined);
-  const editor = useMemo(
-    (): EditorContext => ({
+  const scroll = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+  const editor = useMemo((): EditorContext => {
+    const anchors: EditorContext['anchors'] = new Map();
+    return {
       control,
-      anchors: new Map(),
+      anchors,
       values: getValues,
+      check: trigger,
+      scrollTo(name) {
+        if (content.current)
+          anchors.get(name)?.measureLayout(content.current, (_, y) => scroll.current?.scrollTo({ y: y - space.sm }));
+      },
       saveAfter(work) {
         const forget = (): void => (awaited.current = undefined);
         (awaited.current = work).then(forget, forget);
       },
-    }),
-    [control, getValues],
-  );
+    };
+  }, [control, getValues, trigger]);
   const finish = useDraftGuard(session, form);
   const once = useOneAtATime();
   const [failure, setFailure] = useState<string>();
-  const scroll = useRef<ScrollView>(null);
-  const content = useRef<View>(null);
 
   useEffect(
     () =>
       form.subscribe({
         formState: { values: true },
         callback: ({ name }) => {
-          const other = MENDS[name ?? ''];
-          if (other && form.getFieldState(other).invalid) void form.trigger(other);
+          for (const field of [name as keyof TripForm, MENDS[name ?? '']]) {
+            if (field && form.getFieldState(field).invalid) void form.trigger(field);
+          }
         },
       }),
     [form],
@@ -75,10 +81,7 @@ export function EditorForm({ session, onSaved, onAddAnother, onOverfull }: Props
   const showFirstError = (errors: FieldErrors<TripForm>): void => {
     const wrong = FIELD_ORDER.filter((name) => errors[name]);
     announce(wrong.map((name) => errors[name]?.message).join('. '));
-    if (!content.current) return;
-    editor.anchors
-      .get(wrong[0])
-      ?.measureLayout(content.current, (_, y) => scroll.current?.scrollTo({ y: y - space.sm }));
+    editor.scrollTo(wrong[0]);
   };
 
   const submit = (next: Saved): void => {

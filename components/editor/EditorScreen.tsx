@@ -42,7 +42,7 @@ export function EditorScreen({ id, again, start, orphan }: EditorRequest) {
       onSaved={showDetail}
       onAddAnother={(_, fields) => {
         notify(`Saved "${fields.title}"`);
-        goOnWith(newTripSession(followUpForm(fields)));
+        goOnWith({ ...newTripSession(followUpForm(fields)), lastCompanions: fields.companions });
       }}
       onOverfull={(edit) => {
         notify('Both are here, and are too long together. Shorten them, then save.');

@@ -1,6 +1,6 @@
-import { useContext, useState } from 'react';
+import { useContext, useEffect, useState } from 'react';
 import { Button } from '@/components/Button';
-import { PhotoStrip } from '@/components/editor/PhotoStrip';
+import { Thumbnails } from '@/components/editor/Thumbnails';
 import { Editor, useField } from '@/components/editor/useField';
 import { Field } from '@/components/Field';
 import { Images } from '@/components/icons';
@@ -27,6 +27,9 @@ export function PhotosField() {
   const [tried, setTried] = useState(false);
   const [problem, setProblem] = useState<string>();
   const room = LIMITS.photos - photos.length;
+  useEffect(() => {
+    if (problem) editor.scrollTo('photos');
+  }, [problem, editor]);
 
   const link = (assetIds: string[], skipped = 0): void => {
     const linked = linkPhotos(editor.values().photos, assetIds);
@@ -74,9 +77,17 @@ export function PhotosField() {
       aside={photos.length > 0 ? `${photos.length} of ${LIMITS.photos}` : 'Linked, never copied'}
       error={error}
     >
-      {photos.length > 0 && <PhotoStrip photos={photos} onChange={onChange} />}
-      <Button icon={Images} label={choosing ? 'Adding photos…' : 'Add photos'} disabled={choosing} onPress={add} />
       {problem && <Notice error message={problem} />}
+      {photos.length > 0 && (
+        <Thumbnails
+          photos={photos}
+          onChange={(changed) => {
+            setProblem(undefined);
+            onChange(changed);
+          }}
+        />
+      )}
+      <Button icon={Images} label={choosing ? 'Adding photos…' : 'Add photos'} disabled={choosing} onPress={add} />
       {tried && <AccessOffer access={access} />}
     </Field>
   );

@@ -1,4 +1,6 @@
-import { FlatList, StyleSheet, Text, View } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { Button } from '@/components/Button';
 import { X } from '@/components/icons';
 import { PhotoFace } from '@/components/photos/PhotoFace';
 import { RoundButton } from '@/components/RoundButton';
@@ -7,48 +9,56 @@ import { size, space } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
 import { usePalette } from '@/hooks/usePalette';
 
+const FIRST = 12;
+const MORE = 48;
+
 /** The Editor's thumbnails, each of which can be removed or made the first. */
-export function PhotoStrip({ photos, onChange }: { photos: string[]; onChange: (photos: string[]) => void }) {
+export function Thumbnails({ photos, onChange }: { photos: string[]; onChange: (photos: string[]) => void }) {
   const { strong } = usePalette();
+  const [shown, setShown] = useState(FIRST);
   const others = (assetId: string): string[] => photos.filter((other) => other !== assetId);
   return (
-    <FlatList
-      horizontal
-      keyboardShouldPersistTaps="handled"
-      data={photos}
-      keyExtractor={(assetId) => assetId}
-      initialNumToRender={5}
-      windowSize={3}
-      renderItem={({ item: assetId, index }) => (
-        <View style={styles.item}>
-          <View style={styles.photo}>
-            <PhotoFace assetId={assetId} />
-          </View>
-          <View style={styles.remove}>
-            <RoundButton label={`Remove photo ${index + 1}`} icon={X} onPress={() => onChange(others(assetId))} />
-          </View>
-          {index === 0 ? (
-            <View style={styles.caption}>
-              <Text style={type.meta}>First</Text>
+    <>
+      <View style={styles.grid}>
+        {photos.slice(0, shown).map((assetId, index) => (
+          <View key={assetId} style={styles.item}>
+            <View style={styles.photo}>
+              <PhotoFace assetId={assetId} />
             </View>
-          ) : (
-            <Tappable
-              aria-label={`Make first: photo ${index + 1}`}
-              onPress={() => onChange([assetId, ...others(assetId)])}
-              style={styles.caption}
-            >
-              <Text style={[type.chip, { color: strong }]}>Make first</Text>
-            </Tappable>
-          )}
-        </View>
+            <View style={styles.remove}>
+              <RoundButton label={`Remove photo ${index + 1}`} icon={X} onPress={() => onChange(others(assetId))} />
+            </View>
+            {index === 0 ? (
+              <View style={styles.caption}>
+                <Text style={type.meta}>First</Text>
+              </View>
+            ) : (
+              <Tappable
+                aria-label={`Make first: photo ${index + 1}`}
+                onPress={() => onChange([assetId, ...others(assetId)])}
+                style={styles.caption}
+              >
+                <Text style={[type.chip, { color: strong }]}>Make first</Text>
+              </Tappable>
+            )}
+          </View>
+        ))}
+      </View>
+      {photos.length > shown && (
+        <Button
+          kind="link"
+          label={`Show more photos (${photos.length - shown} left)`}
+          onPress={() => setShown(shown + MORE)}
+        />
       )}
-    />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  item: { width: 112, marginRight: space.sm },
-  photo: { height: 112 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -space.xs },
+  item: { width: '33.33%', paddingHorizontal: space.xs },
+  photo: { aspectRatio: 1 },
   remove: { position: 'absolute', top: 0, right: 0 },
   caption: { minHeight: size.touch, alignItems: 'center', justifyContent: 'center' },
 });

@@ -1,14 +1,17 @@
 import { askAboutClash } from '@/components/editor/askAboutClash';
 import { CalendarDays, CircleAlert } from '@/components/icons';
 import { ask } from '@/components/shell/dialogs';
+import { useClock } from '@/lib/device/clock';
 import { newId } from '@/lib/device/newId';
 import { TripGone } from '@/lib/journal/change';
 import type { EditorSession } from '@/lib/journal/editorSession';
 import { DaysUndecided, FieldClash, type Save, saveTrip } from '@/lib/journal/saveTrip';
+import { formatSpan } from '@/lib/rules/dates/format';
 import { counted } from '@/lib/rules/text/plain';
 import { BLANK_FIELDS } from '@/lib/rules/trips/blank';
 import type { Edit } from '@/lib/rules/trips/merge';
 import { checkedFields, type TripFields } from '@/lib/rules/trips/schema';
+import { nightsOf } from '@/lib/rules/trips/status';
 
 /** `overfull` is an edit that holds both sides of a clash and is too long for it. With neither, editing goes on. */
 export type SaveOutcome = { savedId?: string; overfull?: Edit };
@@ -45,7 +48,23 @@ async function attempt(save: Save): Promise<SaveOutcome> {
   }
 }
 
+const TWO_YEARS = 731;
+
+/** A trip of years is more often a slip in a year's digits. */
+async function confirmLength({ startDate, endDate }: TripFields, base: TripFields | null): Promise<boolean> {
+  const nights = nightsOf({ startDate, endDate });
+  if (nights <= TWO_YEARS || (base && nightsOf(base) === nights)) return true;
+  const answer = await ask({
+    icon: CalendarDays,
+    title: `Save a trip of ${counted(Math.round(nights / 365.25), 'year')}?`,
+    message: formatSpan(startDate, endDate, useClock.getState().locale),
+    choices: [{ label: 'Save anyway' }, { label: 'Keep editing', kind: 'primary' }],
+  });
+  return answer === 'Save anyway';
+}
+
 /** Saves, and asks about whatever stands in the way. */
-export function saveSession({ tripId, base, form }: EditorSession, fields: TripFields): Promise<SaveOutcome> {
+export async function saveSession({ tripId, base, form }: EditorSession, fields: TripFields): Promise<SaveOutcome> {
+  if (!(await confirmLength(fields, base))) return {};
   return attempt({ id: tripId, fields, base, plansFrom: form.plansFrom, draft: { kind: 'form', tripId } });
 }

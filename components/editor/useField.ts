@@ -10,6 +10,9 @@ export type EditorContext = {
   anchors: Map<keyof TripForm, View | null>;
   /** The form as it is now, for work that outlasts a render. */
   values: () => TripForm;
+  /** Shows a field's error, if it has one. */
+  check: (name: keyof TripForm) => void;
+  scrollTo: (name: keyof TripForm) => void;
   /** Makes Save wait for work that will still change the form, and stop if it fails. */
   saveAfter: (work: Promise<void>) => void;
 };

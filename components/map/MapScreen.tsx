@@ -49,11 +49,14 @@ export function MapScreen() {
   const [pickedIds, setPickedIds] = useState(new Set<string>());
   const all = useMemo(() => pinsOf(trips, today), [trips, today]);
   const pins = useMemo(() => (filter.status ? all.filter((pin) => pin.status === filter.status) : all), [all, filter]);
-  const picked = pickedIds.size > 0 ? pins.map((pin) => pin.trip).filter((trip) => pickedIds.has(trip.id)) : [];
+  const picked = pickedIds.size > 0 ? pins.filter((pin) => pickedIds.has(pin.trip.id)) : [];
 
   return (
     <TabPage title="Map">
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={[styles.content, { paddingBottom: overBar }]}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        contentContainerStyle={[styles.content, { paddingBottom: picked.length > 0 ? space.sm : overBar }]}
+      >
         {all.length === 0 && complete && <EmptyCard icon={MapPin} title="Add an address to a trip to see it here." />}
         {all.length > 0 && (
           <>
@@ -64,24 +67,27 @@ export function MapScreen() {
                   choice
                   label={choice.label}
                   filled={choice === filter}
-                  onPress={() => setFilter(choice)}
+                  onPress={() => {
+                    setFilter(choice);
+                    setPickedIds(new Set());
+                  }}
                 />
               ))}
             </ChipRow>
-            <PinMap pins={pins} onPick={(ids) => setPickedIds(new Set(ids))} />
+            <PinMap pins={pins} chosen={picked[0]} onPick={(ids) => setPickedIds(new Set(ids))} />
             {pins.length === 0 && <Text style={type.caption}>No trip with a pin fits this filter.</Text>}
-            <TileOffer />
+            {picked.length === 0 && <TileOffer />}
           </>
         )}
       </ScrollView>
       {picked.length > 0 && (
-        <Card flush style={[styles.card, { bottom: overBar }]}>
+        <Card flush style={[styles.card, { marginBottom: overBar }]}>
           <View style={styles.cardHeader}>
             <Text accessibilityLiveRegion="polite" style={type.label}>{`${counted(picked.length, 'trip')} here`}</Text>
             <RoundButton bare label="Close card" icon={X} onPress={() => setPickedIds(new Set())} />
           </View>
-          <ScrollView key={picked[0].id}>
-            <FewTrips trips={picked} testID="map-card" />
+          <ScrollView key={picked[0].trip.id}>
+            <FewTrips trips={picked.map((pin) => pin.trip)} testID="map-card" />
           </ScrollView>
         </Card>
       )}
@@ -91,7 +97,7 @@ export function MapScreen() {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: space.sm, paddingHorizontal: space.lg },
-  card: { position: 'absolute', left: space.lg, right: space.lg, maxHeight: '42%' },
+  card: { marginHorizontal: space.lg, maxHeight: '32%' },
   cardHeader: {
     flexDirection: 'row',
     alignItems: 'center',

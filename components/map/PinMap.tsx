@@ -32,7 +32,7 @@ export function PinMap(map: MapProps) {
 
 const styles = StyleSheet.create({
   frame: { ...cardSurface, overflow: 'hidden' },
-  full: { flex: 1, minHeight: 220 },
+  full: { flex: 1, minHeight: 120 },
   small: { height: 150, borderRadius: corner.md },
   banner: { padding: space.sm, textAlign: 'center', color: color.onDark, backgroundColor: color.night },
 });

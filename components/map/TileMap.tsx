@@ -1,7 +1,9 @@
-import { useEffect, useMemo, useState } from 'react';
+import type { Camera as CameraRef } from '@rnmapbox/maps';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { type MapProps, PlainMap } from '@/components/map/PlainMap';
 import { WAITS } from '@/constants/limits';
+import { PAGE_ENTER } from '@/constants/motion';
 import { color, statusTones } from '@/constants/theme';
 import { useLoaded } from '@/hooks/useLoaded';
 import { usePalette } from '@/hooks/usePalette';
@@ -16,7 +18,7 @@ const LEAST = 0.03;
  * Pins over Mapbox tiles, with its logo and attribution. The real style is tried first so that cached tiles show
  * offline. Android reports no loading errors, so a style that does not arrive in time counts as failed.
  */
-export function TileMap({ pins, onPick, onFail }: MapProps & { onFail: () => void }) {
+export function TileMap({ pins, chosen, onPick, onFail }: MapProps & { onFail: () => void }) {
   const tones = statusTones(usePalette());
   const { value: mapbox } = useLoaded(loadMapbox);
   const [styled, setStyled] = useState(false);
@@ -39,7 +41,14 @@ export function TileMap({ pins, onPick, onFail }: MapProps & { onFail: () => voi
     };
   }, [pins]);
 
-  if (!mapbox) return <PlainMap pins={pins} onPick={onPick} />;
+  // The card takes room from the foot of the map, where the pin may have been.
+  const camera = useRef<CameraRef>(null);
+  useEffect(() => {
+    if (chosen) camera.current?.moveTo([chosen.lon, chosen.lat], PAGE_ENTER.ms);
+  }, [chosen]);
+  const isChosen = ['==', ['get', 'id'], chosen?.trip.id ?? ''] as const;
+
+  if (!mapbox) return <PlainMap pins={pins} chosen={chosen} onPick={onPick} />;
   const { MapView, Camera, ShapeSource, CircleLayer, StyleURL } = mapbox;
   return (
     <MapView
@@ -56,7 +65,7 @@ export function TileMap({ pins, onPick, onFail }: MapProps & { onFail: () => voi
       onDidFinishLoadingStyle={() => setStyled(true)}
       style={styles.map}
     >
-      {pins.length > 0 && <Camera bounds={bounds} padding={MARGIN} animationDuration={0} />}
+      {pins.length > 0 && <Camera ref={camera} bounds={bounds} padding={MARGIN} animationDuration={0} />}
       <ShapeSource
         id="trips"
         shape={shape}
@@ -65,7 +74,7 @@ export function TileMap({ pins, onPick, onFail }: MapProps & { onFail: () => voi
         <CircleLayer
           id="trip-pins"
           style={{
-            circleRadius: 10,
+            circleRadius: ['case', isChosen, 14, 10],
             circleColor: [
               'match',
               ['get', 'status'],
@@ -76,7 +85,7 @@ export function TileMap({ pins, onPick, onFail }: MapProps & { onFail: () => voi
               tones.memory.fill,
             ],
             circleSortKey: ['get', 'prominence'],
-            circleStrokeWidth: 1.5,
+            circleStrokeWidth: ['case', isChosen, 4, 1.5],
             circleStrokeColor: color.text,
           }}
         />

@@ -37,6 +37,11 @@ export function IntroScreen() {
   const { strong, tint } = usePalette();
   const carousel = useRef<CarouselRef>(null);
   const [shown, setShown] = useState(0);
+  const last = shown === CARDS.length - 1;
+  const turnTo = (index: number): void => {
+    setShown(index);
+    carousel.current?.scrollTo({ index });
+  };
   return (
     <GestureHandlerRootView style={[styles.screen, { paddingTop: top, paddingBottom: bottom + space.lg }]}>
       <Carousel
@@ -69,14 +74,30 @@ export function IntroScreen() {
             steady
             aria-label={`Card ${index + 1} of ${CARDS.length}`}
             aria-current={index === shown}
-            onPress={() => carousel.current?.scrollTo({ index })}
+            onPress={() => turnTo(index)}
             style={styles.dotTarget}
           >
             <View style={[styles.dot, index === shown && { width: 22, backgroundColor: strong }]} />
           </Tappable>
         ))}
       </View>
-      <Button kind="primary" label="Start" onPress={() => setPreference('onboardingDone', true)} style={styles.start} />
+      <View style={styles.buttons}>
+        <Button
+          kind={last ? 'primary' : 'plain'}
+          label="Start"
+          onPress={() => setPreference('onboardingDone', true)}
+          style={styles.button}
+        />
+        {!last && (
+          <Button
+            kind="primary"
+            label="Next"
+            steady={shown < CARDS.length - 2}
+            onPress={() => turnTo(shown + 1)}
+            style={styles.button}
+          />
+        )}
+      </View>
     </GestureHandlerRootView>
   );
 }
@@ -91,5 +112,6 @@ const styles = StyleSheet.create({
   dots: { flexDirection: 'row', justifyContent: 'center' },
   dotTarget: { width: size.touch, height: size.touch, alignItems: 'center', justifyContent: 'center' },
   dot: { width: 8, height: 8, borderRadius: corner.pill, backgroundColor: color.muted },
-  start: { minHeight: size.input, marginHorizontal: space.lg },
+  buttons: { flexDirection: 'row', gap: space.sm, marginHorizontal: space.lg },
+  button: { flex: 1, minHeight: size.input },
 });

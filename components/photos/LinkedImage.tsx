@@ -1,7 +1,7 @@
-import { Image } from 'expo-image';
+import { Image, type ImageProps } from 'expo-image';
 import { Dimensions, type ImageStyle, StyleSheet } from 'react-native';
 
-type Props = { uri: string; whole?: boolean; testID?: string; onLoad?: () => void; onError?: () => void };
+type Props = { uri: string; whole?: boolean; testID?: string } & Pick<ImageProps, 'onLoad' | 'onError'>;
 
 /** Android throws on drawing a bitmap of about 26 megapixels. */
 const MOST_PIXELS = 16e6;

@@ -7,7 +7,13 @@ import { color, corner, space } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
 import { usePhoto } from '@/hooks/usePhoto';
 
-type Props = { assetId: string; whole?: boolean; onChecked?: (assetId: string, missing: boolean) => void };
+type Props = {
+  assetId: string;
+  whole?: boolean;
+  /** Told the photo's width over its height. */
+  onShape?: (ratio: number) => void;
+  onChecked?: (assetId: string, missing: boolean) => void;
+};
 
 function Absent({ why }: { why: string }) {
   return (
@@ -21,7 +27,7 @@ function Absent({ why }: { why: string }) {
 }
 
 /** When iOS cannot fetch an offloaded photo it reports neither a load nor an error, so silence counts too. */
-function Loading({ uri, whole }: { uri: string; whole?: boolean }) {
+function Loading({ uri, whole, onShape }: { uri: string } & Pick<Props, 'whole' | 'onShape'>) {
   const [state, setState] = useState<'waiting' | 'shown' | 'absent'>('waiting');
   const [tries, setTries] = useState(0);
   useEffect(() => {
@@ -38,7 +44,10 @@ function Loading({ uri, whole }: { uri: string; whole?: boolean }) {
         uri={uri}
         whole={whole}
         testID="photo"
-        onLoad={() => setState('shown')}
+        onLoad={({ source }) => {
+          setState('shown');
+          onShape?.(source.width / source.height);
+        }}
         onError={() => setState('absent')}
       />
     </>
@@ -46,7 +55,7 @@ function Loading({ uri, whole }: { uri: string; whole?: boolean }) {
 }
 
 /** A linked photo, or the grey tile that stands for it. One that fails to load is not missing for that. */
-export function PhotoFace({ assetId, whole, onChecked }: Props) {
+export function PhotoFace({ assetId, whole, onShape, onChecked }: Props) {
   const uri = usePhoto(assetId);
   useEffect(() => {
     if (uri !== undefined) onChecked?.(assetId, uri === null);
@@ -54,7 +63,7 @@ export function PhotoFace({ assetId, whole, onChecked }: Props) {
   return (
     <View style={[styles.face, !whole && styles.tile]}>
       {uri === null && <Absent why="Photo unavailable" />}
-      {uri && <Loading key={uri} uri={uri} whole={whole} />}
+      {uri && <Loading key={uri} uri={uri} whole={whole} onShape={onShape} />}
     </View>
   );
 }

@@ -18,6 +18,7 @@ type Props = { photos: PhotoLink[]; first: number; onClose: () => void };
 export function PhotoViewer({ photos, first, onClose }: Props) {
   const { top, bottom } = useSafeAreaInsets();
   const [index, setIndex] = useState(first);
+  const [ratio, setRatio] = useState(1);
   const last = photos.length - 1;
   const turn = (step: number): void => setIndex(Math.max(0, Math.min(last, index + step)));
   const { assetId } = photos[index];
@@ -28,8 +29,8 @@ export function PhotoViewer({ photos, first, onClose }: Props) {
         <View style={[styles.bar, styles.closeBar]}>
           <RoundButton label="Close" icon={X} onPress={onClose} />
         </View>
-        <ZoomFrame key={assetId} onSwipe={turn}>
-          <PhotoFace whole assetId={assetId} />
+        <ZoomFrame key={assetId} ratio={ratio} onSwipe={turn}>
+          <PhotoFace whole assetId={assetId} onShape={setRatio} />
         </ZoomFrame>
         <View style={styles.bar}>
           <RoundButton

@@ -53,6 +53,12 @@ export function BackupCard() {
   const last = lastAt ? `${formatInstant(lastAt, locale, zone)}${where ?? ''}` : 'None yet';
   const trouble =
     problem ?? (upload === 'full' && 'iCloud is full. The newest backup stays on this phone until there is room.');
+  const risk = [
+    !on && "Backup is off, so this device holds the only copy of your journal. The system's own backups leave it out.",
+    fleeting && 'This browser has refused lasting storage, and may clear the journal when space runs low.',
+  ]
+    .filter(Boolean)
+    .join(' ');
   return (
     <Section flush title="Backup and files">
       <SwitchRow
@@ -62,15 +68,10 @@ export function BackupCard() {
         on={on}
         onChange={(wanted) => (wanted ? switchBackupOn() : turnBackupOff())}
       />
-      {(trouble || !on || fleeting) && (
+      {(trouble || risk !== '') && (
         <View style={styles.notices}>
           {trouble && <Notice error message={trouble} />}
-          {!on && (
-            <Notice message="Backup is off, so this device holds the only copy of your journal. The system's own backups leave it out." />
-          )}
-          {fleeting && (
-            <Notice message="This browser has refused lasting storage, so it may clear the journal when space runs low. Export it, or install the app." />
-          )}
+          {risk !== '' && <Notice message={risk} />}
         </View>
       )}
       <OptionRow icon={CalendarDays} label="Last backup" hint={last} />

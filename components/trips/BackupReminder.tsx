@@ -49,9 +49,8 @@ export function BackupReminder() {
     <View style={styles.line}>
       <View style={styles.offer}>
         <Text style={[type.meta, styles.words]}>{problem ?? 'This device holds the only copy of your trips.'}</Text>
-        {turnOn ? (
-          <Chip label={turnOn} onPress={switchBackupOn} />
-        ) : (
+        {turnOn && <Chip label={turnOn} onPress={switchBackupOn} />}
+        {!destination.words.turnOn && (
           <Chip label="Export journal" onPress={async () => (await runExport(exportJournal)) && dismiss()} />
         )}
       </View>

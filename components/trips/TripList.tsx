@@ -1,11 +1,12 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useCallback, useLayoutEffect, useMemo, useRef } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { Platform, StyleSheet, Text, View } from 'react-native';
 import { MentionRow } from '@/components/trips/MentionRow';
 import { TripRow } from '@/components/trips/TripRow';
 import { color, corner, space } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
 import { useTabBarSpace } from '@/hooks/useTabBarSpace';
+import type { TripFilter } from '@/lib/rules/search/filter';
 import type { TripGroup } from '@/lib/rules/search/sections';
 import { counted } from '@/lib/rules/text/plain';
 import type { TripSummary } from '@/lib/rules/trips/summary';
@@ -13,6 +14,7 @@ import type { TripSummary } from '@/lib/rules/trips/summary';
 type Props = {
   groups: TripGroup[];
   words: string[];
+  filter: TripFilter;
   /** False while the journal is still loading, when a year's totals would be short. */
   complete: boolean;
   header: ReactElement | null;
@@ -24,7 +26,7 @@ const KEEP_PLACE = { disabled: true };
 /** A screenful at once. By default the list draws and measures two rows at a time. */
 const FIRST_DRAW = { initialDrawBatchSize: 8 };
 
-const keyOf = ({ group, trip }: Item): string => trip?.id ?? `heading ${group.year ?? group.title}`;
+const keyOf = ({ group, trip }: Item): string => trip?.id ?? `heading ${group.year?.number ?? group.title}`;
 const kindOf = ({ trip }: Item): string => (trip ? 'trip' : 'heading');
 
 function GroupHeading({ group, complete }: { group: TripGroup; complete: boolean }) {
@@ -37,8 +39,9 @@ function GroupHeading({ group, complete }: { group: TripGroup; complete: boolean
       )}
       {group.year && (
         <Text role="heading" testID="year-label" style={type.label}>
-          {group.year}
-          {complete && ` · ${counted(group.trips.length, 'trip')} · ${counted(group.nights, 'night')}`}
+          {group.year.number}
+          {complete && ` · ${counted(group.trips.length, 'trip')} · ${counted(group.year.nights, 'night')}`}
+          {complete && group.year.mixed && ` in ${group.year.number}`}
         </Text>
       )}
     </View>
@@ -46,7 +49,7 @@ function GroupHeading({ group, complete }: { group: TripGroup; complete: boolean
 }
 
 /** The virtualized list. Each group looks like one card, though its rows are mounted one by one. */
-export function TripList({ groups, words, complete, header }: Props) {
+export function TripList({ groups, words, filter, complete, header }: Props) {
   const list = useRef<FlashListRef<Item>>(null);
   const { overPlus } = useTabBarSpace();
   const items = useMemo(
@@ -54,13 +57,13 @@ export function TripList({ groups, words, complete, header }: Props) {
     [groups],
   );
 
-  useLayoutEffect(() => list.current?.scrollToTop(), [words]);
+  useLayoutEffect(() => list.current?.scrollToTop(), [words, filter]);
 
   const renderItem = useCallback(
     ({ item: { group, trip } }: { item: Item }) =>
       trip ? (
         <View style={[styles.slice, trip === group.trips[0] && styles.top, trip === group.trips.at(-1) && styles.foot]}>
-          {group.title === 'Also mentioned in' ? <MentionRow trip={trip} words={words} /> : <TripRow trip={trip} />}
+          {group.mentions ? <MentionRow trip={trip} words={words} /> : <TripRow trip={trip} />}
         </View>
       ) : (
         <GroupHeading group={group} complete={complete} />
@@ -80,7 +83,8 @@ export function TripList({ groups, words, complete, header }: Props) {
       overrideProps={FIRST_DRAW}
       drawDistance={250}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      // A browser takes any scroll for a drag, also the one back to the top that typing causes.
+      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       contentContainerStyle={{ paddingHorizontal: space.lg, paddingBottom: overPlus }}
     />
   );
@@ -88,7 +92,15 @@ export function TripList({ groups, words, complete, header }: Props) {
 
 const styles = StyleSheet.create({
   heading: { gap: space.sm, paddingTop: space.lg, paddingBottom: space.sm },
-  slice: { backgroundColor: color.card, borderColor: color.outline, borderLeftWidth: 1, borderRightWidth: 1 },
+  // Rows lie at fractions of a pixel, so each reaches under the next.
+  slice: {
+    marginBottom: -1,
+    paddingBottom: 1,
+    backgroundColor: color.card,
+    borderColor: color.outline,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+  },
   top: { borderTopWidth: 1, borderTopLeftRadius: corner.card, borderTopRightRadius: corner.card, paddingTop: space.xs },
   foot: {
     borderBottomWidth: 1,

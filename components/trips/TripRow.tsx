@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { Dimensions, StyleSheet, Text, View } from 'react-native';
 import { openTrip } from '@/components/shell/navigate';
 import { StatusBadge } from '@/components/StatusBadge';
 import { Tappable } from '@/components/Tappable';
@@ -13,7 +13,7 @@ import type { Day } from '@/lib/rules/dates/day';
 import { formatSpan } from '@/lib/rules/dates/format';
 import { firstLine } from '@/lib/rules/notes/plainWords';
 import { counted } from '@/lib/rules/text/plain';
-import { standingOn, statusOn } from '@/lib/rules/trips/status';
+import { nightsInWords, standingOn, statusOn } from '@/lib/rules/trips/status';
 import type { TripSummary } from '@/lib/rules/trips/summary';
 
 type Props = {
@@ -25,6 +25,9 @@ type Props = {
   /** Lines to show in place of the plan's. */
   children?: ReactNode;
 };
+
+/** From this scale of text on, a line wraps and is not cut. */
+const LARGE_TEXT = 1.2;
 
 function PlanLine({ tripId, date }: { tripId: string; date: Day }) {
   const { strong } = usePalette();
@@ -42,31 +45,46 @@ export const TripRow = memo(function TripRow({ trip, planOn, opensAt, testID = '
   const { today, locale } = useClock();
   const { strong } = usePalette();
   const status = statusOn(today, trip);
-  const progress = status !== 'memory' && trip.total > 0 ? ` · ${trip.done} of ${trip.total} done` : '';
+  const past = status === 'memory';
+  const lines = Dimensions.get('window').fontScale > LARGE_TEXT ? 3 : 1;
+  const third = [trip.where, !past && standingOn(today, trip)].filter(Boolean).join(' · ');
   return (
     <Tappable testID={testID} onPress={() => openTrip(trip.id, opensAt)} style={styles.row}>
-      <TripTile trip={trip} past={status === 'memory'} />
+      <TripTile trip={trip} past={past} />
       <View style={styles.words}>
-        <Text numberOfLines={2} style={type.strong}>
-          {trip.title}
-        </Text>
-        <Text style={type.meta}>
-          {`${formatSpan(trip.startDate, trip.endDate, locale)} · ${counted(trip.nights, 'night').replace(' ', '\u00a0')}`}
-        </Text>
-        {trip.where !== '' && (
-          <Text numberOfLines={1} style={type.meta}>
-            {trip.where}
+        <View style={styles.line}>
+          <Text testID="row-title" numberOfLines={lines} style={[type.strong, styles.fills]}>
+            {trip.title}
           </Text>
-        )}
-        <View style={styles.standing}>
-          <StatusBadge status={status} />
-          <Text style={[type.meta, styles.shrinks]}>{standingOn(today, trip) + progress}</Text>
+          {!past && trip.total > 0 && (
+            <Text
+              aria-label={`${trip.done} of ${trip.total} done`}
+              role="img"
+              style={type.hint}
+            >{`${trip.done}/${trip.total} ✓`}</Text>
+          )}
           {trip.rating > 0 && (
-            <Text role="img" aria-label={counted(trip.rating, 'star')} style={[type.meta, { color: strong }]}>
+            <Text
+              role="img"
+              aria-label={counted(trip.rating, 'star')}
+              maxFontSizeMultiplier={1.3}
+              style={[type.hint, { color: strong }]}
+            >
               {'★'.repeat(trip.rating)}
             </Text>
           )}
         </View>
+        <Text
+          style={type.meta}
+        >{`${formatSpan(trip.startDate, trip.endDate, locale)} · ${nightsInWords(trip.nights).replace(' ', '\u00a0')}`}</Text>
+        {third !== '' && (
+          <View style={styles.line}>
+            {!past && <StatusBadge status={status} />}
+            <Text numberOfLines={lines} style={[type.meta, styles.fills]}>
+              {third}
+            </Text>
+          </View>
+        )}
         {children ?? ((planOn || status === 'ongoing') && <PlanLine tripId={trip.id} date={planOn ?? today} />)}
       </View>
     </Tappable>
@@ -74,15 +92,8 @@ export const TripRow = memo(function TripRow({ trip, planOn, opensAt, testID = '
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.md },
+  row: { flexDirection: 'row', gap: 10, paddingHorizontal: space.md, paddingVertical: 10 },
   words: { flex: 1, gap: 2 },
-  standing: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: space.sm,
-    rowGap: 2,
-    marginTop: 2,
-  },
-  shrinks: { flexShrink: 1 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  fills: { flex: 1 },
 });

@@ -2,16 +2,14 @@ import { StyleSheet, Text, View } from 'react-native';
 import { LinkedImage } from '@/components/photos/LinkedImage';
 import { color, corner } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
-import { useFindPhotos } from '@/hooks/useFindPhotos';
+import { useCover } from '@/hooks/useCover';
 import { usePalette } from '@/hooks/usePalette';
-import { usePhoto } from '@/hooks/usePhoto';
 import { useClock } from '@/lib/device/clock';
 import { formatDay } from '@/lib/rules/dates/format';
 import type { TripSummary } from '@/lib/rules/trips/summary';
 
-function Cover({ tripId, assetId }: { tripId: string; assetId: string }) {
-  const uri = usePhoto(assetId);
-  useFindPhotos(tripId, uri === null ? assetId : '');
+function Cover({ trip, first }: { trip: TripSummary; first: string }) {
+  const uri = useCover(trip.id, first, trip.photos);
   return uri ? <LinkedImage uri={uri} testID="trip-thumbnail" /> : null;
 }
 
@@ -28,15 +26,15 @@ export function TripTile({ trip, past }: { trip: TripSummary; past: boolean }) {
       <Text allowFontScaling={false} style={[type.numeral, ink]}>
         {Number(trip.startDate.slice(8))}
       </Text>
-      {trip.cover && <Cover tripId={trip.id} assetId={trip.cover} />}
+      {trip.cover && <Cover trip={trip} first={trip.cover} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   tile: {
-    width: 52,
-    height: 52,
+    width: 48,
+    height: 48,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: corner.md,

@@ -1,49 +1,62 @@
-import { router } from 'expo-router';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { EmptyCard } from '@/components/EmptyCard';
-import { Luggage, Search } from '@/components/icons';
+import { ListFilter, Luggage, Search } from '@/components/icons';
 import { Notice } from '@/components/Notice';
 import { TabPage } from '@/components/Page';
 import { DamageNotice } from '@/components/recovery/DamageNotice';
+import { RoundButton } from '@/components/RoundButton';
 import { SearchBox } from '@/components/SearchBox';
-import { openEditor } from '@/components/shell/navigate';
+import { openEditor, openRestore } from '@/components/shell/navigate';
+import { showOverlay } from '@/components/shell/overlays';
 import { BackupReminder } from '@/components/trips/BackupReminder';
 import { DraftOffers } from '@/components/trips/DraftOffers';
+import { FilterSheet } from '@/components/trips/FilterSheet';
 import { PlusButton } from '@/components/trips/PlusButton';
+import { TotalsLine } from '@/components/trips/TotalsLine';
 import { TripList } from '@/components/trips/TripList';
 import { space } from '@/constants/theme';
 import { useTripGroups } from '@/hooks/useTripGroups';
+import { useClock } from '@/lib/device/clock';
+import { useNarrowing } from '@/lib/journal/narrowing';
 import { useJournal } from '@/lib/journal/store';
-import { queryWords } from '@/lib/rules/text/fold';
+import { isFiltering } from '@/lib/rules/search/filter';
+import { readingsOf } from '@/lib/rules/search/query';
 
 function NoTrips() {
   return (
     <EmptyCard icon={Luggage} title="No trips yet" hint="Plan the next one, or record one that you remember.">
       <Button kind="primary" label="Add your first trip" onPress={openEditor} />
-      <Button kind="link" label="Restore" onPress={() => router.navigate('/restore')} />
+      <Button kind="link" label="Restore" onPress={openRestore} />
     </EmptyCard>
   );
 }
 
 export function TripsScreen() {
-  const [query, setQuery] = useState('');
-  const words = useMemo(() => queryWords(query), [query]);
-  const { groups, settled, error } = useTripGroups(words);
+  const { query, filter } = useNarrowing();
+  const locale = useClock((clock) => clock.locale);
+  const readings = useMemo(() => readingsOf(query, locale), [query, locale]);
+  const { groups, shown, settled, error } = useTripGroups(readings, filter);
   const loaded = useJournal((journal) => journal.loaded);
-  const searching = words.length > 0;
+  const [{ words }] = readings;
+  const searching = words.length > 0 || isFiltering(filter);
 
   const header = (
     <>
       <DamageNotice />
       {!searching && <DraftOffers />}
       {!searching && <BackupReminder />}
+      {searching && <TotalsLine shown={shown} filter={filter} />}
       {error && <Notice error message={`Notes could not be searched. ${error}`} />}
       {settled && groups.length === 0 && (
         <View style={styles.empty}>
           {searching ? (
-            <EmptyCard icon={Search} title="No matches" hint="Try fewer words, a place, a companion or a year." />
+            <EmptyCard
+              icon={Search}
+              title="No matches"
+              hint="Try fewer words or filters, a place, a companion or a year."
+            />
           ) : (
             <NoTrips />
           )}
@@ -55,10 +68,19 @@ export function TripsScreen() {
   return (
     <TabPage still title="Trips">
       <View style={styles.search}>
-        <SearchBox label="Search trips" value={query} onChange={setQuery} />
+        <SearchBox label="Search trips" value={query} onChange={(typed) => useNarrowing.setState({ query: typed })}>
+          <RoundButton
+            bare
+            label="Filter"
+            icon={ListFilter}
+            onPress={() => showOverlay((close) => <FilterSheet onClose={close} />)}
+          />
+        </SearchBox>
       </View>
       <PlusButton />
-      {loaded !== 'none' && <TripList groups={groups} words={words} complete={loaded === 'all'} header={header} />}
+      {loaded !== 'none' && (
+        <TripList groups={groups} words={words} filter={filter} complete={loaded === 'all'} header={header} />
+      )}
     </TabPage>
   );
 }

@@ -36,5 +36,5 @@ test('CACHE_VERSION has risen if what is cached has changed', async () => {
   const digest = createHash('sha1')
     .update(JSON.stringify(cacheIn(raw)))
     .digest('hex');
-  expect(`${CACHE_VERSION} ${digest}`).toBe('2 6453b4224538aa5e99226c227900177c5a3ba847');
+  expect(`${CACHE_VERSION} ${digest}`).toBe('3 95485ec0dc7a2a419cfaced0ead9570c9338188f');
 });

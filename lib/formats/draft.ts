@@ -73,12 +73,15 @@ const formDraft = z.object({
   tripId: text,
   base: common
     .extend({
+      startDate: text.refine(isDay),
+      endDate: text.refine(isDay),
       budget: numberOrNone,
       currency: textOrNone,
       photos: z.object({ assetId: text, sortIndex: z.number() }).array(),
     })
     .nullable(),
   form: common.extend({
+    yearsFrom: textOrNone.default(null),
     followNights: numberOrNone,
     typedCompanion: text,
     budget: text,

@@ -21,13 +21,15 @@ export type EditorSession = {
   form: TripForm;
   /** The form came from a draft, so it is unsaved even before a key is pressed. */
   resumed: boolean;
+  /** Those of the trip that was saved just before, to offer again. */
+  lastCompanions?: string[];
 };
 
 export function newTripSession(form: TripForm): EditorSession {
   return { tripId: newId(), base: null, form, resumed: false };
 }
 
-export function keepSession({ tripId, base, form }: Omit<EditorSession, 'resumed'>): void {
+export function keepSession({ tripId, base, form }: EditorSession): void {
   const { today, locale } = useClock.getState();
   keepDraft({ kind: 'form', tripId, base, form, understood: understand(form, locale, today) });
 }

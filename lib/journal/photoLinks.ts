@@ -3,6 +3,7 @@ import { readTrip, writeTrip } from '@/lib/db/tripRows';
 import { recordFailure } from '@/lib/device/failures';
 import { photoLibrary } from '@/lib/device/photos/library';
 import { canReadPhotos } from '@/lib/device/photos/types';
+import { loadTrip } from '@/lib/journal/actions';
 import { changeTrip } from '@/lib/journal/change';
 import { journalDatabase } from '@/lib/journal/store';
 import { type DescribedPhoto, onlyFit, secondOf } from '@/lib/rules/trips/relink';
@@ -15,6 +16,20 @@ const underWay = new Set<string>();
 /** Whether a link resolves depends on the device, so recording it is no change to the journal and starts no backup. */
 export function recordPhotoCheck(tripId: string, assetId: string, missing: boolean): Promise<void> {
   return journalDatabase().read((sql) => markLink(sql, tripId, assetId, missing));
+}
+
+/** In a list that is being scrolled or searched, a row is gone again sooner than this, in milliseconds. */
+const PASSING = 150;
+
+/** The URI of the first of a trip's photos that resolves, for as long as it is `wanted`. */
+export async function firstShownPhoto(tripId: string, wanted: () => boolean): Promise<string | null> {
+  await new Promise((resolve) => setTimeout(resolve, PASSING));
+  const trip = wanted() ? await loadTrip(tripId) : null;
+  for (const { assetId } of trip?.photos ?? []) {
+    const uri = wanted() && (await photoLibrary.resolve(assetId));
+    if (uri) return uri;
+  }
+  return null;
 }
 
 async function settleLinks(tripId: string): Promise<void> {

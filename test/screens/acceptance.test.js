@@ -66,7 +66,7 @@ test('check 4: ongoing section', async () => {
     await addTrip({ Title, 'Start date': '2027-01-03', 'End date': end });
     await tap('Back');
   }
-  expect(listed()).toEqual(['Ongoing', 'Still away', 'Memories', '2027 · 1 trip · 2 nights', 'Just back']);
+  expect(listed()).toEqual(['Ongoing', 'Still away', 'Memories', '2027 · 1 trip · 3 nights in 2027', 'Just back']);
 });
 
 test('check 5: calendar tap-to-plan', async () => {

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { PALETTES } from '@/constants/palettes';
 import { color } from '@/constants/theme';
-import { button, launch, openTab, openTrip, press, sizeMap, tap, textOf, wait } from '@/test/app';
+import { button, fill, launch, openTab, openTrip, press, sizeMap, tap, textOf, valueOf, wait } from '@/test/app';
 import { phone } from '@/test/phone';
 import { aPlace, aTrip } from '@/test/trips';
 
@@ -37,6 +37,20 @@ test("the calendar colours bars by status, stacks three, lists a day, and starts
   }
 });
 
+test("the month's title jumps to any month, a second tap closes a day's list, and a day with trips starts another", async () => {
+  await launch({ trips: [aTrip({ startDate: '2014-08-05' })] });
+  await openTab('Calendar');
+  await tap('January 2027');
+  await fill({ Year: '2014' });
+  await tap('August');
+  for (const listedTrips of [1, 0, 1]) {
+    await press(screen.getByTestId('day-2014-08-05'));
+    expect(screen.queryAllByTestId('calendar-trip')).toHaveLength(listedTrips);
+  }
+  await tap('Plan a trip from this day');
+  expect(valueOf('Start date')).toBe('2014-08-05');
+});
+
 test('the map reaches every trip at one spot, and filters by status', async () => {
   await launch({ trips });
   await openTab('Map');
@@ -44,8 +58,10 @@ test('the map reaches every trip at one spot, and filters by status', async () =
   expect(screen.queryByText('Show map tiles')).toBeNull();
   await tap('2 trips near Oslo');
   expect(screen.getAllByTestId('map-card')).toHaveLength(2);
+  expect(button('2 trips near Oslo')).toBeExpanded();
   await tap('Memories', 'radio');
   expect(screen.getByTestId('map-pin')).toHaveAccessibleName('Past, memory');
+  expect(screen.queryByTestId('map-card')).toBeNull();
 });
 
 test('Mapbox is untouched until the user agrees, then gets its token and loses telemetry before any view', async () => {

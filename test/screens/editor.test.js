@@ -39,7 +39,15 @@ test('every field is saved and shown in the regional form, a half-typed companio
   await pickCurrency('EUR');
   await tap('4 stars', 'radio');
   await tap('Save');
-  for (const text of ['Harz', '6 nights', 'So., 9. Mai 2027', 'Wandern', 'Ana, Tom', '1.234,50 EUR', '★★★★ 4 of 5']) {
+  for (const text of [
+    'Harz',
+    '6 nights',
+    '3. Mai – 9. Mai 2027',
+    'Wandern',
+    'Ana, Tom',
+    '1.234,50 EUR',
+    '★★★★ 4 of 5',
+  ]) {
     expect(screen.getByText(text)).toBeVisible();
   }
   await tap('Edit');
@@ -146,7 +154,7 @@ test('Cancel and back ask before discarding changes, and only when there are som
   expect(stored('SELECT * FROM drafts')).toEqual([]);
 });
 
-test('"Save and add another" keeps people and currency, starts near the last dates, and names overlaps', async () => {
+test('"Save and add another" offers the people again, keeps the currency, starts near the last dates, and names overlaps', async () => {
   await launch({ trips: [aTrip({ title: 'Old', startDate: '2014-08-12', companions: ['Zoë'], currency: 'JPY' })] });
   await tap('Add trip');
   await fill({ Title: 'First', 'Start date': '2014-08-05', 'End date': '2014-08-09', Budget: '5', Notes: 'Mine' });
@@ -162,6 +170,8 @@ test('"Save and add another" keeps people and currency, starts near the last dat
   ]);
   await fill({ Title: 'Second', 'End date': '2014-08-13' });
   expect(screen.getByTestId('date-outcome')).toHaveTextContent(/^memory3 nights.*Overlaps Old$/);
+  expect(screen.queryByLabelText('Remove Zoë')).toBeNull();
+  await tap('Add Zoë');
   await tap('Save');
   expect(stored('SELECT DISTINCT companions, currency, count(*) AS trips FROM trips')).toEqual([
     { companions: '["Zoë"]', currency: 'JPY', trips: 3 },

@@ -184,7 +184,7 @@ test('a photo that never loads says so and is not missing, and the viewer decode
     expect.anything(),
     [],
   ]);
-  fireEvent(screen.getByTestId('photo'), 'load', { nativeEvent: {} });
+  fireEvent(screen.getByTestId('photo'), 'load', { nativeEvent: { source: { width: 4, height: 3 } } });
   expect(screen.queryByText('Not loaded')).toBeNull();
   await tap('Photo 1 of 1');
   expect(screen.getByTestId('photo').props.allowDownscaling).not.toBe(false);

@@ -84,10 +84,12 @@ test('notes show as typed, and a tick saves and shows in the row', async () => {
   expect(screen.getByTestId('trip-row')).toHaveTextContent(/2 of 2 done/);
 });
 
-test('a memory is rated with one tap, and an unrated row has no stars', async () => {
+test('a memory is rated on its page, and an unrated one has no stars', async () => {
   await launch({ trips: [aTrip({ title: 'Rome' })] });
   expect(screen.getByTestId('trip-row')).not.toHaveTextContent(/★/);
   await openTrip('Rome');
+  expect(screen.queryByLabelText('3 stars')).toBeNull();
+  await tap('Rate');
   await tap('3 stars', 'radio');
   await tap('Back');
   expect(screen.getByTestId('trip-row')).toHaveTextContent(/[^★]★★★$/);

@@ -2,11 +2,14 @@ import { getNetworkStateAsync } from 'expo-network';
 import { WAITS } from '@/constants/limits';
 import type { Geocoder } from '@/lib/device/places/types';
 import { withTimeLimit } from '@/lib/device/timeLimit';
+import { readCoordinates } from '@/lib/rules/places/coordinates';
 import type { PlaceResult } from '@/lib/rules/places/describe';
 import { createQueue } from '@/lib/rules/queue';
 
 export type SearchState =
-  { kind: 'idle' | 'searching' | 'unavailable' | 'needsPermission' } | { kind: 'found'; results: PlaceResult[] };
+  | { kind: 'idle' | 'searching' | 'unavailable' | 'needsPermission' }
+  | { kind: 'refused'; reason: string }
+  | { kind: 'found'; results: PlaceResult[] };
 
 const SHORTEST = 2;
 
@@ -38,6 +41,9 @@ export function createPlaceSearch(geocoder: Geocoder, report: (state: SearchStat
     stop();
     const [turn, query] = [latest, typed.trim()];
     if (query.length < SHORTEST) return report({ kind: 'idle' });
+    const pin = readCoordinates(query);
+    if (pin)
+      return report(pin.value ? { kind: 'found', results: [pin.value] } : { kind: 'refused', reason: pin.error });
     report({ kind: 'searching' });
     const send = async (): Promise<void> => {
       if (turn !== latest) return;

@@ -1,6 +1,5 @@
 import { LIMITS } from '@/constants/limits';
-import { type Day, noonOf, shiftDays, shiftMonths } from '@/lib/rules/dates/day';
-
+import { type Day, isDay, noonOf, shiftDays, shiftMonths, yearOf } from '@/lib/rules/dates/day';
 import { soonestFirst, tripsDuring, type TripSummary } from '@/lib/rules/trips/summary';
 
 /** A trip drawn in one lane of a week, from one column to another. */
@@ -8,6 +7,13 @@ export type Bar = { trip: TripSummary; lane: number; from: number; to: number };
 /** `trips` are all that cover the day, and `more` counts those without a bar on it. */
 export type DayCell = { day: Day; trips: TripSummary[]; more: number };
 export type Week = { cells: DayCell[]; bars: Bar[] };
+
+/** A grid reaches into the months around it, which the first and the last year that can be written lack. */
+export const SHOWN_YEARS = [1001, 9998];
+
+export function isShownMonth(month: Day): boolean {
+  return isDay(month) && yearOf(month) >= SHOWN_YEARS[0] && yearOf(month) <= SHOWN_YEARS[1];
+}
 
 export function firstOfMonth(day: Day): Day {
   return `${day.slice(0, 8)}01`;

@@ -34,6 +34,9 @@ export function yearOf(day: Day): number {
   return Number(day.slice(0, 4));
 }
 
+/** Days since 1970, for sums over many trips. */
+export const dayNumber = (day: Day): number => Math.floor(noonOf(day).getTime() / 86_400_000);
+
 const inUtc = (day: Day): Date => new UTCDateMini(noonOf(day).getTime());
 
 export function shiftDays(day: Day, days: number): Day {

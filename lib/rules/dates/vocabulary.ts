@@ -37,6 +37,12 @@ const vocabulary = remembered((locale): Vocabulary => {
   };
 });
 
+/** Short forms that people still write and that systems no longer print. */
+const OLDER_FORMS = new Map([
+  ['mrz', 'march'],
+  ['maerz', 'march'],
+]);
+
 /** The month that a word names or begins, from 1, or 0 when it fits none or several. */
 function monthNamed(word: string, locale: string): number {
   const { months } = vocabulary(locale);
@@ -46,7 +52,8 @@ function monthNamed(word: string, locale: string): number {
   return begun.length === 1 ? months.indexOf(begun[0]) + 1 : 0;
 }
 
-export const monthOfWord = (word: string, locale: string): number => monthNamed(word, locale) || monthNamed(word, 'en');
+export const monthOfWord = (word: string, locale: string): number =>
+  monthNamed(word, locale) || monthNamed(OLDER_FORMS.get(word) ?? word, 'en');
 
 export const orderOfParts = (locale: string): Part[] => vocabulary(locale).order;
 

@@ -39,16 +39,35 @@ export function boxAround(pins: Pin[]): Box {
   return width < 180 && box.east - box.west > 180 ? { ...box, ...pacific } : box;
 }
 
-/** Fits pins into a view, north up. The plain map cannot zoom, so pins within `reach` of each other share a spot. */
-export function placeSpots(pins: Pin[], width: number, height: number, reach: number): Spot[] {
+/** How the plain map lays the world on a view: a point is `left + lon * perLon`, `top - lat * perLat`. */
+export type Projection = { left: number; top: number; perLon: number; perLat: number };
+
+/** The least that the plain map shows, in degrees from top to bottom. Its outlines are too coarse for a closer view. */
+const LEAST_SPAN = 12;
+
+/** Fits pins into a view, north up, with room at the edges for pins of some `reach`. */
+export function fitView(pins: Pin[], width: number, height: number, reach: number): Projection & { west: number } {
   const { west, east, south, north } = boxAround(pins);
   const narrowing = Math.max(0.2, Math.cos((((north + south) / 2) * Math.PI) / 180));
-  const room = (length: number, degrees: number): number => Math.max(0, length - 3 * reach) / Math.max(degrees, 0.001);
-  const scale = Math.min(room(width, (east - west) * narrowing), room(height, north - south));
+  const room = (length: number, degrees: number): number => Math.max(1, length - 3 * reach) / Math.abs(degrees);
+  const perLat = Math.min(room(width, (east - west) * narrowing), room(height, north - south), height / LEAST_SPAN);
+  const perLon = perLat * narrowing;
+  return {
+    left: (width - (west + east) * perLon) / 2,
+    top: (height + (north + south) * perLat) / 2,
+    perLon,
+    perLat,
+    west,
+  };
+}
+
+/** The plain map cannot zoom, so pins within `reach` of each other share a spot. */
+export function placeSpots(pins: Pin[], width: number, height: number, reach: number): Spot[] {
+  const { left, top, perLon, perLat, west } = fitView(pins, width, height, reach);
   const spots: Spot[] = [];
   for (const pin of pins) {
-    const x = width / 2 + ((pin.lon < west ? pin.lon + 360 : pin.lon) - (west + east) / 2) * narrowing * scale;
-    const y = height / 2 - (pin.lat - (north + south) / 2) * scale;
+    const x = left + (pin.lon < west ? pin.lon + 360 : pin.lon) * perLon;
+    const y = top - pin.lat * perLat;
     const near = spots.find((spot) => Math.abs(spot.x - x) < reach && Math.abs(spot.y - y) < reach);
     if (!near) spots.push({ x, y, lead: pin, pins: [pin] });
     else {
@@ -57,4 +76,23 @@ export function placeSpots(pins: Pin[], width: number, height: number, reach: nu
     }
   }
   return spots;
+}
+
+/** A label's size, and how far its middle lies below that of its pin. */
+export const LABEL = { width: 84, height: 16, drop: 23 } as const;
+export const PIN_SIDE = 28;
+
+/** The spots whose label would cover no pin and no other label. */
+export function labelledSpots(spots: Spot[]): Spot[] {
+  const labelled: Spot[] = [];
+  for (const spot of spots) {
+    const onPin = (other: Spot): boolean =>
+      other !== spot &&
+      Math.abs(other.x - spot.x) < (LABEL.width + PIN_SIDE) / 2 &&
+      Math.abs(other.y - spot.y - LABEL.drop) < (LABEL.height + PIN_SIDE) / 2;
+    const onLabel = (other: Spot): boolean =>
+      Math.abs(other.x - spot.x) < LABEL.width && Math.abs(other.y - spot.y) < LABEL.height;
+    if (!spots.some(onPin) && !labelled.some(onLabel)) labelled.push(spot);
+  }
+  return labelled;
 }

@@ -64,7 +64,7 @@ export function typedPlace(work: AddressWork): Place {
 /** What choosing a found place gives. In a search for a pin, it only fills in what was left blank. */
 export function chosenPlace(work: AddressWork, found: Place): Place {
   if (work.step !== 'pin') return found;
-  const { label, street, city, region, country } = typedPlace(work);
+  const { label, street, city, region, country, countryCode } = typedPlace(work);
   if (!label) return found;
   return {
     ...found,
@@ -73,5 +73,6 @@ export function chosenPlace(work: AddressWork, found: Place): Place {
     city: city ?? found.city,
     region: region ?? found.region,
     country: country ?? found.country,
+    countryCode: found.countryCode ?? countryCode,
   };
 }

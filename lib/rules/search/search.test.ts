@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import * as fc from 'fast-check';
 import { readIdsMentioning } from '@/lib/db/cacheRows';
 import { findMentions } from '@/lib/rules/search/mention';
+import { readingsOf } from '@/lib/rules/search/query';
 import { groupTrips } from '@/lib/rules/search/sections';
 import { queryWords } from '@/lib/rules/text/fold';
 import { latestFirst, summarize } from '@/lib/rules/trips/summary';
@@ -10,10 +11,14 @@ import { outsideData } from '@/test/outside';
 import { aPlace, aTrip, databaseWith } from '@/test/trips';
 
 const TODAY = '2027-01-06';
-const finds = (trip, query) => groupTrips([summarize(trip)], TODAY, queryWords(query)).length > 0;
+const finds = (trip, query) => groupTrips([summarize(trip)], TODAY, readingsOf(query, 'en-US')).shown.length > 0;
 
 const everyday = Object.entries({
   'São Paulo': 'sao',
+  Oʻahu: 'oahu',
+  'L’Aquila': 'laquila',
+  Lima: 'lima.',
+  Tallinn: '"tallinn"',
   Malaga: 'málaga',
   Diyarbakır: 'diyarbakir',
   'Porto, Portugal': 'portugal,porto',
@@ -32,6 +37,25 @@ test('words match in any order, across title and address, and all must match', (
   expect(['weekend porto coast', 'coast lisbon'].map((query) => finds(trip, query))).toEqual([true, false]);
 });
 
+test.each([
+  ['UK', { place: aPlace('York', { countryCode: 'GB' }) }, true],
+  ['united states', { place: aPlace('Austin, U.S.A.') }, true],
+  ['april 2025', { startDate: '2025-03-30', endDate: '2025-04-01' }, true],
+  ['december 2025', { startDate: '2024-12-30', endDate: '2025-01-01' }, false],
+  ['rome apr 2025', { title: 'Oslo', startDate: '2025-04-01' }, false],
+  ['may 2025', { title: 'May 2025 offsite', startDate: '2025-06-01' }, true],
+])('"%s" finds %j: %s', (query, fields, found) => {
+  expect(finds(aTrip(fields), query)).toBe(found);
+});
+
+test.each(['#', '[x]', 'x', '**', '|', '>', ']('])('the mark "%s" is no match', async (query) => {
+  const text = '# A\n- [x] **b**\n> [c](https://a.org)\n\n|d|\n|-|';
+  const { database } = await databaseWith([
+    aTrip({ notes: text, days: [{ date: '2020-05-01', plan: text, diary: '' }] }),
+  ]);
+  expect(await database.read((sql) => readIdsMentioning(sql, queryWords(query)))).toEqual([]);
+});
+
 const cities = outsideData('cities-accents.csv');
 
 (cities ? test : test.skip)('505 real place names, saved as addresses, are found in either case', async () => {
@@ -43,7 +67,7 @@ const cities = outsideData('cities-accents.csv');
   const stored = raw.exec('SELECT summary FROM trip_summaries')[0].values.map(([summary]) => JSON.parse(summary));
   const missed = trips.filter(({ id, place: { label } }) =>
     [label, label.toUpperCase(), label.toLowerCase()].some(
-      (query) => !groupTrips(stored, TODAY, queryWords(query))[0]?.trips.some((trip) => trip.id === id),
+      (query) => !groupTrips(stored, TODAY, readingsOf(query, 'en-US')).shown.some((trip) => trip.id === id),
     ),
   );
   expect([trips.length, missed]).toEqual([505, []]);
@@ -81,14 +105,19 @@ test('sections and their order do not depend on the order that trips were added 
   const trips = spans.map(([title, startDate, endDate]) => summarize(aTrip({ title, startDate, endDate })));
   fc.assert(
     fc.property(fc.shuffledSubarray(trips, { minLength: trips.length }), (shuffled) => {
-      const groups = groupTrips([...shuffled].sort(latestFirst), TODAY, []);
+      const { groups } = groupTrips([...shuffled].sort(latestFirst), TODAY, [{ words: [] }]);
       expect(
-        groups.map(({ title, year, nights, trips }) => [title, year, nights, trips.map((trip) => trip.title)]),
+        groups.map(({ title, year, trips }) => [
+          title,
+          year?.number,
+          year?.nights ?? 0,
+          trips.map((trip) => trip.title),
+        ]),
       ).toEqual([
         ['Ongoing', undefined, 0, ['ongoing']],
         ['Upcoming', undefined, 0, ['soon', 'tie a', 'tie b']],
-        ['Memories', '2027', 3, ['new year']],
-        [undefined, '2026', 244, ['long', 'short']],
+        ['Memories', 2027, 58, ['new year']],
+        [undefined, 2026, 245, ['long', 'short']],
       ]);
     }),
   );

@@ -15,7 +15,7 @@ const PLAIN_FORMS: Record<string, string> = {
   ə: 'e',
   ǝ: 'e',
   ς: 'σ',
-  ...Object.fromEntries([...'‘’ʻʼʾʿ`'].map((mark) => [mark, "'"])),
+  ...Object.fromEntries([..."'‘’ʻʼʾʿ`"].map((mark) => [mark, ''])),
   ...Object.fromEntries([...'“”„'].map((mark) => [mark, '"'])),
   ...Object.fromEntries([...'‐‒–—−'].map((mark) => [mark, '-'])),
 };
@@ -24,7 +24,7 @@ const PLAIN_FORMS: Record<string, string> = {
 const OPTIONAL_MARKS =
   '\\u0300-\\u036f\\u0591-\\u05bd\\u05c1\\u05c2\\u0640\\u064b-\\u065f\\u0670\\u00ad\\u200b-\\u200f\\u202a-\\u202e\\ufe0e\\ufe0f';
 const FOLDED = new RegExp(`[${OPTIONAL_MARKS}${Object.keys(PLAIN_FORMS).join('')}]`, 'g');
-const NEEDS_FOLDING = /[^\t-_a-~]/;
+const NEEDS_FOLDING = /[^\t-&(-_a-~]/;
 
 /** Text as search compares it. The database caches folded text, so a change here needs a new CACHE_VERSION. */
 export function fold(text: string): string {
@@ -36,9 +36,17 @@ export function fold(text: string): string {
     .normalize('NFC');
 }
 
-/** The words of a query. Commas only separate them, as in "Porto, Portugal". */
+const AROUND_WORD = /^["«»(¿¡]*([^"«»().:;!?].*?)["«»).:;!?]*$/;
+
+/** The words of a query. Commas only separate them, as in "Porto, Portugal", and quotes and stops around one are no part of it. */
 export function queryWords(query: string): string[] {
-  return [...new Set(fold(query).split(/[\s,\0]+/))].filter(Boolean);
+  return [
+    ...new Set(
+      fold(query)
+        .split(/[\s,\0]+/)
+        .map((word) => word.replace(AROUND_WORD, '$1')),
+    ),
+  ].filter(Boolean);
 }
 
 /** Whether folded text holds every word, in any order. */

@@ -16,8 +16,8 @@ export function fitsIn(text: string, limit: number): boolean {
 }
 
 /** "1 night", "1,200 nights". */
-export function counted(count: number, noun: string): string {
-  return `${String(count).replace(/\B(?=(\d{3})+$)/g, ',')} ${noun}${count === 1 ? '' : 's'}`;
+export function counted(count: number, noun: string, plural = `${noun}s`): string {
+  return `${String(count).replace(/\B(?=(\d{3})+$)/g, ',')} ${count === 1 ? noun : plural}`;
 }
 
 /** The error for text over a limit, or undefined when it fits. */

@@ -1,18 +1,17 @@
 import { z } from 'zod/v3';
 import { type Day, isDay, shiftDays } from '@/lib/rules/dates/day';
-import { parseDay } from '@/lib/rules/dates/parseDay';
+import { HALF_YEAR } from '@/lib/rules/dates/yearRules';
 import { formatAmount, parseAmount } from '@/lib/rules/money/amount';
 import { untickAll } from '@/lib/rules/notes/boxes';
 import type { AddressWork } from '@/lib/rules/places/addressWork';
+import { LOOK_BACK, readDates, type TypedDates } from '@/lib/rules/trips/formDates';
 import { checkedFields, type Place, type Trip, type TripFields } from '@/lib/rules/trips/schema';
 import { nightsOf } from '@/lib/rules/trips/status';
 import type { Reading } from '@/types/reading';
 
 /** The Editor's values, as typed. */
-export type TripForm = {
+export type TripForm = TypedDates & {
   title: string;
-  startDate: string;
-  endDate: string;
   /** How far the end follows the start, or null once the user has set the end. */
   followNights: number | null;
   description: string;
@@ -41,6 +40,7 @@ export function blankForm(start: string): TripForm {
     title: '',
     startDate: start,
     endDate: start && endAfter(start, 1),
+    yearsFrom: start ? shiftDays(start, -LOOK_BACK) : null,
     followNights: 1,
     description: '',
     notes: '',
@@ -65,7 +65,8 @@ export function formOf(trip: TripFields, locale: string): TripForm {
   return {
     ...blankForm(''),
     ...{ title, startDate, endDate, description, notes, rating, companions, place },
-    followNights: null,
+    yearsFrom: shiftDays(startDate, -HALF_YEAR),
+    followNights: nightsOf(trip),
     budget: typedAmount(trip.budget, locale),
     currency: trip.currency ?? '',
     photos: trip.photos.map((photo) => photo.assetId),
@@ -74,7 +75,7 @@ export function formOf(trip: TripFields, locale: string): TripForm {
 
 /** "Plan again": the same trip with its dates still to choose, and none of what happened on it. */
 export function repeatForm(trip: Trip, locale: string): TripForm {
-  const undated = { startDate: '', endDate: '', followNights: nightsOf(trip) };
+  const undated = { startDate: '', endDate: '', yearsFrom: null };
   return {
     ...formOf(trip, locale),
     ...undated,
@@ -85,9 +86,9 @@ export function repeatForm(trip: Trip, locale: string): TripForm {
   };
 }
 
-/** "Save and add another": the same people and currency, from the day after. */
-export function followUpForm({ endDate, companions, currency }: TripFields): TripForm {
-  return { ...blankForm(endAfter(endDate, 1)), companions, currency: currency ?? '' };
+/** "Save and add another": the same currency, from the day after. */
+export function followUpForm({ endDate, currency }: TripFields): TripForm {
+  return { ...blankForm(endAfter(endDate, 1)), currency: currency ?? '' };
 }
 
 /** Adds typed names, split at commas, leaving out those already there. */
@@ -103,11 +104,8 @@ export function withCompanions(chosen: string[], typed: string): string[] {
 export type Understood = { startDate?: Day; endDate?: Day; budget?: number | null };
 
 export function understand(form: TripForm, locale: string, today: Day): Understood {
-  return {
-    startDate: parseDay(form.startDate, locale, today).value,
-    endDate: parseDay(form.endDate, locale, today).value,
-    budget: parseAmount(form.budget, locale).value,
-  };
+  const { start, end } = readDates(form, locale, today);
+  return { startDate: start.value, endDate: end.value, budget: parseAmount(form.budget, locale).value };
 }
 
 /** Types again whatever would no longer be read as it was meant, as after a change of region. */
@@ -128,13 +126,12 @@ export function formRules(locale: string, today: Day): z.ZodType<TripFields, z.Z
       context.addIssue({ code: 'custom', path: [field], message: error });
       return standIn;
     }
-    const readDay = (field: 'startDate' | 'endDate', whenBlank: string): Day =>
-      read(field, form[field].trim() ? parseDay(form[field], locale, today) : { error: whenBlank }, '');
+    const { start, end } = readDates(form, locale, today);
 
     const checked = checkedFields.safeParse({
       ...form,
-      startDate: readDay('startDate', 'Enter a start date'),
-      endDate: readDay('endDate', 'Enter an end date'),
+      startDate: read('startDate', start, ''),
+      endDate: read('endDate', end, ''),
       companions: withCompanions(form.companions, form.typedCompanion),
       budget: read('budget', parseAmount(form.budget, locale), 0),
       currency: form.currency || null,

@@ -17,6 +17,8 @@ export function nightsOf({ startDate, endDate }: Span): number {
   return daysBetween(startDate, endDate);
 }
 
+export const nightsInWords = (nights: number): string => (nights === 0 ? 'Day trip' : counted(nights, 'night'));
+
 /** Where a trip stands: "Tomorrow", "In 12 days", "Day 3 of 21", "Last day", "2 years ago". */
 export function standingOn(today: Day, span: Span): string {
   const status = statusOn(today, span);

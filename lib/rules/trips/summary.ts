@@ -1,32 +1,39 @@
-import { yearOf } from '@/lib/rules/dates/day';
+import { dayNumber, yearOf } from '@/lib/rules/dates/day';
 import { checklistProgress } from '@/lib/rules/notes/boxes';
 import { plainWords } from '@/lib/rules/notes/plainWords';
 import { addressExtras, shortAddress } from '@/lib/rules/places/address';
+import { countryNamesOf } from '@/lib/rules/places/countries';
 import { fold } from '@/lib/rules/text/fold';
-import type { Trip, TripDay } from '@/lib/rules/trips/schema';
+import type { Place, Trip, TripDay } from '@/lib/rules/trips/schema';
 import { nightsOf, type Span } from '@/lib/rules/trips/status';
 
 /** What lists, the calendar, the map and suggestions need of a trip. Only these are held in memory. */
 export type TripSummary = Span &
-  Pick<Trip, 'id' | 'title' | 'rating' | 'companions' | 'currency'> & {
+  Pick<Trip, 'id' | 'title' | 'rating' | 'companions' | 'budget' | 'currency'> & {
     nights: number;
+    /** The start, in days since 1970. */
+    firstNight: number;
     where: string;
+    country: string | null;
     lat: number | null;
     lon: number | null;
     cover: string | null;
+    photos: number;
     done: number;
     total: number;
     /** The folded title, then the folded address after a line break. */
     key: string;
   };
 
+const otherNames = (place: Place): string[] => countryNamesOf(place).filter((name) => name !== place.country);
+
 export function searchKey({ title, place }: Trip): string {
-  return fold(`${title}\n${place ? [place.label, ...addressExtras(place)].join(' ') : ''}`);
+  return fold(`${title}\n${place ? [place.label, ...addressExtras(place), ...otherNames(place)].join(' ') : ''}`);
 }
 
 /** The database caches summaries, so a change here needs a new CACHE_VERSION. */
 export function summarize(trip: Trip): TripSummary {
-  const { id, title, startDate, endDate, rating, companions, currency, place } = trip;
+  const { id, title, startDate, endDate, rating, companions, budget, currency, place } = trip;
 
   return {
     id,
@@ -35,12 +42,16 @@ export function summarize(trip: Trip): TripSummary {
     endDate,
     rating,
     companions,
+    budget,
     currency,
     nights: nightsOf(trip),
+    firstNight: dayNumber(startDate),
+    country: (place && countryNamesOf(place)[0]) ?? null,
     where: place ? shortAddress(place) : '',
     lat: place?.lat ?? null,
     lon: place?.lon ?? null,
     cover: trip.photos[0]?.assetId ?? null,
+    photos: trip.photos.length,
     ...checklistProgress(trip.notes),
     key: searchKey(trip),
   };

@@ -1,0 +1,43 @@
+import { yearOf } from '@/lib/rules/dates/day';
+import type { TripSummary } from '@/lib/rules/trips/summary';
+
+const newYear = (year: number): number => Date.UTC(year, 0, 1) / 86_400_000;
+
+/** The nights away in each year, from trips held latest first. A night counts once, in the year that it began. */
+export function nightsByYear(trips: TripSummary[]): Map<number, number> {
+  const byYear = new Map<number, number>();
+  let counted = Infinity;
+  for (const { firstNight, nights, startDate } of trips) {
+    const end = Math.min(firstNight + nights, counted);
+    for (let from = firstNight, year = end > from ? yearOf(startDate) : 0; from < end; from = newYear(++year)) {
+      byYear.set(year, (byYear.get(year) ?? 0) + Math.min(end, newYear(year + 1)) - from);
+    }
+    counted = Math.min(counted, firstNight);
+  }
+  return byYear;
+}
+
+export type Totals = {
+  trips: number;
+  nights: number;
+  countries: number;
+  budgets: [currency: string, amount: number][];
+};
+
+/** Adds up trips, held latest first. Given a year it counts that year's nights, and the budgets of trips begun in it. */
+export function totalsOf(trips: TripSummary[], year?: number): Totals {
+  const byYear = nightsByYear(trips);
+  const countries = new Set<string>();
+  const cents = new Map<string, number>();
+  for (const { country, budget, currency, startDate } of trips) {
+    if (country) countries.add(country);
+    if (budget === null || !currency || (year && yearOf(startDate) !== year)) continue;
+    cents.set(currency, (cents.get(currency) ?? 0) + Math.round(budget * 100));
+  }
+  return {
+    trips: trips.length,
+    nights: year ? (byYear.get(year) ?? 0) : [...byYear.values()].reduce((sum, nights) => sum + nights, 0),
+    countries: countries.size,
+    budgets: [...cents].sort().map(([currency, sum]) => [currency, sum / 100]),
+  };
+}

@@ -11,6 +11,8 @@ export { default as ClipboardPaste } from 'lucide-react-native/icons/clipboard-p
 export { default as CloudUpload } from 'lucide-react-native/icons/cloud-upload';
 export { default as CopyPlus } from 'lucide-react-native/icons/copy-plus';
 export { default as Ellipsis } from 'lucide-react-native/icons/ellipsis';
+export { default as FileDown } from 'lucide-react-native/icons/file-down';
+export { default as FileText } from 'lucide-react-native/icons/file-text';
 export { default as FileUp } from 'lucide-react-native/icons/file-up';
 export { default as FolderIcon } from 'lucide-react-native/icons/folder';
 export { default as HeadingIcon } from 'lucide-react-native/icons/heading';
@@ -33,6 +35,7 @@ export { default as ShareIcon } from 'lucide-react-native/icons/share-2';
 export { default as ShieldCheck } from 'lucide-react-native/icons/shield-check';
 export { default as SquareCheck } from 'lucide-react-native/icons/square-check';
 export { default as Star } from 'lucide-react-native/icons/star';
+export { default as TableIcon } from 'lucide-react-native/icons/table';
 export { default as Trash } from 'lucide-react-native/icons/trash-2';
 export { default as Users } from 'lucide-react-native/icons/users';
 export { default as Wallet } from 'lucide-react-native/icons/wallet';

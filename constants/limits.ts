@@ -17,6 +17,9 @@ export const LIMITS = {
   placeResults: 5,
   barsPerDay: 3,
   backupBytes: 64 * 1024 * 1024,
+  importBytes: 32 * 1024 * 1024,
+  importTrips: 20_000,
+  importColumns: 200,
   backupsKept: 5,
   /** A deleted trip waits for this many days, and until the app has been opened on so many others. */
   deletedDays: 30,

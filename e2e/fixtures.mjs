@@ -1,4 +1,4 @@
-import { test as base, chromium, expect } from '@playwright/test';
+import { chromium, expect, test as base } from '@playwright/test';
 import { serve } from '../scripts/serve.mjs';
 import { Journal } from './journal.mjs';
 
@@ -24,8 +24,8 @@ export const test = base.extend({
   openBrowser: async ({ url, launchOptions, viewport, locale, timezoneId }, provide, testInfo) => {
     const faults = [];
     const contexts = [];
-    await provide(async (profile = 'profile') => {
-      const options = { ...launchOptions, viewport, locale, timezoneId };
+    await provide(async (profile = 'profile', settings = {}) => {
+      const options = { ...launchOptions, viewport, locale, timezoneId, ...settings };
       const context = await chromium.launchPersistentContext(testInfo.outputPath(profile), options);
       contexts.push(context);
       context.on('request', (request) => {

@@ -52,7 +52,11 @@ export class Journal {
   /** `file` is a path, or the text of a file. */
   async chooseBackup(file) {
     await this.openTab('Settings');
-    const [chooser] = await Promise.all([this.page.waitForEvent('filechooser'), this.tap('Restore from file')]);
+    await this.chooseFile('Restore from file', file);
+  }
+
+  async chooseFile(button, file) {
+    const [chooser] = await Promise.all([this.page.waitForEvent('filechooser'), this.tap(button)]);
     await chooser.setFiles(
       file.path ?? { name: 'journal.json', mimeType: 'application/json', buffer: Buffer.from(file) },
     );
@@ -73,7 +77,11 @@ export class Journal {
 
   async exportFile() {
     await this.openTab('Settings');
-    const [download] = await Promise.all([this.page.waitForEvent('download'), this.tap('Export journal')]);
+    return this.download('Export journal');
+  }
+
+  async download(button) {
+    const [download] = await Promise.all([this.page.waitForEvent('download'), this.tap(button)]);
     return download.path();
   }
 

@@ -192,4 +192,18 @@ export async function tour(app, stop) {
   await app.tap('Recently deleted');
   await app.button('Put back').waitFor();
   await stop('deleted');
+  await app.tap('Back');
+  await app.chooseFile('Import trips', 'Trip,From,To,Cost,Visa\nRome,03/04/2020,05/04/2020,$900,none\nOslo,soon,,,');
+  await app.page.getByRole('radio', { name: 'Day first' }).click();
+  await app.field('Currency').waitFor();
+  await stop('import-questions');
+  await app.field('Currency').selectOption('USD');
+  await app.page.getByRole('checkbox').scrollIntoViewIfNeeded();
+  await stop('import');
+  await app.tap('Import');
+  await app.tap('Undo');
+  await app.openTrip('Coast');
+  await app.tap('More actions');
+  await app.tap('Export trip', 'menuitem');
+  await stop('export');
 }

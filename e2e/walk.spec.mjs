@@ -67,10 +67,12 @@ for (const seed of SEEDS) {
     const ignoreLinks = () => void (window.open = () => null);
     await page.addInitScript(ignoreLinks);
     await page.evaluate(ignoreLinks);
-    let size;
+    let size, importing;
     page.on('filechooser', (chooser) => {
+      const trips = generateTrips(size, seed + size, Date.UTC(2027, 0, 6));
+      const rows = trips.map(({ title, startDate, budget }) => `\n${title},${startDate},${budget}`);
       const buffer = Buffer.from(
-        JSON.stringify({ schemaVersion: 2, trips: generateTrips(size, seed + size, Date.UTC(2027, 0, 6)) }),
+        importing ? `Trip,Date,Cost (EUR)${rows.join('')}` : JSON.stringify({ schemaVersion: 2, trips }),
       );
       // The walk may have left the page by now.
       chooser.setFiles({ name: 'journal.json', mimeType: 'application/json', buffer }).catch(() => {});
@@ -78,7 +80,7 @@ for (const seed of SEEDS) {
 
     async function step() {
       const [roll, manner] = [random(), random()];
-      size = one(SIZES);
+      [size, importing] = [one(SIZES), false];
       if (!page.url().startsWith(app.url)) return page.goto(app.url).then(() => 'return');
       if (roll < 0.015) return page.reload().then(() => 'reload');
       if (roll < 0.05)
@@ -95,6 +97,7 @@ for (const seed of SEEDS) {
       }
       const control = await page.evaluate(chooseControl, random());
       if (!control) return page.waitForTimeout(200).then(() => 'wait');
+      importing = control.name === 'Import trips';
       if (control.select) await page.keyboard.press('ArrowDown');
       else if (control.typed) await page.keyboard.insertText(one(control.name.includes('date') ? DATES : TEXTS));
       else

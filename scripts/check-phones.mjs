@@ -10,6 +10,12 @@ import { boot, bundleIn } from '../test/boot/boot.mjs';
 import { runExpo } from './runExpo.mjs';
 
 const PHONES = ['ios', 'android'];
+/** Each library, with a piece of its code. */
+const NOT_AT_LAUNCH = {
+  papaparse: 'UndetectableDelimiter',
+  'ical.js': 'invalid ical body',
+  'markdown-it': 'blockquote_open',
+};
 const COPY = '.cache/phones';
 const read = (...path) => readFileSync(join(...path), 'utf8');
 const allowed = JSON.parse(read('scripts/allowed-on-phones.json'));
@@ -104,12 +110,15 @@ for (const platform of PHONES) {
   const app = await boot(bundle, platform);
   await app.press('Start');
   await app.press('Add your first trip');
+  for (const [library, code] of Object.entries(NOT_AT_LAUNCH))
+    assert.deepEqual([read(bundle).includes(code), app.hasRun(code)], [true, false], library);
   await app.type('Title', 'Coast weekend');
   await app.press('Save');
   await app.press('Add note');
   await app.type('Text', '**Pack** for example.org');
   await app.press('Save');
   await app.shown('example.org');
+  assert.ok(app.hasRun(NOT_AT_LAUNCH['markdown-it']));
   assert.deepEqual(app.rows('SELECT title, notes FROM trips'), [['Coast weekend', '**Pack** for example.org']]);
   app.stop();
   console.log(`The ${platform} release bundle runs from launch to a saved trip.`);

@@ -3,7 +3,7 @@ import { DaysView } from '@/components/days/DaysView';
 import { MoreMenu, type TripAction } from '@/components/detail/MoreMenu';
 import { Overview } from '@/components/detail/Overview';
 import { TripNotHere } from '@/components/detail/TripNotHere';
-import { CopyPlus, Ellipsis, Pencil, Trash } from '@/components/icons';
+import { CopyPlus, Ellipsis, Pencil, ShareIcon, Trash } from '@/components/icons';
 import { InnerPage } from '@/components/Page';
 import { RoundButton } from '@/components/RoundButton';
 import { confirmDeletion } from '@/components/shell/dialogs';
@@ -11,6 +11,7 @@ import { goBack, openEditor } from '@/components/shell/navigate';
 import { notifyFailure } from '@/components/shell/notify';
 import { showOverlay } from '@/components/shell/overlays';
 import { offerUndo } from '@/components/shell/undoOffers';
+import { offerExport } from '@/components/transfer/ExportSheet';
 import { ViewSwitch } from '@/components/ViewSwitch';
 import { LIMITS } from '@/constants/limits';
 import { useTrip } from '@/hooks/useTrip';
@@ -35,6 +36,7 @@ function TripPage({ trip, day }: { trip: Trip; day?: Day }) {
   const ongoing = useClock(({ today }) => covers(trip, today));
   const actions: TripAction[] = [
     { label: 'Plan again', icon: CopyPlus, run: () => openEditor({ again: trip.id }) },
+    { label: 'Export trip', icon: ShareIcon, run: () => offerExport(trip.id) },
     {
       label: 'Delete',
       icon: Trash,

@@ -5,22 +5,8 @@ import type { FieldClash } from '@/lib/journal/saveTrip';
 import { formatDay } from '@/lib/rules/dates/format';
 import { formatAmount } from '@/lib/rules/money/amount';
 import { fullAddress } from '@/lib/rules/places/address';
-import { bothValues, type Edit, type FieldName, pick, settle } from '@/lib/rules/trips/merge';
+import { bothValues, type Edit, FIELD_LABELS, type FieldName, pick, settle } from '@/lib/rules/trips/merge';
 import type { TripFields } from '@/lib/rules/trips/schema';
-
-const LABELS: Record<FieldName, string> = {
-  title: 'Title',
-  startDate: 'Start date',
-  endDate: 'End date',
-  description: 'Description',
-  notes: 'Notes',
-  rating: 'Rating',
-  companions: 'Companions',
-  budget: 'Budget',
-  currency: 'Currency',
-  place: 'Address',
-  photos: 'Photos',
-};
 
 function inWords(name: FieldName, trip: TripFields): string {
   const { locale } = useClock.getState();
@@ -34,7 +20,7 @@ function inWords(name: FieldName, trip: TripFields): string {
 export async function askAboutClash(edit: Edit, { names, saved }: FieldClash): Promise<Edit | null> {
   const question = {
     icon: CircleAlert,
-    title: `${names.map((name) => LABELS[name]).join(' and ')} changed in two places`,
+    title: `${names.map((name) => FIELD_LABELS[name]).join(' and ')} changed in two places`,
   };
   const both = bothValues(names[0], edit, saved);
   if (both) {

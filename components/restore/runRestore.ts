@@ -4,6 +4,8 @@ import { showTrips } from '@/components/shell/navigate';
 import { notify } from '@/components/shell/notify';
 import { parseBackup } from '@/lib/backup/parseBackup';
 import { addMissingTrips, compareWithJournal, type Comparison, restoreTrips } from '@/lib/backup/restore';
+import { NotText } from '@/lib/device/files/readText';
+import { NotABackup } from '@/lib/formats/backup/read';
 import { counted, someOf } from '@/lib/rules/text/plain';
 
 function changes(label: string, titles: string[]): string {
@@ -50,5 +52,10 @@ async function restore(read: () => Promise<string>): Promise<void> {
 
 /** The whole restore, from any source: read, check, ask, replace. */
 export function runRestore(read: () => Promise<string>): Promise<void> {
-  return restore(read).catch(explainFailure('Nothing was changed'));
+  return restore(read).catch((error) => {
+    const notOurs = `This is not a journal backup. ${error instanceof NotText ? `${error.message}. ` : ''}For a spreadsheet or a calendar, use "Import trips".`;
+    return explainFailure('Nothing was changed')(
+      error instanceof NotABackup || error instanceof NotText ? notOurs : error,
+    );
+  });
 }

@@ -1,7 +1,17 @@
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CalendarDays, CircleAlert, CloudUpload, HistoryIcon, ShareIcon, ShieldCheck, Trash } from '@/components/icons';
+import {
+  CalendarDays,
+  CircleAlert,
+  CloudUpload,
+  FileDown,
+  FileText,
+  HistoryIcon,
+  ShareIcon,
+  ShieldCheck,
+  Trash,
+} from '@/components/icons';
 import { Notice } from '@/components/Notice';
 import { OptionRow } from '@/components/OptionRow';
 import { FromFileRow } from '@/components/restore/FromFileRow';
@@ -11,6 +21,8 @@ import { SwitchRow } from '@/components/settings/SwitchRow';
 import { confirmDeletion } from '@/components/shell/dialogs';
 import { openRestore } from '@/components/shell/navigate';
 import { notifyFailure } from '@/components/shell/notify';
+import { offerExport } from '@/components/transfer/ExportSheet';
+import { runImport } from '@/components/transfer/ImportSheet';
 import { space } from '@/constants/theme';
 import { useLoaded } from '@/hooks/useLoaded';
 import { exportJournal } from '@/lib/backup/exportJournal';
@@ -98,6 +110,20 @@ export function BackupCard() {
         onPress={() => runExport(exportJournal)}
       />
       <FromFileRow />
+      <OptionRow
+        byLabel
+        icon={FileDown}
+        label="Import trips"
+        hint="From a spreadsheet or a calendar"
+        onPress={runImport}
+      />
+      <OptionRow
+        byLabel
+        icon={FileText}
+        label="Export as"
+        hint="A readable page, a spreadsheet or a calendar"
+        onPress={() => offerExport()}
+      />
       <OptionRow icon={Trash} label="Recently deleted" onPress={() => router.navigate('/deleted')} />
       {setAside && (
         <OptionRow

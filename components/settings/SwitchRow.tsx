@@ -4,7 +4,7 @@ import { OptionRow } from '@/components/OptionRow';
 import { color } from '@/constants/theme';
 import { usePalette } from '@/hooks/usePalette';
 
-type Props = { icon: LucideIcon; label: string; hint: string; on: boolean; onChange: (on: boolean) => void };
+type Props = { icon: LucideIcon; label: string; hint?: string; on: boolean; onChange: (on: boolean) => void };
 
 const ON_WEB = Platform.OS === 'web';
 

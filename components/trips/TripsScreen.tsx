@@ -10,6 +10,7 @@ import { RoundButton } from '@/components/RoundButton';
 import { SearchBox } from '@/components/SearchBox';
 import { openEditor, openRestore } from '@/components/shell/navigate';
 import { showOverlay } from '@/components/shell/overlays';
+import { runImport } from '@/components/transfer/ImportSheet';
 import { BackupReminder } from '@/components/trips/BackupReminder';
 import { DraftOffers } from '@/components/trips/DraftOffers';
 import { FilterSheet } from '@/components/trips/FilterSheet';
@@ -28,7 +29,10 @@ function NoTrips() {
   return (
     <EmptyCard icon={Luggage} title="No trips yet" hint="Plan the next one, or record one that you remember.">
       <Button kind="primary" label="Add your first trip" onPress={openEditor} />
-      <Button kind="link" label="Restore" onPress={openRestore} />
+      <View style={styles.others}>
+        <Button kind="link" label="Restore" onPress={openRestore} />
+        <Button kind="link" label="Import trips" onPress={() => runImport()} />
+      </View>
     </EmptyCard>
   );
 }
@@ -87,5 +91,6 @@ export function TripsScreen() {
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+  others: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
   empty: { marginTop: space.sm },
 });

@@ -6,11 +6,12 @@ import { inTurn } from '@/lib/backup/service';
 import { type Snapshot, takeSnapshot } from '@/lib/backup/snapshot';
 import { useBackupStatus } from '@/lib/backup/status';
 import { recordFailure } from '@/lib/device/failures';
+import { inSlices } from '@/lib/device/yieldToScreen';
 import { Tally } from '@/lib/formats/backup/tally';
 import { tripLine } from '@/lib/formats/backup/write';
 import { addTrips } from '@/lib/journal/addTrips';
 import { journalDatabase, reloadAfterRestore } from '@/lib/journal/store';
-import type { Progress } from '@/lib/rules/queue';
+import type { Progress, Steps } from '@/lib/rules/queue';
 import { agreeOn, FIELD_NAMES } from '@/lib/rules/trips/merge';
 import type { WholeTrip } from '@/lib/rules/trips/schema';
 
@@ -60,10 +61,16 @@ export function restoreTrips(comparison: Comparison, onProgress?: Progress): Pro
   });
 }
 
+function* tallyTrips(tally: Tally, trips: WholeTrip[]): Steps<void> {
+  for (const [index, trip] of trips.entries()) {
+    tally.add(tripLine(trip));
+    yield index / trips.length;
+  }
+}
+
 /** Adds trips to the `present` journal, unless it could then no longer be backed up. */
 export async function addWithinLimit(present: Snapshot, trips: WholeTrip[], onProgress?: Progress): Promise<void> {
-  const tally = new Tally(present.bytes);
-  for (const trip of trips) tally.add(tripLine(trip));
+  await inSlices(tallyTrips(new Tally(present.bytes), trips));
   await addTrips(trips, onProgress);
 }
 

@@ -87,14 +87,17 @@ export async function insertInBatches(sql: Sql, trips: WholeTrip[], onProgress?:
   }
 }
 
-async function deleteFrom(sql: Sql, tables: string[], id: string): Promise<void> {
-  for (const table of tables) await sql.runAsync(`DELETE FROM ${table} WHERE trip_id = ?`, [id]);
+const GIVEN = '(SELECT value FROM json_each(?))';
+
+async function deleteFrom(sql: Sql, tables: string[], ids: string[]): Promise<void> {
+  for (const table of tables)
+    await sql.runAsync(`DELETE FROM ${table} WHERE trip_id IN ${GIVEN}`, [JSON.stringify(ids)]);
 }
 
 /** Adds or rewrites one trip, and leaves its days alone. Photo links that stay keep all but their place in the order. */
 export async function writeTrip(sql: Sql, trip: Trip): Promise<TripSummary> {
-  await deleteFrom(sql, ['places', 'trip_summaries'], trip.id);
-  await sql.runAsync('DELETE FROM photo_links WHERE trip_id = ? AND asset_id NOT IN (SELECT value FROM json_each(?))', [
+  await deleteFrom(sql, ['places', 'trip_summaries'], [trip.id]);
+  await sql.runAsync(`DELETE FROM photo_links WHERE trip_id = ? AND asset_id NOT IN ${GIVEN}`, [
     trip.id,
     JSON.stringify(trip.photos.map((photo) => photo.assetId)),
   ]);
@@ -105,9 +108,17 @@ export async function touchTrip(sql: Sql, { id, updatedAt }: Trip): Promise<void
   await sql.runAsync('UPDATE trips SET updated_at = ? WHERE id = ?', [updatedAt, id]);
 }
 
-export async function eraseTrip(sql: Sql, id: string): Promise<void> {
-  await deleteFrom(sql, CHILD_TABLES, id);
-  await sql.runAsync('DELETE FROM trips WHERE id = ?', [id]);
+async function eraseTrips(sql: Sql, ids: string[]): Promise<void> {
+  await deleteFrom(sql, CHILD_TABLES, ids);
+  await sql.runAsync(`DELETE FROM trips WHERE id IN ${GIVEN}`, [JSON.stringify(ids)]);
+}
+
+export const eraseTrip = (sql: Sql, id: string): Promise<void> => eraseTrips(sql, [id]);
+
+export async function eraseUnchanged(sql: Sql, trips: Pick<Trip, 'id' | 'updatedAt'>[]): Promise<void> {
+  const unchanged = `SELECT json_group_array(trips.id) FROM json_each(?) CROSS JOIN trips
+    ON trips.id = value ->> 'id' AND updated_at = value ->> 'updatedAt'`;
+  await eraseTrips(sql, await selectJson(sql, unchanged, JSON.stringify(trips)));
 }
 
 export async function eraseAllTrips(sql: Sql): Promise<void> {

@@ -115,13 +115,17 @@ function parsed(body: string): unknown {
   }
 }
 
+const version1Form = z
+  .object({ version: z.undefined(), base: z.record(z.unknown()).nullable(), form: z.record(z.unknown()) })
+  .passthrough();
+
 /** A stored draft of any version as today's, or null if it cannot be read. */
 export function readDraft(body: string): Draft | null {
   const stored = parsed(body);
-  const [known, draft] = [versioned.safeParse(stored).data, draftShape.safeParse(stored).data];
-  if (!known || !draft) return null;
-  if (known.version || draft.kind !== 'form') return draft;
-  return { ...draft, base: draft.base && repairDates(draft.base), form: repairDates(draft.form) };
+  if (!versioned.safeParse(stored).success) return null;
+  const old = version1Form.safeParse(stored).data;
+  const repaired = old && { ...old, base: old.base && repairDates(old.base), form: repairDates(old.form) };
+  return draftShape.safeParse(repaired ?? stored).data ?? null;
 }
 
 const NOT_TYPED = new Set(['kind', 'tripId', 'base', 'understood', 'photos', 'source', 'step']);

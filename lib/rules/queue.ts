@@ -12,3 +12,6 @@ export type Progress = (fraction: number) => void;
 export function* inBatches<T>(items: T[], size: number): Generator<[batch: T[], start: number]> {
   for (let start = 0; start < items.length; start += size) yield [items.slice(start, start + size), start];
 }
+
+/** Long work that stops often to say how far it has come, from 0 to 1, so that it can be done a slice at a time. */
+export type Steps<T> = Generator<number, T>;

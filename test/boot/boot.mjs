@@ -36,6 +36,12 @@ export async function boot(bundle, platform) {
     RN$handleException: (error) => errors.push(error.stack),
     __nativeComponentRegistry__hasComponent: () => true,
   });
+  // Metro's bundles define each module through __d.
+  const modulesRun = [];
+  let define;
+  const defineWatched = (factory, ...rest) =>
+    define((...given) => (modulesRun.push(factory), factory(...given)), ...rest);
+  Object.defineProperty(globals, '__d', { get: () => defineWatched, set: (given) => (define = given) });
   runInContext(readFileSync(bundle, 'utf8'), globals, bundle);
   globals.RN$AppRegistry.runApplication('main', { rootTag: 1, initialProps: {}, fabric: true });
 
@@ -64,6 +70,7 @@ export async function boot(bundle, platform) {
       views.send(field, 'topChange', { text, eventCount: 1, selection: { start: text.length, end: text.length } });
       await shown(text);
     },
+    hasRun: (code) => modulesRun.some((factory) => String(factory).includes(code)),
     rows: (query) => database.exec(query)[0].values,
     stop: () => (running = false),
   };

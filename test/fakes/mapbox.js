@@ -1,5 +1,5 @@
 // Records everything that touches Mapbox, from the loading of this module on.
-import { useEffect } from 'react';
+import { useEffect, useImperativeHandle, useState } from 'react';
 import { View } from 'react-native';
 import { phone } from '../phone';
 
@@ -18,7 +18,12 @@ export function MapView(props) {
   return <View testID="mapbox" {...props} />;
 }
 
+export function Camera({ ref, ...props }) {
+  const [center, moveTo] = useState();
+  useImperativeHandle(ref, () => ({ moveTo: (position) => moveTo(position) }));
+  return <View testID="mapbox-camera" center={center} {...props} />;
+}
+
 export const ShapeSource = (props) => <View testID="mapbox-source" {...props} />;
-export const Camera = (props) => <View testID="mapbox-camera" {...props} />;
 export const CircleLayer = () => null;
 export const StyleURL = { Light: 'light' };

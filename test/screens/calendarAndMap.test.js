@@ -81,6 +81,7 @@ test('Mapbox is untouched until the user agrees, then gets its token and loses t
   expect(JSON.stringify(shape)).not.toMatch(/Oslo|Past/);
   fireEvent(screen.getByTestId('mapbox-source'), 'press', { features: shape.features.slice(0, 1) });
   expect(screen.getByTestId('map-card')).toHaveTextContent(/Next/);
+  expect(screen.getByTestId('mapbox-camera').props.center).toEqual(shape.features[0].geometry.coordinates);
 
   await launch();
   expect(phone.mapbox).toHaveLength(4);

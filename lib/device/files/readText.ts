@@ -4,7 +4,7 @@ import { LIMITS } from '@/constants/limits';
 type Readable = { size: number; arrayBuffer(): Promise<ArrayBuffer> };
 
 export class NotText extends Error {
-  message = 'This is not a journal backup: it is not UTF-8 text';
+  message = 'It is not UTF-8 text';
 }
 
 /** Reads a file as strict UTF-8. One over the limit is refused before it is read. */

@@ -1,5 +1,7 @@
-import { SCHEMA_VERSION } from '@/lib/formats/backup/write';
+import { Tally } from '@/lib/formats/backup/tally';
+import { SCHEMA_VERSION, tripLine } from '@/lib/formats/backup/write';
 import { repairDates } from '@/lib/formats/version1';
+import type { Steps } from '@/lib/rules/queue';
 import { BLANK_FIELDS } from '@/lib/rules/trips/blank';
 import { momentRules, type WholeTrip, wholeTripRules } from '@/lib/rules/trips/schema';
 
@@ -56,4 +58,18 @@ export function createTripReader({ version, exportedAt }: Omit<Envelope, 'trips'
     positions.set(data.id, position);
     return data;
   };
+}
+
+/** All of a file's trips. One that leaves keys out grows when it is written again, and has to fit a backup then too. */
+export function* readTrips(envelope: Envelope): Steps<WholeTrip[]> {
+  const read = createTripReader(envelope);
+  const tally = new Tally();
+  const trips: WholeTrip[] = [];
+  for (const raw of envelope.trips) {
+    yield trips.length / envelope.trips.length;
+    const trip = read(raw);
+    tally.add(tripLine(trip));
+    trips.push(trip);
+  }
+  return trips;
 }

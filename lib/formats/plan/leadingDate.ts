@@ -10,7 +10,7 @@ export type LeadingDate = { date: Day; length: number; weak: boolean };
 
 /** A number or a word, and what stands before it. A number that begins a time of day is neither. */
 const TOKEN =
-  /([^\p{L}\p{N}]{0,5})(?:(\p{Nd}+)(?![\p{Nd}]|:\d)(?:st|nd|rd|th|er|[年月日])?(?!\p{L})|(\p{Nd}+)[年月日]|([\p{L}\p{M}]+))/uy;
+  /([^\p{L}\p{N}]{0,5})(?:(\p{Nd}+)(?![\p{Nd}]|:\d)(?:st|nd|rd|th|er|[年月日년월일])?(?!\p{L})|(\p{Nd}+)[年月日년월일]|([\p{L}\p{M}]+))/uy;
 const WITHIN_DATE = /^(?:[/-]|[.,]{0,2} {0,2})$/;
 const MOST_TOKENS = 7;
 

@@ -17,7 +17,7 @@ const STYLES = {
   shortWeekday: { weekday: 'short' },
   weekdayName: { weekday: 'long' },
   moment: { day: 'numeric', month: 'short', year: 'numeric', hour: 'numeric', minute: '2-digit' },
-  parts: { day: 'numeric', month: 'numeric', year: 'numeric', hour: 'numeric' },
+  parts: { day: 'numeric', month: 'numeric', year: 'numeric', hour: 'numeric', minute: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 export type DayStyle = keyof typeof STYLES;
@@ -83,10 +83,10 @@ export function formatInstant(
 }
 
 /** What the calendar and the clock show in a zone at an instant. */
-export function timeInZone(instant: Date, zone: string | undefined): { day: Day; hour: number } {
+export function timeInZone(instant: Date, zone: string | undefined): { day: Day; hour: number; minute: number } {
   const printed = formatterFor('en-US-u-ca-gregory', 'parts', zone).format(instant);
-  const [month, date, year, hour] = printed.split(/\D+/).map(Number);
+  const [month, date, year, hour, minute] = printed.split(/\D+/).map(Number);
   // An iPhone's 24-hour setting can override the form that was asked for, so both forms are read.
   const half = /[AP]M/.exec(printed)?.[0];
-  return { day: toDay(year, month, date), hour: half ? (hour % 12) + (half === 'PM' ? 12 : 0) : hour % 24 };
+  return { day: toDay(year, month, date), hour: half ? (hour % 12) + (half === 'PM' ? 12 : 0) : hour % 24, minute };
 }

@@ -18,18 +18,16 @@ function fullYear(typed: string, today: Day): number {
 export type DateParts = Partial<Record<Part, number>>;
 
 /** Eight digits are an ISO date if they can be, and otherwise in the region's order. */
-function separated(text: string, locale: string): string {
+function separated(text: string, order: Part[]): string {
   if (!/^\d{8}$/.test(text)) return text;
   const iso = text.replace(/(.{4})(..)/, '$1-$2-');
-  return (isDay(iso) && /^(19|20)/.test(iso)) || orderOfParts(locale)[0] === 'year'
-    ? iso
-    : text.replace(/(..)(..)/, '$1-$2-');
+  return (isDay(iso) && /^(19|20)/.test(iso)) || order[0] === 'year' ? iso : text.replace(/(..)(..)/, '$1-$2-');
 }
 
 /** Reads ISO, digits in the region's order, or a month name in the region's language or English. */
-export function readParts(typed: string, locale: string, today: Day): DateParts | null {
+export function readParts(typed: string, locale: string, today: Day, usual = orderOfParts(locale)): DateParts | null {
   if (typed.length > LONGEST) return null;
-  const text = separated(plainDigits(typed).replace(/(\d)(st|nd|rd|th|er)\b/gi, '$1'), locale);
+  const text = separated(plainDigits(typed).replace(/(\d)(st|nd|rd|th|er)\b/gi, '$1'), usual);
   const numbers: string[] = text.match(/\d+/g) ?? [];
 
   const words = wordsOf(text).filter((word) => dateWordKind(word, locale) !== 'filler');
@@ -42,7 +40,7 @@ export function readParts(typed: string, locale: string, today: Day): DateParts 
   const yearAt = numbers.findIndex((number) => number.length > 2);
   const missing = (month ? 2 : 3) - numbers.length;
   const leftOut: Part[] = yearAt < 0 ? ['year', 'month'] : ['day', 'month'];
-  let order = orderOfParts(locale);
+  let order = usual;
   if (yearAt === 0) order = ['year', 'month', 'day'];
   else if (month && yearAt === 1) order = ['day', 'year'];
   const parts = order.filter((part) => !(month && part === 'month') && !leftOut.slice(0, missing).includes(part));

@@ -1,6 +1,6 @@
 import { type Day, shiftDays } from '@/lib/rules/dates/day';
-import { dayFromParts, readParts, unreadableDate } from '@/lib/rules/dates/parseDay';
-import { orderOfParts } from '@/lib/rules/dates/vocabulary';
+import { type DateParts, dayFromParts, readParts, unreadableDate } from '@/lib/rules/dates/parseDay';
+import { orderOfParts, type Part } from '@/lib/rules/dates/vocabulary';
 import { endYear, firstFrom, type YearRule } from '@/lib/rules/dates/yearRules';
 import { plainDigits } from '@/lib/rules/text/digits';
 import type { Span } from '@/lib/rules/trips/status';
@@ -19,13 +19,8 @@ export function rangeEnds(typed: string): string[] | undefined {
   );
 }
 
-/** Reads a range such as "Dec 24-28", in which each end lends the other what it lacks. Null if the text is no range. */
-export function parseRange(typed: string, locale: string, today: Day, yearFor?: YearRule): Reading<Span> | null {
-  const ends = rangeEnds(typed);
-  if (!ends) return null;
-  const [first, last] = ends.map((end) => readParts(end, locale, today));
-  if (!first || !last || !(first.month ?? last.month)) return unreadableDate(locale, today);
-  const order = orderOfParts(locale);
+/** Makes two days of their parts. Each lends the other the month or year that it lacks. */
+export function spanFromParts(first: DateParts, last: DateParts, order: Part[], yearFor?: YearRule): Reading<Span> {
   const endParts = { ...last, month: last.month ?? first.month };
   const statedEnd = dayFromParts(endParts, order).value;
   const beforeEnd = statedEnd && first.month ? firstFrom(shiftDays(statedEnd, -364)) : () => last.year ?? 0;
@@ -33,4 +28,13 @@ export function parseRange(typed: string, locale: string, today: Day, yearFor?: 
   if (start.error !== undefined) return start;
   const end = dayFromParts(endParts, order, endYear(start.value));
   return end.error === undefined ? { value: { startDate: start.value, endDate: end.value } } : end;
+}
+
+/** Reads a range such as "Dec 24-28". Null if the text is no range. */
+export function parseRange(typed: string, locale: string, today: Day, yearFor?: YearRule): Reading<Span> | null {
+  const ends = rangeEnds(typed);
+  if (!ends) return null;
+  const [first, last] = ends.map((end) => readParts(end, locale, today));
+  if (!first || !last || !(first.month ?? last.month)) return unreadableDate(locale, today);
+  return spanFromParts(first, last, orderOfParts(locale), yearFor);
 }

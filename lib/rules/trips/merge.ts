@@ -10,6 +10,20 @@ export type Edit = { base: TripFields; fields: TripFields };
 
 export const FIELD_NAMES = Object.keys(BLANK_FIELDS) as FieldName[];
 
+export const FIELD_LABELS: Record<FieldName, string> = {
+  title: 'Title',
+  startDate: 'Start date',
+  endDate: 'End date',
+  description: 'Description',
+  notes: 'Notes',
+  rating: 'Rating',
+  companions: 'Companions',
+  budget: 'Budget',
+  currency: 'Currency',
+  place: 'Address',
+  photos: 'Photos',
+};
+
 /** A photo's details come from the library and not from the user, so they make no difference. */
 export function agreeOn(name: FieldName, a: TripFields, b: TripFields): boolean {
   const valueIn = (trip: TripFields): unknown =>

@@ -83,7 +83,7 @@ export function latestFirst(a: TripSummary, b: TripSummary): number {
   return compareText(b.endDate, a.endDate) || compareText(b.startDate, a.startDate) || compareText(b.id, a.id);
 }
 
-export function soonestFirst(a: TripSummary, b: TripSummary): number {
+export function soonestFirst<T extends Span & { id: string }>(a: T, b: T): number {
   return compareText(a.startDate, b.startDate) || compareText(a.endDate, b.endDate) || compareText(a.id, b.id);
 }
 

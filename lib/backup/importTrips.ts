@@ -1,0 +1,64 @@
+import { LIMITS } from '@/constants/limits';
+import { addWithinLimit } from '@/lib/backup/restore';
+import { takeSnapshot } from '@/lib/backup/snapshot';
+import { timestamp, useClock } from '@/lib/device/clock';
+import { NotText } from '@/lib/device/files/readText';
+import type { ReadFile } from '@/lib/device/files/transfer';
+import { newId } from '@/lib/device/newId';
+import { inSlices } from '@/lib/device/yieldToScreen';
+import { readTrips } from '@/lib/formats/backup/read';
+import { SCHEMA_VERSION } from '@/lib/formats/backup/write';
+import { plansFrom } from '@/lib/formats/calendar/plans';
+import { type CalendarReading, isCalendar, type PlanEvent, readCalendar } from '@/lib/formats/calendar/read';
+import type { IncomingTrip } from '@/lib/formats/incoming';
+import { type Answers, readSheet, type SheetReading } from '@/lib/formats/spreadsheet/read';
+import { readTable, type Table } from '@/lib/formats/spreadsheet/table';
+import { takeBackTrips } from '@/lib/journal/addTrips';
+import { journalDatabase } from '@/lib/journal/store';
+import type { Progress } from '@/lib/rules/queue';
+import { fold } from '@/lib/rules/text/fold';
+import type { Span } from '@/lib/rules/trips/status';
+
+export type SheetImport = SheetReading & { kind: 'sheet'; table: Table; answers: Answers };
+export type ImportReading = SheetImport | (CalendarReading & { kind: 'calendar' });
+
+const SAVE_AS_CSV = 'This is a workbook, or text that is not UTF-8. In your spreadsheet, save it as "CSV UTF-8".';
+
+export async function readSheetWith(table: Table, answers: Answers, onProgress?: Progress): Promise<SheetImport> {
+  const { locale, today } = useClock.getState();
+  return { kind: 'sheet', table, answers, ...(await inSlices(readSheet(table, answers, locale, today), onProgress)) };
+}
+
+/** Reads a spreadsheet or a calendar, whichever the file's text is. Nothing is saved. */
+export async function readImport(read: ReadFile, onProgress?: Progress): Promise<ImportReading> {
+  const { locale, zone } = useClock.getState();
+  const text = await read(LIMITS.importBytes).catch((error) =>
+    Promise.reject(error instanceof NotText ? new Error(SAVE_AS_CSV) : error),
+  );
+  if (text.includes('\0')) throw new Error(SAVE_AS_CSV);
+  if (/^\s*\{\s*"/.test(text))
+    throw new Error('This is not a spreadsheet or a calendar. For a backup, use "Restore from file".');
+  if (isCalendar(text)) return { kind: 'calendar', ...(await inSlices(readCalendar(text, zone), onProgress)) };
+  return readSheetWith(readTable(text, locale), {}, onProgress);
+}
+
+/** Trips with the same title and dates are one trip to an import. */
+export const identityOf = ({ title, startDate, endDate }: Span & { title: string }): string =>
+  `${startDate} ${endDate} ${fold(title)}`;
+
+/** Saves trips in one transaction, with the `events` within them as their plans. Returns how to take them back. */
+export async function importTrips(
+  chosen: IncomingTrip[],
+  events: PlanEvent[],
+  onProgress: Progress,
+): Promise<() => Promise<void>> {
+  const plans = plansFrom(events, chosen);
+  const made = chosen.map((trip) => ({ ...trip.fields, id: newId(), days: plans.get(trip) }));
+  const trips = await inSlices(readTrips({ version: SCHEMA_VERSION, exportedAt: timestamp(), trips: made }), (part) =>
+    onProgress(part / 4),
+  );
+  const present = await takeSnapshot(journalDatabase(), (part) => onProgress((1 + part) / 4));
+  await addWithinLimit(present, trips, (part) => onProgress((1 + part) / 2));
+  const stamps = trips.map(({ id, updatedAt }) => ({ id, updatedAt }));
+  return () => takeBackTrips(stamps);
+}

@@ -1,0 +1,28 @@
+import { unparse } from 'papaparse';
+import { asText } from '@/lib/formats/spreadsheet/cells';
+import { type Column, COLUMN_LABELS } from '@/lib/formats/spreadsheet/columns';
+import { formatAmount } from '@/lib/rules/money/amount';
+import type { Trip } from '@/lib/rules/trips/schema';
+
+const COLUMNS = (Object.keys(COLUMN_LABELS) as Column[]).filter(
+  (column) => !['year', 'extra', 'unused'].includes(column),
+);
+
+/** A row a trip. Excel wants a byte-order mark, and semicolons where the region's decimal mark is a comma. */
+export function writeSheet(trips: Trip[], locale: string): string[] {
+  const decimalComma = formatAmount(0.5, locale, true).includes(',');
+  const cellOf = (value?: string | number | null): string =>
+    typeof value === 'number' ? String(value).replace('.', decimalComma ? ',' : '.') : asText(value ?? '');
+  const rows = trips.map((trip) => {
+    const values: Partial<Record<Column, string | number | null>> = {
+      ...trip,
+      ...trip.place,
+      rating: trip.rating || null,
+      companions: trip.companions.join(', '),
+    };
+    return COLUMNS.map((column) => cellOf(values[column]));
+  });
+  // A spreadsheet that splits at another separator must not find a formula after one either.
+  const options = { delimiter: decimalComma ? ';' : ',', quotes: (cell: string) => /[,;\t]/.test(cell) };
+  return ['\ufeff', unparse([COLUMNS.map((column) => COLUMN_LABELS[column]), ...rows], options), '\r\n'];
+}

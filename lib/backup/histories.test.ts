@@ -29,6 +29,13 @@ test(
   RUNS * 2000,
 );
 
+test('a replaced journal outlasts a twin that only stood in for a file still uploading', async () => {
+  const add = (number = 0) => ({ kind: 'add', number });
+  const restore = (number) => ({ kind: 'restore', number });
+  const history = [add(), restore(44), add(), restore(732), ...Array(7).fill(add()), add(1), add(), add()];
+  await expect(live(history)).resolves.toBeUndefined();
+});
+
 test('an empty journal is due once a first backup has landed, even if the app was ended before it recorded that', async () => {
   const { database } = await databaseWith(someTrips(1));
   const folder = memoryFolder();

@@ -24,10 +24,12 @@ const hasNewerTwin = (file: KnownFile, index: number, files: KnownFile[]): boole
 function replacedByRestores(own: KnownFile[], restoreMarks: number[]): KnownFile[] {
   const written = own.filter((file) => file.origin === 'written');
   const uploaded = written.filter((file) => file.upload === 'done');
-  const marked = new Set(
-    restoreMarks.flatMap((mark) => [written, uploaded].map((files) => files.find((file) => file.sequence <= mark))),
-  );
-  return own.filter((file) => marked.has(file)).filter((...file) => !hasNewerTwin(...file));
+  const lastBefore = (files: KnownFile[]) => restoreMarks.map((mark) => files.find((file) => file.sequence <= mark));
+  const [replaced, standIns] = [lastBefore(written), lastBefore(uploaded)];
+  // A stand-in stays only until a newer file has uploaded, so it cannot take the place of its twin.
+  const hasLastingTwin = ({ fingerprint, sequence }: KnownFile): boolean =>
+    replaced.some((other) => other?.fingerprint === fingerprint && other.sequence > sequence);
+  return own.filter((file) => [...replaced, ...standIns].includes(file) && !hasLastingTwin(file));
 }
 
 /**

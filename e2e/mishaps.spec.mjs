@@ -29,10 +29,11 @@ async function damage(app, text) {
   await app.page.goto(app.url);
 }
 
+/** The notes fill several pages. SQLite notices a break in that chain, though not a zeroed last page. */
 const TRIPS = ['Lima', 'Oslo', 'Rome'].map((title) => ({
   title,
   startDate: '2020-05-01',
-  notes: `${title} NOTES `.repeat(600),
+  notes: ['旅'.repeat(4500), `${title} NOTES`, '旅'.repeat(4500)].join(' '),
 }));
 
 for (const [what, text, recovered, answer] of [
@@ -52,6 +53,7 @@ for (const [what, text, recovered, answer] of [
     await app.id('backup-row').last().click();
     await app.tap(answer);
     await expect(app.id('trip-row').filter({ visible: true })).toHaveCount(3);
+    await app.page.waitForURL(app.url);
     await app.page.reload();
     await app.openTrip('Oslo');
     await expect(app.id('notes')).toContainText('Oslo NOTES');

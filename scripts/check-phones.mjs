@@ -6,6 +6,7 @@ import { cpSync, existsSync, mkdirSync, readFileSync, rmSync, symlinkSync } from
 import { join, resolve } from 'node:path';
 import plist from '@expo/plist';
 import configPlugins from 'expo/config-plugins.js';
+import initSqlJs from 'sql.js';
 import { boot, bundleIn } from '../test/boot/boot.mjs';
 import { runExpo } from './runExpo.mjs';
 
@@ -107,7 +108,7 @@ exportBoth('.cache/bundles', '--no-bytecode');
 for (const platform of PHONES) {
   const bundle = bundleIn('.cache/bundles', platform);
   assert.ok(!read(bundle).includes('RNMBX'));
-  const app = await boot(bundle, platform);
+  const app = await boot(bundle, platform, new (await initSqlJs()).Database());
   await app.press('Start');
   await app.press('Add your first trip');
   for (const [library, code] of Object.entries(NOT_AT_LAUNCH))

@@ -10,7 +10,14 @@ export function withKeptStatements(database: SQLiteDatabase): Sql {
   async function execute<T>(source: string, params: Cell[] = []) {
     const statement = prepared.get(source) ?? (await database.prepareAsync(source));
     prepared.set(source, statement);
-    return statement.executeAsync<T>(params);
+    try {
+      return await statement.executeAsync<T>(params);
+    } catch (error) {
+      // A statement that has failed reports the same error again when it is reset or finalized.
+      prepared.delete(source);
+      await statement.finalizeAsync().catch(() => undefined);
+      throw error;
+    }
   }
   return {
     execAsync: (source) => database.execAsync(source),

@@ -2,8 +2,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { setTimeout as pause } from 'node:timers/promises';
-import { createContext, runInContext } from 'node:vm';
-import initSqlJs from 'sql.js';
+import { createContext, runInContext, Script } from 'node:vm';
 import { nativeGlobals } from './modules.mjs';
 import { createViews } from './views.mjs';
 
@@ -12,8 +11,8 @@ export function bundleIn(folder, platform) {
   return join(bundles, readdirSync(bundles)[0]);
 }
 
-export async function boot(bundle, platform) {
-  const database = new (await initSqlJs()).Database();
+/** `database` is one of sql.js, and `settings` are what AsyncStorage holds. */
+export async function boot(bundle, platform, database, settings = {}) {
   const views = createViews();
   const errors = [];
   let running = true;
@@ -22,7 +21,7 @@ export async function boot(bundle, platform) {
   // Worklets refuse an object whose prototype is not the bundle's own.
   const handOver = (data) => runInContext('JSON', globals).parse(JSON.stringify(data));
   Object.assign(globals, {
-    ...nativeGlobals(database, {}, handOver),
+    ...nativeGlobals(database, settings, handOver),
     ...{ clearTimeout, clearInterval, queueMicrotask, performance, TextEncoder },
     setTimeout: whileRunning(setTimeout),
     setInterval: whileRunning(setInterval),
@@ -38,11 +37,11 @@ export async function boot(bundle, platform) {
   });
   // Metro's bundles define each module through __d.
   const modulesRun = [];
-  let define;
-  const defineWatched = (factory, ...rest) =>
-    define((...given) => (modulesRun.push(factory), factory(...given)), ...rest);
-  Object.defineProperty(globals, '__d', { get: () => defineWatched, set: (given) => (define = given) });
-  runInContext(readFileSync(bundle, 'utf8'), globals, bundle);
+  globals.defineWatched = (factory, ...rest) =>
+    globals.__d((...given) => (modulesRun.push(factory), factory(...given)), ...rest);
+  const script = new Script(readFileSync(bundle, 'utf8').replace(/^__d\(/gm, 'defineWatched('), bundle);
+  const startedAt = performance.now();
+  script.runInContext(globals);
   globals.RN$AppRegistry.runApplication('main', { rootTag: 1, initialProps: {}, fabric: true });
 
   async function find(what, passes) {
@@ -59,6 +58,7 @@ export async function boot(bundle, platform) {
   const [provider] = await find('its root', (_, name) => name === 'RNCSafeAreaProvider');
   views.send(provider, 'topInsetsChange', handOver({ insets: { top: 0, right: 0, bottom: 0, left: 0 } }));
   return {
+    startedAt,
     shown,
     press: async (text) =>
       views.send(

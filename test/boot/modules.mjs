@@ -30,7 +30,7 @@ function sqlite(database) {
   class NativeDatabase {
     initAsync = nothing;
     execAsync = async (source) => database.exec(source);
-    prepareAsync = async (statement, source) => (statement.prepared = database.prepare(source));
+    prepareAsync = async (statement, source) => void (statement.prepared = database.prepare(source));
   }
   return { defaultDatabaseDirectory: '/app/SQLite', NativeDatabase, NativeStatement };
 }

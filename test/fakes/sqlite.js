@@ -52,6 +52,7 @@ export async function openDatabaseAsync(name) {
       const row = await getFirstAsync(source, params);
       return { getFirstAsync: async () => row, resetAsync: async () => {} };
     },
+    finalizeAsync: async () => {},
   });
   return { execAsync, closeAsync, prepareAsync };
 }

@@ -1,1 +1,5 @@
-export { IntroScreen as default } from '@/components/onboarding/IntroScreen';
+import { IntroScreen } from '@/components/lateViews';
+
+export default function Onboarding() {
+  return <IntroScreen />;
+}

@@ -82,7 +82,7 @@ export async function backUp(database, folder) {
 }
 
 export async function restoreInto(database, copies, trips) {
-  await replaceJournal(database, copies, { present: await takeSnapshot(database), trips });
+  await replaceJournal(database, copies, { present: await takeSnapshot(database), trips, identical: new Set() });
 }
 
 export function memoryFolder(files = new Map()) {

@@ -1,9 +1,9 @@
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
+import { PhotoViewer } from '@/components/lateViews';
 import { AccessOffer } from '@/components/photos/AccessOffer';
 import { PhotoFace } from '@/components/photos/PhotoFace';
-import { PhotoViewer } from '@/components/photos/PhotoViewer';
 import { Section } from '@/components/Section';
 import { notifyFailure } from '@/components/shell/notify';
 import { showOverlay } from '@/components/shell/overlays';

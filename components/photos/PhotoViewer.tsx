@@ -10,7 +10,7 @@ import { RoundButton } from '@/components/RoundButton';
 import { Overlay } from '@/components/shell/Overlay';
 import { color, space } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
-import type { PhotoLink } from '@/lib/rules/trips/schema';
+import type { PhotoLink } from '@/lib/rules/photos/links';
 
 type Props = { photos: PhotoLink[]; first: number; onClose: () => void };
 

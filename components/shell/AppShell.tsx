@@ -1,5 +1,5 @@
 import { useNavigationContainerRef } from 'expo-router';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, Suspense, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { followScreen, useOverlays } from '@/components/shell/overlays';
 import { TapShield } from '@/components/shell/TapShield';
@@ -27,7 +27,7 @@ export function AppShell({ children }: { children: ReactNode }) {
       <ToastHost />
       {shown.map(({ id, element }, index) => (
         <View key={id} aria-hidden={index < shown.length - 1} collapsable={false} style={StyleSheet.absoluteFill}>
-          {element}
+          <Suspense>{element}</Suspense>
         </View>
       ))}
       <TapShield />

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useCallback, useLayoutEffect, useMemo, useRef } from 'react';
+import { type ReactElement, useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { Platform, StyleSheet, Text, View } from 'react-native';
 import { MentionRow } from '@/components/trips/MentionRow';
 import { TripRow } from '@/components/trips/TripRow';
@@ -26,6 +26,15 @@ const KEEP_PLACE = { disabled: true };
 /** A screenful at once. By default the list draws and measures two rows at a time. */
 const FIRST_DRAW = { initialDrawBatchSize: 8 };
 
+function itemsOf(groups: TripGroup[]): Item[] {
+  const items: Item[] = [];
+  for (const group of groups) {
+    items.push({ group });
+    for (const trip of group.trips) items.push({ group, trip });
+  }
+  return items;
+}
+
 const keyOf = ({ group, trip }: Item): string => trip?.id ?? `heading ${group.year?.number ?? group.title}`;
 const kindOf = ({ trip }: Item): string => (trip ? 'trip' : 'heading');
 
@@ -51,11 +60,9 @@ function GroupHeading({ group, complete }: { group: TripGroup; complete: boolean
 /** The virtualized list. Each group looks like one card, though its rows are mounted one by one. */
 export function TripList({ groups, words, filter, complete, header }: Props) {
   const list = useRef<FlashListRef<Item>>(null);
+  const [scrolledAt, setScrolledAt] = useState<string[]>();
   const { overPlus } = useTabBarSpace();
-  const items = useMemo(
-    () => groups.flatMap((group) => [{ group }, ...group.trips.map((trip) => ({ group, trip }))]),
-    [groups],
-  );
+  const items = useMemo(() => itemsOf(groups), [groups]);
 
   useLayoutEffect(() => list.current?.scrollToTop(), [words, filter]);
 
@@ -81,7 +88,9 @@ export function TripList({ groups, words, filter, complete, header }: Props) {
       ListHeaderComponent={header}
       maintainVisibleContentPosition={KEEP_PLACE}
       overrideProps={FIRST_DRAW}
-      drawDistance={250}
+      // Rows beyond the edge are drawn once the list has moved, and not for each search key.
+      drawDistance={scrolledAt === words ? 250 : 0}
+      onScroll={({ nativeEvent }) => nativeEvent.contentOffset.y > 0 && setScrolledAt(words)}
       keyboardShouldPersistTaps="handled"
       // A browser takes any scroll for a drag, also the one back to the top that typing causes.
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}

@@ -37,7 +37,18 @@ function NoTrips() {
   );
 }
 
-export function TripsScreen() {
+const FILTER_BUTTON = (
+  <RoundButton
+    bare
+    label="Filter"
+    icon={ListFilter}
+    onPress={() => showOverlay((close) => <FilterSheet onClose={close} />)}
+  />
+);
+const PLUS_BUTTON = <PlusButton />;
+
+/** Only this part renders again for a search key. */
+function SearchedTrips() {
   const { query, filter } = useNarrowing();
   const locale = useClock((clock) => clock.locale);
   const readings = useMemo(() => readingsOf(query, locale), [query, locale]);
@@ -70,21 +81,24 @@ export function TripsScreen() {
   );
 
   return (
-    <TabPage still title="Trips">
+    <>
       <View style={styles.search}>
         <SearchBox label="Search trips" value={query} onChange={(typed) => useNarrowing.setState({ query: typed })}>
-          <RoundButton
-            bare
-            label="Filter"
-            icon={ListFilter}
-            onPress={() => showOverlay((close) => <FilterSheet onClose={close} />)}
-          />
+          {FILTER_BUTTON}
         </SearchBox>
       </View>
-      <PlusButton />
+      {PLUS_BUTTON}
       {loaded !== 'none' && (
         <TripList groups={groups} words={words} filter={filter} complete={loaded === 'all'} header={header} />
       )}
+    </>
+  );
+}
+
+export function TripsScreen() {
+  return (
+    <TabPage still title="Trips">
+      <SearchedTrips />
     </TabPage>
   );
 }

@@ -38,9 +38,8 @@ async function handOver(name: string, form: ExportForm, trips: WholeTrip[]): Pro
 
 /** Returns how many trips could not be read and were left out. */
 export async function exportJournalAs(form: ExportForm, onProgress: Progress): Promise<number> {
-  const trips = new Map<string, WholeTrip>();
-  const { unreadable } = await takeSnapshot(journalDatabase(), onProgress, (trip) => trips.set(trip.id, trip));
-  await handOver(`Trip journal ${useClock.getState().today}`, form, [...trips.values()].sort(soonestFirst));
+  const { unreadable, noted } = await takeSnapshot(journalDatabase(), onProgress, (trip) => trip);
+  await handOver(`Trip journal ${useClock.getState().today}`, form, noted.sort(soonestFirst));
   return unreadable;
 }
 

@@ -8,7 +8,7 @@ import { readDraftRows, writeDraftRow } from '@/lib/db/draftRows';
 import { markSeen, readSeen } from '@/lib/db/photoRows';
 import { type ReadablePage, readAsCurrent, readReadablePage } from '@/lib/db/salvage';
 import type { Sql } from '@/lib/db/sql';
-import { eraseAllTrips, insertTrips } from '@/lib/db/tripRows';
+import { insertTrips, replaceAllTrips } from '@/lib/db/tripRows';
 import { readJournalNumber, storeJournalNumber } from '@/lib/device/journalFile';
 import { setPreference, usePreferences } from '@/lib/device/preferences';
 import { repairDates } from '@/lib/formats/version1';
@@ -24,7 +24,7 @@ const soundOnes = (trips: WholeTrip[]): WholeTrip[] =>
 async function carryOver(from: Sql, to: Sql): Promise<Recovered> {
   await readAsCurrent(from);
   // An earlier attempt may have been cut off after it had filled this file.
-  await eraseAllTrips(to);
+  await replaceAllTrips(to, [], new Set());
   const recovered = { trips: 0, partial: 0 };
   for (let after: number | null = 0; after !== null;) {
     const page: ReadablePage = await readReadablePage(from, after, 100);

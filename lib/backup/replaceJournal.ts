@@ -2,7 +2,7 @@ import { fileSnapshot } from '@/lib/backup/backUp';
 import type { Snapshot } from '@/lib/backup/snapshot';
 import { readRevision, recordRestore } from '@/lib/db/backupCounters';
 import type { Database } from '@/lib/db/database';
-import { eraseAllTrips, insertInBatches } from '@/lib/db/tripRows';
+import { replaceAllTrips } from '@/lib/db/tripRows';
 import type { BackupFolder } from '@/lib/device/backupFolder/types';
 import type { Progress } from '@/lib/rules/queue';
 import { reasonOf } from '@/lib/rules/text/reason';
@@ -12,7 +12,7 @@ import type { WholeTrip } from '@/lib/rules/trips/schema';
 export async function replaceJournal(
   database: Database,
   copies: BackupFolder,
-  { present, trips }: { present: Snapshot; trips: WholeTrip[] },
+  { present, trips, identical }: { present: Snapshot; trips: WholeTrip[]; identical: Set<string> },
   onProgress?: Progress,
 ): Promise<void> {
   // A copy of an empty journal would protect nothing and push out one that does.
@@ -25,8 +25,7 @@ export async function replaceJournal(
     await database.write(async (sql) => {
       if ((await readRevision(sql)) !== present.counters.revision)
         throw new Error('A trip changed meanwhile. Try again');
-      await eraseAllTrips(sql);
-      await insertInBatches(sql, trips, onProgress);
+      await replaceAllTrips(sql, trips, identical, onProgress);
       await recordRestore(sql);
     });
   } catch (error) {

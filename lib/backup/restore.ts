@@ -22,26 +22,39 @@ export type Comparison = {
   lost: string[];
   changed: string[];
   missing: WholeTrip[];
+  /** The ids of trips that are the same on both sides, down to their times of change. */
+  identical: Set<string>;
 };
+
+type Fate = 'lost' | 'changed' | 'same' | 'identical';
+
+function fateOf(mine: WholeTrip, theirs: WholeTrip | undefined): Fate {
+  if (!theirs) return 'lost';
+  if (isEqual(mine, theirs)) return 'identical';
+  return FIELD_NAMES.every((name) => agreeOn(name, mine, theirs)) && isEqual(mine.days, theirs.days)
+    ? 'same'
+    : 'changed';
+}
 
 export async function compareWithJournal(trips: WholeTrip[], onProgress?: Progress): Promise<Comparison> {
   const incoming = new Map(trips.map((trip) => [trip.id, trip]));
-  const fates = new Map<string, [fate: 'lost' | 'changed' | 'same', title: string]>();
-  const present = await takeSnapshot(journalDatabase(), onProgress, (mine) => {
-    const theirs = incoming.get(mine.id);
-    const same = theirs && FIELD_NAMES.every((name) => agreeOn(name, mine, theirs)) && isEqual(mine.days, theirs.days);
-    fates.set(mine.id, [same ? 'same' : theirs ? 'changed' : 'lost', mine.title]);
-  });
+  const { noted, ...present } = await takeSnapshot(journalDatabase(), onProgress, (mine) => ({
+    id: mine.id,
+    title: mine.title,
+    fate: fateOf(mine, incoming.get(mine.id)),
+  }));
   if (present.unreadable > 0)
     throw new Error('Part of the present journal cannot be read. Use "Recover journal" first');
-  const titles = (wanted: string): string[] =>
-    [...fates.values()].flatMap(([fate, title]) => (fate === wanted ? title : []));
+  const those = (fate: Fate, part: 'id' | 'title'): string[] =>
+    noted.flatMap((trip) => (trip.fate === fate ? trip[part] : []));
+  const here = new Set(noted.map(({ id }) => id));
   return {
     trips,
     present,
-    lost: titles('lost'),
-    changed: titles('changed'),
-    missing: trips.filter((trip) => !fates.has(trip.id)),
+    lost: those('lost', 'title'),
+    changed: those('changed', 'title'),
+    identical: new Set(those('identical', 'id')),
+    missing: trips.filter((trip) => !here.has(trip.id)),
   };
 }
 

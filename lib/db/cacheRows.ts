@@ -5,7 +5,7 @@ import { fold } from '@/lib/rules/text/fold';
 import type { TripDay, WholeTrip } from '@/lib/rules/trips/schema';
 import { daySources, mentionSources, summarize, type TripSummary } from '@/lib/rules/trips/summary';
 
-/** Raise this when `cacheTrips` would write anything else for the same trips. The next launch rebuilds the cache. */
+/** Raise this when `cacheOf` would give anything else for the same trips. The next launch rebuilds the cache. */
 export const CACHE_VERSION = 3;
 export const CACHE_TABLES = ['trip_summaries', 'trip_words'];
 
@@ -20,19 +20,26 @@ function dayWordRows(tripId: string, days: TripDay[]): string[][] {
   return days.map((day) => [tripId, day.date, folded(daySources(day))]);
 }
 
-/** Caches trips that have no summary stored, and returns their summaries. */
-export async function cacheTrips(sql: Sql, trips: WholeTrip[]): Promise<TripSummary[]> {
-  const summaries = trips.map(summarize);
-  const summaryRows = summaries.map((trip) => [trip.endDate, trip.startDate, trip.id, JSON.stringify(trip)]);
-  await insertRows(sql, 'trip_summaries', 'end_date, start_date, trip_id, summary', summaryRows);
+type Cached = { summaries: TripSummary[]; summaryRows: string[][]; wordRows: string[][] };
 
-  const wordRows = trips.map((trip, index) => [
+export function cacheOf(trips: WholeTrip[]): Cached {
+  const summaries = trips.map(summarize);
+  const ownWords = trips.map((trip, index) => [
     trip.id,
     '',
     `${summaries[index].key}\n${folded(mentionSources(trip))}`,
   ]);
-  await storeWords(sql, [...wordRows, ...trips.flatMap(({ id, days }) => dayWordRows(id, days))]);
-  return summaries;
+  return {
+    summaries,
+    summaryRows: summaries.map((trip) => [trip.endDate, trip.startDate, trip.id, JSON.stringify(trip)]),
+    wordRows: [...ownWords, ...trips.flatMap(({ id, days }) => dayWordRows(id, days))],
+  };
+}
+
+/** For trips that have no summary stored. */
+export async function storeCache(sql: Sql, { summaryRows, wordRows }: Cached): Promise<void> {
+  await insertRows(sql, 'trip_summaries', 'end_date, start_date, trip_id, summary', summaryRows);
+  await storeWords(sql, wordRows);
 }
 
 export function cacheDays(sql: Sql, tripId: string, days: TripDay[]): Promise<void> {

@@ -1,5 +1,5 @@
 import { insertRows, selectJson, type Sql } from '@/lib/db/sql';
-import type { PhotoLink } from '@/lib/rules/trips/schema';
+import type { PhotoLink } from '@/lib/rules/photos/links';
 
 export async function markLink(sql: Sql, tripId: string, assetId: string, missing: boolean): Promise<void> {
   const statement = 'UPDATE photo_links SET missing = ?1 WHERE trip_id = ?2 AND asset_id = ?3 AND missing != ?1';

@@ -22,6 +22,13 @@ export async function transaction<T>(sql: Sql, work: Work<T>): Promise<T> {
   }
 }
 
+/** Does some work while SQLite, on its own thread, does its own. Even if the work throws, SQLite's is waited for. */
+export async function meanwhile<A, B>(running: Promise<A>, work: () => B | Promise<B>): Promise<[A, B]> {
+  const made = new Promise<B>((resolve) => resolve(work()));
+  await Promise.allSettled([running, made]);
+  return [await running, await made];
+}
+
 /** Runs a query whose one value is JSON. A single text crosses the bridge far faster than rows do. */
 export async function selectJson<T>(sql: Sql, query: string, ...params: Cell[]): Promise<T> {
   const row = await sql.getFirstAsync<{ json: string | null }>(`SELECT (${query}) AS json`, params);

@@ -1,6 +1,6 @@
-import { CACHE_TABLES, cacheTrips } from '@/lib/db/cacheRows';
+import { CACHE_TABLES, cacheOf, storeCache } from '@/lib/db/cacheRows';
 import { insertDays, SELECT_DAYS } from '@/lib/db/dayRows';
-import { insertRows, orUpdate, selectJson, type Sql } from '@/lib/db/sql';
+import { insertRows, meanwhile, orUpdate, selectJson, type Sql } from '@/lib/db/sql';
 import { inBatches, type Progress } from '@/lib/rules/queue';
 import type { Trip, WholeTrip } from '@/lib/rules/trips/schema';
 import type { TripSummary } from '@/lib/rules/trips/summary';
@@ -40,7 +40,7 @@ export function readWholeTrip(sql: Sql, id: string): Promise<WholeTrip | null> {
 export function readTripPage(sql: Sql, after: number, size: number): Promise<{ trips: WholeTrip[]; last: number }> {
   return selectJson(
     sql,
-    `SELECT printf('{"last":%d,"trips":[%s]}', max(position), group_concat(trip, ',' ORDER BY position))
+    `SELECT printf('{"last":%d,"trips":[%s]}', max(position), group_concat(trip, ','))
     FROM (SELECT rowid AS position, json_object(${WHOLE_TRIP}) AS trip FROM trips WHERE rowid > ? ORDER BY rowid LIMIT ?)`,
     after,
     size,
@@ -54,36 +54,63 @@ const LINK_COLUMNS = 'trip_id, asset_id, sort_index, added_at, taken_at, width, 
 
 const digits = (number: number | null): string | null => (number === null ? null : String(number));
 
-/** Writes trips that have no place, summary or days stored yet, and returns their summaries. */
-export async function insertTrips(sql: Sql, trips: WholeTrip[]): Promise<TripSummary[]> {
+function insertOwnRows(sql: Sql, trips: Trip[]): Promise<void> {
   const tripRows = trips.map((trip) => [
     ...[trip.id, trip.title, trip.startDate, trip.endDate, trip.rating, JSON.stringify(trip.companions)],
     ...[digits(trip.budget), trip.currency, trip.createdAt, trip.updatedAt, trip.description, trip.notes],
   ]);
-  await insertRows(sql, 'trips', `id, ${TRIP_COLUMNS}`, tripRows, orUpdate(TRIP_COLUMNS));
+  return insertRows(sql, 'trips', `id, ${TRIP_COLUMNS}`, tripRows, orUpdate(TRIP_COLUMNS));
+}
 
+/** Ids travel as the keys of JSON objects, which SQLite reads in half the time of cells in rows. */
+function insertLinks(sql: Sql, trips: Trip[]): Promise<unknown> {
+  const linksOf = ({ photos }: Trip): string[] =>
+    photos.map(
+      ({ assetId, sortIndex, takenAt = null, width = null, height = null }) =>
+        `${JSON.stringify(assetId)}:[${sortIndex},${takenAt},${width},${height}]`,
+    );
+  return sql.runAsync(
+    `INSERT INTO photo_links (${LINK_COLUMNS})
+    SELECT trips.id, link.key, link.value ->> 0, updated_at, link.value ->> 1, link.value ->> 2, link.value ->> 3
+    FROM json_each(?) AS given CROSS JOIN trips CROSS JOIN json_each(given.value) AS link
+    WHERE trips.id = given.key ${orUpdate('sort_index')}`,
+    [`{${trips.map((trip) => `${JSON.stringify(trip.id)}:{${linksOf(trip)}}`)}}`],
+  );
+}
+
+async function insertOtherRows(sql: Sql, trips: WholeTrip[]): Promise<TripSummary[]> {
   const placeRows = trips.flatMap(({ id, place }) => {
     if (!place) return [];
     const { label, street, city, region, country, countryCode, lat, lon, source } = place;
     return [[id, label, street, city, region, country, countryCode, digits(lat), digits(lon), source]];
   });
   await insertRows(sql, 'places', PLACE_COLUMNS, placeRows);
-
-  const linkRows = trips.flatMap(({ id, photos, updatedAt }) =>
-    photos.map((link) => [id, link.assetId, link.sortIndex, updatedAt, link.takenAt, link.width, link.height]),
-  );
-  await insertRows(sql, 'photo_links', LINK_COLUMNS, linkRows, orUpdate('sort_index'));
-
   await insertDays(sql, trips);
-  return cacheTrips(sql, trips);
+  const [, cached] = await meanwhile(insertLinks(sql, trips), () => cacheOf(trips));
+  await storeCache(sql, cached);
+  return cached.summaries;
 }
 
-const BATCH = 250;
+/** Writes trips that have no place, summary or days stored yet, and returns their summaries. */
+export async function insertTrips(sql: Sql, trips: WholeTrip[]): Promise<TripSummary[]> {
+  await insertOwnRows(sql, trips);
+  return insertOtherRows(sql, trips);
+}
 
-export async function insertInBatches(sql: Sql, trips: WholeTrip[], onProgress?: Progress): Promise<void> {
-  for (const [batch, start] of inBatches(trips, BATCH)) {
+const BATCH = 200;
+
+/** Trips keep their order. Their other rows go in by id, so that each index grows at its end. */
+export async function insertInBatches(
+  sql: Sql,
+  trips: WholeTrip[],
+  onProgress?: Progress,
+  haveOtherRows?: Set<string>,
+): Promise<void> {
+  for (const [batch] of inBatches(trips, BATCH)) await insertOwnRows(sql, batch);
+  const byId = trips.filter(({ id }) => !haveOtherRows?.has(id)).sort((a, b) => (a.id < b.id ? -1 : 1));
+  for (const [batch, start] of inBatches(byId, BATCH)) {
     onProgress?.(start / trips.length);
-    await insertTrips(sql, batch);
+    await insertOtherRows(sql, batch);
   }
 }
 
@@ -121,6 +148,16 @@ export async function eraseUnchanged(sql: Sql, trips: Pick<Trip, 'id' | 'updated
   await eraseTrips(sql, await selectJson(sql, unchanged, JSON.stringify(trips)));
 }
 
-export async function eraseAllTrips(sql: Sql): Promise<void> {
-  await sql.execAsync([...CHILD_TABLES, 'trips'].map((table) => `DELETE FROM ${table};`).join(''));
+/** Makes these trips the whole journal. Those that are stored just so keep their other rows. */
+export async function replaceAllTrips(
+  sql: Sql,
+  trips: WholeTrip[],
+  identical: Set<string>,
+  onProgress?: Progress,
+): Promise<void> {
+  for (const table of CHILD_TABLES)
+    await sql.runAsync(`DELETE FROM ${table} WHERE trip_id NOT IN ${GIVEN}`, [JSON.stringify([...identical])]);
+  // The keys are then checked at the commit.
+  await sql.execAsync('PRAGMA defer_foreign_keys = ON; DELETE FROM trips');
+  await insertInBatches(sql, trips, onProgress, identical);
 }

@@ -1,5 +1,6 @@
 import type { BackupFolder } from '@/lib/device/backupFolder/types';
 import { readText } from '@/lib/device/files/readText';
+import { inBatches } from '@/lib/rules/queue';
 
 type Folder = FileSystemDirectoryHandle & { values(): AsyncIterable<FileSystemFileHandle> };
 
@@ -7,6 +8,18 @@ type Folder = FileSystemDirectoryHandle & { values(): AsyncIterable<FileSystemFi
 async function isFinished(entry: FileSystemFileHandle): Promise<boolean> {
   const file = await entry.getFile().catch((error) => (error.name === 'NotFoundError' ? null : Promise.reject(error)));
   return Boolean(file?.size);
+}
+
+/** Encoding a whole journal at once would hold up the screen. */
+function inPieces(parts: string[]): ReadableStream<Blob> {
+  const pieces = inBatches(parts, 20);
+  return new ReadableStream({
+    pull(stream) {
+      const { done, value } = pieces.next();
+      if (done) stream.close();
+      else stream.enqueue(new Blob(value[0]));
+    },
+  });
 }
 
 /** A folder in the origin's private file system. */
@@ -25,7 +38,7 @@ export function deviceFolder(folder: string): BackupFolder {
       const directory = await open();
       const file = await directory.getFileHandle(name, { create: true });
       try {
-        await new Blob(parts).stream().pipeTo(await file.createWritable());
+        await inPieces(parts).pipeTo(await file.createWritable());
       } finally {
         for await (const entry of directory.values()) {
           // A write that hangs holds its file, which the next write then clears.

@@ -1,4 +1,4 @@
-import type { PhotoLink } from '@/lib/rules/trips/schema';
+import type { PhotoLink } from '@/lib/rules/photos/links';
 
 export type PhotoAccess = 'unasked' | 'all' | 'limited' | 'denied' | 'unsupported';
 

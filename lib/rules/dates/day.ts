@@ -1,7 +1,6 @@
 import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
 /** A calendar day as YYYY-MM-DD. Days compare as strings and belong to no time zone. */
 export type Day = string;
@@ -34,7 +33,7 @@ export function yearOf(day: Day): number {
   return Number(day.slice(0, 4));
 }
 
-/** Days since 1970, for sums over many trips. */
+/** Days since 1970. */
 export const dayNumber = (day: Day): number => Math.floor(noonOf(day).getTime() / 86_400_000);
 
 const inUtc = (day: Day): Date => new UTCDateMini(noonOf(day).getTime());
@@ -48,5 +47,5 @@ export function shiftMonths(day: Day, months: number): Day {
 }
 
 export function daysBetween(from: Day, to: Day): number {
-  return differenceInCalendarDays(inUtc(to), inUtc(from));
+  return dayNumber(to) - dayNumber(from);
 }

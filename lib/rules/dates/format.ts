@@ -59,8 +59,14 @@ function formatter(locale: string, style: DayStyle, timeZone: string | undefined
   return formatterFor(tagsOf(locale)[style === 'numeric' ? 'numeric' : 'named'], style, timeZone);
 }
 
+/** On a phone each use of Intl is a call into the system, and lists show the same days again and again. */
+const printed = remembered((key) => {
+  const [day, locale, style] = key.split(' ');
+  return formatter(locale, style as DayStyle, 'UTC').format(noonOf(day));
+});
+
 export function formatDay(day: Day, locale: string, style: DayStyle): string {
-  return formatter(locale, style, 'UTC').format(noonOf(day));
+  return printed(`${day} ${locale} ${style}`);
 }
 
 /** A trip's dates, with the year once where both share it. */
@@ -84,9 +90,9 @@ export function formatInstant(
 
 /** What the calendar and the clock show in a zone at an instant. */
 export function timeInZone(instant: Date, zone: string | undefined): { day: Day; hour: number; minute: number } {
-  const printed = formatterFor('en-US-u-ca-gregory', 'parts', zone).format(instant);
-  const [month, date, year, hour, minute] = printed.split(/\D+/).map(Number);
+  const shown = formatterFor('en-US-u-ca-gregory', 'parts', zone).format(instant);
+  const [month, date, year, hour, minute] = shown.split(/\D+/).map(Number);
   // An iPhone's 24-hour setting can override the form that was asked for, so both forms are read.
-  const half = /[AP]M/.exec(printed)?.[0];
+  const half = /[AP]M/.exec(shown)?.[0];
   return { day: toDay(year, month, date), hour: half ? (hour % 12) + (half === 'PM' ? 12 : 0) : hour % 24, minute };
 }

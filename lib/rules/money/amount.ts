@@ -1,4 +1,5 @@
 import { regionalLocale } from '@/lib/rules/locales';
+import { remembered } from '@/lib/rules/remembered';
 import { plainDigits } from '@/lib/rules/text/digits';
 import type { Reading } from '@/types/reading';
 
@@ -34,13 +35,13 @@ export function parseAmount(typed: string, locale: string): Reading<number | nul
   return { value: Number(`${whole}.${grouped[5] ?? ''}0`) };
 }
 
+const numberFormat = remembered((key) => new Intl.NumberFormat(...JSON.parse(key)));
+
 /** An amount in the region's form, with cents only when it has some. For typing it has plain digits and no groups. */
 export function formatAmount(amount: number, locale: string, forTyping = false): string {
   const regional = regionalLocale(locale);
   const digits = Number.isInteger(amount) ? 0 : 2;
-  return amount.toLocaleString(forTyping || regional !== locale ? `${regional}-u-nu-latn` : locale, {
-    minimumFractionDigits: digits,
-    maximumFractionDigits: digits,
-    useGrouping: !forTyping,
-  });
+  const tag = forTyping || regional !== locale ? `${regional}-u-nu-latn` : locale;
+  const options = { minimumFractionDigits: digits, maximumFractionDigits: digits, useGrouping: !forTyping };
+  return numberFormat(JSON.stringify([tag, options])).format(amount);
 }

@@ -6,13 +6,16 @@ const newYear = (year: number): number => Date.UTC(year, 0, 1) / 86_400_000;
 /** The nights away in each year, from trips held latest first. A night counts once, in the year that it began. */
 export function nightsByYear(trips: TripSummary[]): Map<number, number> {
   const byYear = new Map<number, number>();
-  let counted = Infinity;
-  for (const { firstNight, nights, startDate } of trips) {
-    const end = Math.min(firstNight + nights, counted);
-    for (let from = firstNight, year = end > from ? yearOf(startDate) : 0; from < end; from = newYear(++year)) {
-      byYear.set(year, (byYear.get(year) ?? 0) + Math.min(end, newYear(year + 1)) - from);
+  let year = trips.length > 0 ? yearOf(trips[0].endDate) : 0;
+  let [yearStart, counted] = [newYear(year), Infinity];
+  // Nights are met latest first, so the year only ever steps back.
+  for (const { firstNight, nights } of trips) {
+    for (counted = Math.min(counted, firstNight + nights); counted > firstNight;) {
+      while (counted <= yearStart) yearStart = newYear(--year);
+      const from = Math.max(firstNight, yearStart);
+      byYear.set(year, (byYear.get(year) ?? 0) + counted - from);
+      counted = from;
     }
-    counted = Math.min(counted, firstNight);
   }
   return byYear;
 }

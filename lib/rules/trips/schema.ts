@@ -1,7 +1,8 @@
 import { z } from 'zod/v3';
-import { LIMITS, TOO_MANY_DAYS, TOO_MANY_PHOTOS } from '@/constants/limits';
+import { LIMITS, TOO_MANY_DAYS } from '@/constants/limits';
 import { isDay } from '@/lib/rules/dates/day';
 import { BUDGET_TOO_LARGE, NEGATIVE_BUDGET, TOO_MANY_DECIMALS } from '@/lib/rules/money/amount';
+import { photoLinkRules } from '@/lib/rules/photos/links';
 import { overLimit, storableText } from '@/lib/rules/text/plain';
 
 function text(limit: number, whenBlank?: string) {
@@ -35,17 +36,6 @@ export const placeRules = z
   })
   .refine(({ lat, lon }) => (lat === null) === (lon === null), 'Give both lat and lon, or neither');
 
-const wholeNumber = z.number().int().safe();
-
-/** `takenAt`, in milliseconds since 1970, and the size in pixels let another phone find the photo again. */
-const linkRules = z.object({
-  assetId: text(LIMITS.assetId, "Give the photo's identifier"),
-  sortIndex: wholeNumber.optional(),
-  takenAt: wholeNumber.optional(),
-  width: wholeNumber.optional(),
-  height: wholeNumber.optional(),
-});
-
 /** The rules of each field that a traveler fills in. The Editor and Restore both check against these. */
 const fieldRules = {
   title: text(LIMITS.title, 'Enter a title'),
@@ -68,19 +58,8 @@ const fieldRules = {
     .regex(/^[A-Z]{3}$/, 'Use a three-letter currency code in capitals')
     .nullable(),
   place: placeRules.nullable(),
-  photos: z.array(linkRules).max(LIMITS.photos, TOO_MANY_PHOTOS).transform(orderedLinks),
+  photos: photoLinkRules,
 };
-
-export type PhotoLink = z.output<typeof linkRules> & { sortIndex: number };
-
-/** Links in order, each photo once. */
-function orderedLinks(links: z.output<typeof linkRules>[]): PhotoLink[] {
-  const seen = new Set<string>();
-  return links
-    .map((link, index) => ({ ...link, sortIndex: link.sortIndex ?? index }))
-    .sort((a, b) => a.sortIndex - b.sortIndex || (a.assetId < b.assetId ? -1 : 1))
-    .filter(({ assetId }) => !seen.has(assetId) && seen.add(assetId));
-}
 
 const dayText = z.preprocess((value) => value ?? '', text(LIMITS.dayText));
 const dayRules = z.object({ date: day, plan: dayText, diary: dayText });

@@ -13,10 +13,10 @@ import { SheetChoices } from '@/components/transfer/SheetChoices';
 import { space } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
 import { useLoaded } from '@/hooks/useLoaded';
-import { identityOf, type ImportReading, importTrips, readImport, readSheetWith } from '@/lib/backup/importTrips';
+import { type ImportReading, importTrips, readImport, readSheetWith } from '@/lib/backup/importTrips';
 import { chooseFile } from '@/lib/device/files/transfer';
 import { plansFrom } from '@/lib/formats/calendar/plans';
-import type { IncomingTrip } from '@/lib/formats/incoming';
+import { identityOf, type IncomingTrip } from '@/lib/formats/incoming';
 import { useJournal } from '@/lib/journal/store';
 import { counted, someOf } from '@/lib/rules/text/plain';
 
@@ -32,19 +32,18 @@ function ImportSheet({ first, onClose }: { first: ImportReading; onClose: () => 
   const [withPlans, setWithPlans] = useState(true);
   // By title and dates, so that a choice outlasts another reading of the file.
   const [flipped, setFlipped] = useState<string[]>([]);
-  const flip = useCallback(({ fields }: IncomingTrip) => {
-    const identity = identityOf(fields);
+  const flip = useCallback(({ identity }: IncomingTrip) => {
     setFlipped((all) => (all.includes(identity) ? all.filter((other) => other !== identity) : [...all, identity]));
   }, []);
 
   const { trips: journal, loaded } = useJournal();
   const known = useMemo(() => {
     const present = new Set(journal.map(identityOf));
-    return new Set(reading.trips.filter(({ fields }) => present.has(identityOf(fields))));
+    return new Set(reading.trips.filter(({ identity }) => present.has(identity)));
   }, [journal, reading]);
   const { chosen, events, plans } = useMemo(() => {
     const picked = reading.trips.filter(
-      (trip) => !known.has(trip) && Boolean(trip.leftOut) === flipped.includes(identityOf(trip.fields)),
+      (trip) => !known.has(trip) && Boolean(trip.leftOut) === flipped.includes(trip.identity),
     );
     const lines = reading.kind === 'calendar' && withPlans ? reading.events : [];
     return { chosen: picked, events: lines, plans: plansFrom(lines, picked) };

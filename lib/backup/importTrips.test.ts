@@ -72,6 +72,13 @@ test.each([
   });
 });
 
+test('a long file loses no row, and its rows keep their numbers', async () => {
+  const rows = Array.from({ length: 1500 }, (_, at) => `\uFEFF${at}a,"2020-05-01\n"`);
+  const { trips, problems } = await read(['Trip,Date', ...rows, '', 'Oslo,soon'].join('\r\n'));
+  expect(trips.map(({ fields }) => fields.title)).toEqual(rows.map((_, at) => `${at}a`));
+  expect(problems).toMatchObject([{ where: 'Row 1503' }]);
+});
+
 test('what a file leaves open is asked, with an example', async () => {
   const { table, questions, ready } = await read('Trip;Date;Cost\nRome;03/04/2020;$1.250');
   expect([ready, questions.order.choices.map(({ label }) => label), questions.separators.example]).toEqual([

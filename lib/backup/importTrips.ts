@@ -15,9 +15,8 @@ import { type Answers, readSheet, type SheetReading } from '@/lib/formats/spread
 import { readTable, type Table } from '@/lib/formats/spreadsheet/table';
 import { takeBackTrips } from '@/lib/journal/addTrips';
 import { journalDatabase } from '@/lib/journal/store';
-import type { Progress } from '@/lib/rules/queue';
-import { fold } from '@/lib/rules/text/fold';
-import type { Span } from '@/lib/rules/trips/status';
+import type { Progress, Steps } from '@/lib/rules/queue';
+import type { TripDay } from '@/lib/rules/trips/schema';
 
 export type SheetImport = SheetReading & { kind: 'sheet'; table: Table; answers: Answers };
 export type ImportReading = SheetImport | (CalendarReading & { kind: 'calendar' });
@@ -39,12 +38,14 @@ export async function readImport(read: ReadFile, onProgress?: Progress): Promise
   if (/^\s*\{\s*"/.test(text))
     throw new Error('This is not a spreadsheet or a calendar. For a backup, use "Restore from file".');
   if (isCalendar(text)) return { kind: 'calendar', ...(await inSlices(readCalendar(text, zone), onProgress)) };
-  return readSheetWith(readTable(text, locale), {}, onProgress);
+  return readSheetWith(await inSlices(readTable(text, locale)), {}, onProgress);
 }
 
-/** Trips with the same title and dates are one trip to an import. */
-export const identityOf = ({ title, startDate, endDate }: Span & { title: string }): string =>
-  `${startDate} ${endDate} ${fold(title)}`;
+function* withIds(plans: Map<IncomingTrip, TripDay[]>): Steps<object[]> {
+  const made: object[] = [];
+  for (const [{ fields }, days] of plans) yield made.push({ ...fields, id: newId(), days }) / plans.size;
+  return made;
+}
 
 /** Saves trips in one transaction, with the `events` within them as their plans. Returns how to take them back. */
 export async function importTrips(
@@ -52,8 +53,7 @@ export async function importTrips(
   events: PlanEvent[],
   onProgress: Progress,
 ): Promise<() => Promise<void>> {
-  const plans = plansFrom(events, chosen);
-  const made = chosen.map((trip) => ({ ...trip.fields, id: newId(), days: plans.get(trip) }));
+  const made = await inSlices(withIds(plansFrom(events, chosen)));
   const trips = await inSlices(readTrips({ version: SCHEMA_VERSION, exportedAt: timestamp(), trips: made }), (part) =>
     onProgress(part / 4),
   );

@@ -70,10 +70,17 @@ export function readSummariesAfter(sql: Sql, last: TripSummary | undefined, size
   );
 }
 
-/** The ids of trips that hold every one of these folded words somewhere. */
+/** The ids of trips that hold every one of these folded words somewhere. All text is read once, for the longest word. */
 export function readIdsMentioning(sql: Sql, words: string[]): Promise<string[]> {
-  const eachWord = words.map(() => 'SELECT DISTINCT trip_id FROM trip_words NOT INDEXED WHERE instr(words, ?)');
-  return selectJson(sql, `SELECT json_group_array(trip_id) FROM (${eachWord.join(' INTERSECT ')})`, ...words);
+  const longestFirst = [...words].sort((a, b) => b.length - a.length);
+  const alsoHolds = ' AND EXISTS (SELECT 1 FROM trip_words WHERE trip_id = found.trip_id AND words GLOB ?)';
+  return selectJson(
+    sql,
+    `WITH found AS MATERIALIZED (SELECT DISTINCT trip_id FROM trip_words NOT INDEXED WHERE words GLOB ?)
+    SELECT json_group_array(trip_id) FROM found WHERE true${alsoHolds.repeat(words.length - 1)}`,
+    // GLOB scans faster than instr(). Brackets make its wildcards plain.
+    ...longestFirst.map((word) => `*${word.replace(/[*?[]/g, '[$&]')}*`),
+  );
 }
 
 /** For each folded word, the first day of a trip that holds it. */

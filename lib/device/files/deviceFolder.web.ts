@@ -12,7 +12,7 @@ async function isFinished(entry: FileSystemFileHandle): Promise<boolean> {
 
 /** Encoding a whole journal at once would hold up the screen. */
 function inPieces(parts: string[]): ReadableStream<Blob> {
-  const pieces = inBatches(parts, 20);
+  const pieces = inBatches(parts, 4);
   return new ReadableStream({
     pull(stream) {
       const { done, value } = pieces.next();

@@ -1,5 +1,5 @@
 import ICAL from 'ical.js';
-import { type Day, dayOf, isDay } from '@/lib/rules/dates/day';
+import { type Day, DAY_MS, dayOf, isDay } from '@/lib/rules/dates/day';
 import { timeInZone } from '@/lib/rules/dates/format';
 import type { Span } from '@/lib/rules/trips/status';
 
@@ -16,8 +16,6 @@ export const textIn = (component: Component, name: string): string => String(val
 
 /** `time` is when a timed event starts, with its zone if that had to be chosen. A `short` event lasts a day or less. */
 export type Timing = Span & { time?: string; short: boolean };
-
-const DAY_MS = 86_400_000;
 
 /** Some programs leave out VALUE=DATE, and ical.js then gives a date with an empty time. */
 const isTimed = (moment: string): boolean => /T\d\d:\d\d/.test(moment);

@@ -1,7 +1,14 @@
 import ICAL from 'ical.js';
 import { type Component, textIn, type Timing, timingOf, valueIn } from '@/lib/formats/calendar/events';
 import { PLACE_PARTS, propertyFor, UID_ENDING } from '@/lib/formats/calendar/write';
-import { checkIncoming, type IncomingTrip, placeAt, type Problem, refuseTooMany } from '@/lib/formats/incoming';
+import {
+  checkIncoming,
+  identityOf,
+  type IncomingTrip,
+  placeAt,
+  type Problem,
+  refuseTooMany,
+} from '@/lib/formats/incoming';
 import { timeInZone } from '@/lib/rules/dates/format';
 import type { Steps } from '@/lib/rules/queue';
 import { counted } from '@/lib/rules/text/plain';
@@ -105,7 +112,8 @@ export function* readCalendar(text: string, zone: string | undefined): Steps<Cal
       place,
       [own ? 'description' : 'notes']: textIn(event, 'description'),
     });
-    const trip = typeof fields === 'string' ? void refuse(event, fields) : { fields, leftOut };
+    const trip =
+      typeof fields === 'string' ? void refuse(event, fields) : { fields, identity: identityOf(fields), leftOut };
     if (trip) reading.trips.push(trip);
     if (trip && endDate > coveredTo) coveredTo = endDate;
     if (!own) reading.events.push({ startDate, endDate, line: lineOf(event, timing), trip });

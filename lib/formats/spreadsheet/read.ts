@@ -1,4 +1,4 @@
-import { checkIncoming, type IncomingTrip, placeAt, type Problem } from '@/lib/formats/incoming';
+import { checkIncoming, identityOf, type IncomingTrip, placeAt, type Problem } from '@/lib/formats/incoming';
 import { currencyOf, isUnsureSign, orBlank, ratingIn, splitAmount } from '@/lib/formats/spreadsheet/cells';
 import type { Column } from '@/lib/formats/spreadsheet/columns';
 import { type Convention, findDateOrder, findSeparators } from '@/lib/formats/spreadsheet/conventions';
@@ -115,7 +115,7 @@ export function* readSheet(
     const fields = readRow(row, index);
     if (fields === null) reading.ready = false;
     else if (typeof fields === 'string') reading.problems.push({ where: `Row ${row.number}`, cause: fields });
-    else reading.trips.push({ fields });
+    else reading.trips.push({ fields, identity: identityOf(fields) });
   }
   return reading;
 }

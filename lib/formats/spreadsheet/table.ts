@@ -5,6 +5,7 @@ import { asTyped, withoutTime } from '@/lib/formats/spreadsheet/cells';
 import { type Column, columnNamed } from '@/lib/formats/spreadsheet/columns';
 import { readParts } from '@/lib/rules/dates/parseDay';
 import { rangeEnds } from '@/lib/rules/dates/parseRange';
+import type { Steps } from '@/lib/rules/queue';
 
 /** `number` is the one that a spreadsheet shows. A `broken` row has a quotation mark that is never closed. */
 export type Row = { number: number; cells: string[]; broken: boolean };
@@ -15,23 +16,32 @@ export type Table = { headers: string[]; columns: Column[]; rows: Row[] };
 /** How many rows are looked at for a guess. */
 const SAMPLE = 50;
 
+const ROWS_AT_ONCE = 500;
+
 /** The rows that hold anything, up to `most`. */
-function rowsOf(text: string, delimiter: string, most = Infinity): Row[] {
+function* rowsOf(text: string, delimiter: string, most = Infinity): Steps<Row[]> {
   const rows: Row[] = [];
-  let number = 0;
   // People type a space after a separator, where it would hide the quotation mark that follows.
-  parse<string[]>(text.replaceAll(new RegExp(`([${delimiter}]) +"(?!")`, 'g'), '$1"'), {
-    delimiter,
-    newline: '\n',
-    fastMode: false,
-    step({ data, errors }, parser) {
-      number++;
-      const cells = data.map((cell) => asTyped(cell.trim()));
-      if (cells.some(Boolean)) rows.push({ number, cells, broken: errors.length > 0 });
-      if (rows.length === most) parser.abort();
-      refuseTooMany(rows.length - SAMPLE);
-    },
-  });
+  let rest = text.replaceAll(new RegExp(`([${delimiter}]) +"(?!")`, 'g'), '$1"');
+  for (let number = 0; rest && rows.length < most; yield 0) {
+    let read = rest.length;
+    parse<string[]>(rest, {
+      delimiter,
+      newline: '\n',
+      fastMode: false,
+      step({ data, errors, meta }, parser) {
+        number++;
+        const cells = data.map((cell) => asTyped(cell.trim()));
+        if (cells.some(Boolean)) rows.push({ number, cells, broken: errors.length > 0 });
+        if (rows.length < most && number % ROWS_AT_ONCE > 0) return;
+        // Papa drops a byte-order mark at the start, and counts from after it.
+        read = meta.cursor + Number(rest[0] === '\uFEFF');
+        parser.abort();
+      },
+    });
+    rest = rest.slice(read);
+    refuseTooMany(rows.length - SAMPLE);
+  }
   return rows;
 }
 
@@ -79,18 +89,21 @@ function guessColumns(headers: string[], rows: Row[], locale: string): Column[] 
 }
 
 /** Finds a file's separator, its header among any title rows, and what each column holds. */
-export function readTable(file: string, locale: string): Table {
+export function* readTable(file: string, locale: string): Steps<Table> {
   const text = file.replace(/\r\n?/g, '\n');
   const datesIn = ({ cells }: Row): number => cells.filter((cell) => holdsDate(cell, locale)).length;
   const namesIn = ({ cells }: Row): number => cells.filter(columnNamed).length;
-  const [{ delimiter }] = [',', ';', '\t', '|']
-    .map((mark) => {
-      const sample = rowsOf(text.slice(0, 100_000), mark, SAMPLE).filter(({ cells }) => cells.length > 1);
-      return { delimiter: mark, score: sample.reduce((sum, row) => sum + 1 + 10 * (datesIn(row) + namesIn(row)), 0) };
-    })
-    .sort((a, b) => b.score - a.score);
+  const tried: { delimiter: string; score: number }[] = [];
+  for (const delimiter of [',', ';', '\t', '|']) {
+    let score = 0;
+    for (const row of yield* rowsOf(text.slice(0, 100_000), delimiter, SAMPLE)) {
+      if (row.cells.length > 1) score += 1 + 10 * (datesIn(row) + namesIn(row));
+      yield 0;
+    }
+    tried.push({ delimiter, score });
+  }
 
-  const all = rowsOf(text, delimiter);
+  const all = yield* rowsOf(text, tried.sort((a, b) => b.score - a.score)[0].delimiter);
   const top = all.slice(0, SAMPLE);
   const filledIn = ({ cells }: Row): number => cells.filter(Boolean).length;
   const firstDated = top.findIndex(datesIn);
@@ -118,5 +131,6 @@ export function readTable(file: string, locale: string): Table {
     { length: Math.min(width, header.length || width) },
     (_, at) => header[at] || `Column ${at + 1}`,
   );
+  yield 0;
   return { headers, columns: guessColumns(headers, rows.slice(0, SAMPLE), locale), rows };
 }

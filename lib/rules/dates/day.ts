@@ -1,9 +1,10 @@
 import { UTCDateMini } from '@date-fns/utc/date/mini';
-import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 
 /** A calendar day as YYYY-MM-DD. Days compare as strings and belong to no time zone. */
 export type Day = string;
+
+export const DAY_MS = 86_400_000;
 
 const SHAPE = /^[1-9]\d{3}-\d\d-\d\d$/;
 const MONTH_LENGTHS = [31, 28, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31];
@@ -34,16 +35,14 @@ export function yearOf(day: Day): number {
 }
 
 /** Days since 1970. */
-export const dayNumber = (day: Day): number => Math.floor(noonOf(day).getTime() / 86_400_000);
-
-const inUtc = (day: Day): Date => new UTCDateMini(noonOf(day).getTime());
+export const dayNumber = (day: Day): number => Math.floor(noonOf(day).getTime() / DAY_MS);
 
 export function shiftDays(day: Day, days: number): Day {
-  return dayOf(addDays(inUtc(day), days));
+  return dayOf(new Date(noonOf(day).getTime() + days * DAY_MS));
 }
 
 export function shiftMonths(day: Day, months: number): Day {
-  return dayOf(addMonths(inUtc(day), months));
+  return dayOf(addMonths(new UTCDateMini(noonOf(day).getTime()), months));
 }
 
 export function daysBetween(from: Day, to: Day): number {

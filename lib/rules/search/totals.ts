@@ -1,7 +1,7 @@
-import { yearOf } from '@/lib/rules/dates/day';
+import { DAY_MS, yearOf } from '@/lib/rules/dates/day';
 import type { TripSummary } from '@/lib/rules/trips/summary';
 
-const newYear = (year: number): number => Date.UTC(year, 0, 1) / 86_400_000;
+const newYear = (year: number): number => Date.UTC(year, 0, 1) / DAY_MS;
 
 /** The nights away in each year, from trips held latest first. A night counts once, in the year that it began. */
 export function nightsByYear(trips: TripSummary[]): Map<number, number> {

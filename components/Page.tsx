@@ -67,7 +67,7 @@ export function InnerPage({ title, echo, actions, children, ...page }: Props & {
         >
           {title}
         </Text>
-        <View style={[styles.side, styles.actions]}>{actions}</View>
+        <View style={[styles.side, Boolean(actions) && styles.actions]}>{actions}</View>
       </View>
       {children}
     </Rising>
@@ -91,7 +91,8 @@ const styles = StyleSheet.create({
   },
   largeTitle: { flexGrow: 1 },
   header: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.md, paddingVertical: space.sm },
-  side: { width: 2 * size.touch, flexDirection: 'row' },
-  actions: { justifyContent: 'flex-end' },
-  title: { flex: 1, textAlign: 'center' },
+  // The title is centred while it has room, and then takes what the Back button does not need.
+  side: { flex: 1, minWidth: size.touch, flexDirection: 'row' },
+  actions: { minWidth: 2 * size.touch, justifyContent: 'flex-end' },
+  title: { flexShrink: 1, marginHorizontal: space.xs },
 });

@@ -29,7 +29,7 @@ export function SearchBox({ label, value, onChange, autoFocus, children }: Props
         autoCorrect={false}
         autoComplete="off"
         enterKeyHint="search"
-        style={[type.body, styles.input, Boolean(children) && styles.beforeTwo]}
+        style={[type.body, styles.input, Boolean(children && value) && styles.beforeTwo]}
       />
       <View style={styles.magnifier}>
         <Search size={18} color={color.muted} />

@@ -202,6 +202,8 @@ test('photos link once, survive a restart, and swipe and zoom in the viewer', as
   await expect(app.id('trip-thumbnail').locator('img')).toBeVisible();
   await app.openTrip('Snaps');
   await app.tap('Photo 1 of 2');
+  await app.id('zoomed-photo').waitFor();
+  await app.page.waitForTimeout(500);
   const { mouse } = app.page;
   await mouse.move(320, 400);
   await mouse.down();
@@ -215,6 +217,15 @@ test('photos link once, survive a restart, and swipe and zoom in the viewer', as
   await mouse.move(385, 700, { steps: 8 });
   await mouse.up();
   await expect(app.id('zoomed-photo')).toHaveCSS('transform', 'matrix(2.5, 0, 0, 2.5, 292.5, 0)');
+});
+
+test("on a small phone a tapped day's trips come into view", async ({ app }) => {
+  await app.page.setViewportSize({ width: 320, height: 568 });
+  await app.load([{ title: 'Fair', startDate: '2027-01-02' }]);
+  await app.openTab('Calendar');
+  await app.id('day-2027-01-02').click();
+  const bar = await app.button('Calendar', 'tab').boundingBox();
+  await expect.poll(async () => (await app.id('calendar-trip').boundingBox()).y + 40).toBeLessThan(bar.y);
 });
 
 test('a browser that cannot link files says so', async ({ app }) => {

@@ -51,6 +51,19 @@ test('a version 1 database opens whole: trips, list, search, drafts and backup s
   expect(stored("SELECT notes FROM trips WHERE title = 'Sabbatical'")[0].notes).toBe('Earlier\nHalf a thought');
 });
 
+test('a version 2 database opens whole, and is exported as the version 2 file that it was made from', async () => {
+  phone.database = await newDatabase(readFileSync('test/fixtures/database-v2.sqlite'));
+  await launch();
+  expect(await exported()).toEqual(JSON.parse(readFileSync('test/fixtures/backup-v2.json', 'utf8')).trips);
+  await tap('Continue draft');
+  await tap('Save');
+  await tap('Back');
+  await openTab('Settings');
+  await tap('Recently deleted');
+  await tap('Put back');
+  expect((await exported()).slice(-2)).toMatchObject([{ title: 'Half planned' }, { days: [{ diary: 'Rain' }] }]);
+});
+
 test.each(['backup-row', 'copy-row'])('settings and a %s from version 1 are there after the update', async (row) => {
   const name = 'journal_2027-01-06_201500Z_3-trips_3fa85f64b2c1-17.json';
   putBackup(name, backup);

@@ -1,5 +1,5 @@
-import { useMemo, useState } from 'react';
-import { ScrollView, StyleSheet, Text, useWindowDimensions, View } from 'react-native';
+import { useMemo, useRef, useState } from 'react';
+import { type LayoutChangeEvent, ScrollView, StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { MonthSheet } from '@/components/calendar/MonthSheet';
 import { WeekRow } from '@/components/calendar/WeekRow';
@@ -23,6 +23,9 @@ import { type DayCell, firstOfMonth, isShownMonth, layOutMonth } from '@/lib/rul
 import { type Day, shiftMonths } from '@/lib/rules/dates/day';
 import { formatDay } from '@/lib/rules/dates/format';
 
+/** So much of a day's list is brought into view. */
+const FIRST_ROW_END = 90;
+
 export function CalendarScreen() {
   const { today, locale, firstWeekday } = useClock();
   const trips = useTrips();
@@ -42,12 +45,24 @@ export function CalendarScreen() {
   };
   const tap = ({ day, trips: here }: DayCell): void =>
     here.length > 0 ? setSelected(day === selected ? null : day) : openEditor({ start: day });
+  const page = useRef<ScrollView>(null);
+  const inView = useRef({ top: 0, height: 0 });
+  const revealList = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
+    const y = layout.y + FIRST_ROW_END + overBar - inView.current.height;
+    if (y > inView.current.top) page.current?.scrollTo({ y });
+  };
   // On a narrow phone the card takes the gutter, so that a day stays a thumb wide.
   const spill = width - 2 * (space.lg + space.xs + 1) < 7 * size.touch && styles.spill;
 
   return (
     <TabPage title="Calendar" actions={<Chip steady label="Today" onPress={() => turn(null)} />}>
-      <ScrollView contentContainerStyle={[pageContent, styles.content, { paddingBottom: overBar }]}>
+      <ScrollView
+        ref={page}
+        onLayout={({ nativeEvent }) => (inView.current.height = nativeEvent.layout.height)}
+        onScroll={({ nativeEvent }) => (inView.current.top = nativeEvent.contentOffset.y)}
+        scrollEventThrottle={100}
+        contentContainerStyle={[pageContent, styles.content, { paddingBottom: overBar }]}
+      >
         <View style={styles.selector}>
           <RoundButton
             bare
@@ -81,15 +96,17 @@ export function CalendarScreen() {
           ))}
         </Card>
         {listed ? (
-          <Section key={listed.day} flush title={formatDay(listed.day, locale, 'full')}>
-            <FewTrips trips={listed.trips} testID="calendar-trip" planOn={listed.day} />
-            <Button
-              kind="link"
-              icon={Plus}
-              label="Plan a trip from this day"
-              onPress={() => openEditor({ start: listed.day })}
-            />
-          </Section>
+          <View key={listed.day} onLayout={revealList}>
+            <Section flush title={formatDay(listed.day, locale, 'full')}>
+              <FewTrips trips={listed.trips} testID="calendar-trip" planOn={listed.day} />
+              <Button
+                kind="link"
+                icon={Plus}
+                label="Plan a trip from this day"
+                onPress={() => openEditor({ start: listed.day })}
+              />
+            </Section>
+          </View>
         ) : (
           <View style={styles.legend}>
             {!empty &&

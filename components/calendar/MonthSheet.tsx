@@ -68,5 +68,5 @@ const styles = StyleSheet.create({
   year: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   input: { flex: 1, minWidth: 0, textAlign: 'center' },
   months: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  month: { flexGrow: 1, minWidth: '40%' },
+  month: { flexGrow: 1, minWidth: '48%' },
 });

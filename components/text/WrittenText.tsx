@@ -6,13 +6,13 @@ import { TextTable } from '@/components/text/TextTable';
 import { color, space } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
 import type { TextTarget } from '@/lib/rules/days/days';
-import { type TextBlock, textBlocks } from '@/lib/rules/notes/blocks';
+import { textBlocks, type WrittenBlock } from '@/lib/rules/notes/blocks';
 
 const INDENT = 20;
 /** Deeper lists would leave a phone no room for their words. */
 const DEEPEST = 4;
 
-function Content({ block, target }: { block: TextBlock; target: TextTarget }) {
+function Content({ block, target }: { block: WrittenBlock; target: TextTarget }) {
   if (block.kind === 'table') return <TextTable rows={block.rows} />;
   if (block.kind === 'box') {
     return <BoxLine {...target} line={block.line} text={`${block.marker} ${block.text}`.trim()} done={block.done} />;

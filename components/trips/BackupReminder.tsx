@@ -49,10 +49,12 @@ export function BackupReminder() {
     <View style={styles.line}>
       <View style={styles.offer}>
         <Text style={[type.meta, styles.words]}>{problem ?? 'This device holds the only copy of your trips.'}</Text>
-        {turnOn && <Chip label={turnOn} onPress={switchBackupOn} />}
-        {!destination.words.turnOn && (
-          <Chip label="Export journal" onPress={async () => (await runExport(exportJournal)) && dismiss()} />
-        )}
+        <ChipRow>
+          {turnOn && <Chip label={turnOn} onPress={switchBackupOn} />}
+          {!destination.words.turnOn && (
+            <Chip label="Export journal" onPress={async () => (await runExport(exportJournal)) && dismiss()} />
+          )}
+        </ChipRow>
       </View>
       <RoundButton bare label="Dismiss" icon={X} onPress={dismiss} />
     </View>

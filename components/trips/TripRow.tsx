@@ -80,7 +80,7 @@ export const TripRow = memo(function TripRow({ trip, planOn, opensAt, testID = '
         {third !== '' && (
           <View style={styles.line}>
             {!past && <StatusBadge status={status} />}
-            <Text numberOfLines={lines} style={[type.meta, styles.fills]}>
+            <Text numberOfLines={past ? lines : lines + 1} style={[type.meta, styles.fills]}>
               {third}
             </Text>
           </View>

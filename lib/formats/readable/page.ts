@@ -2,7 +2,7 @@ import { color } from '@/constants/theme';
 import { factsOf } from '@/lib/formats/readable/facts';
 import { formatSpan } from '@/lib/rules/dates/format';
 import { dayTitle } from '@/lib/rules/days/days';
-import { type TextBlock, textBlocks } from '@/lib/rules/notes/blocks';
+import { textBlocks, type WrittenBlock } from '@/lib/rules/notes/blocks';
 import { markdown } from '@/lib/rules/notes/markdown';
 import { spansOf, type TextSpan } from '@/lib/rules/notes/spans';
 import type { Steps } from '@/lib/rules/queue';
@@ -35,7 +35,7 @@ function spanHtml({ text, bold, italic, href }: TextSpan): string {
 
 const linesHtml = (text: string): string => text.split(/(\n)/).flatMap(spansOf).map(spanHtml).join('');
 
-function blockHtml(block: TextBlock): string {
+function blockHtml(block: WrittenBlock): string {
   if (block.kind === 'heading') return tag('h5', linesHtml(block.text));
   if (block.kind === 'table') {
     return tag(

@@ -6,7 +6,7 @@ import { cellsOf } from '@/lib/rules/notes/plainWords';
 type Position = { line: number; indent: number; quoted: boolean };
 
 /** A piece of a text as it is shown. Its `text` still holds its inline marks. */
-export type TextBlock = Position &
+export type WrittenBlock = Position &
   (
     | { kind: 'text'; text: string }
     | { kind: 'heading'; text: string; level: number }
@@ -18,10 +18,10 @@ export type TextBlock = Position &
 const ITEM_MARKS = /^(?:[\s>]*(?:[-*+]|\d+[.)])(?=\s|$))+\s*/;
 
 /** What markdown-it makes of each line. A line that it leaves out, as it does when nesting is too deep, has no entry. */
-function blocksByLine(lines: string[]): Map<number, TextBlock | null> {
+function blocksByLine(lines: string[]): Map<number, WrittenBlock | null> {
   const tokens: ReturnType<typeof markdown.parse> = [];
   markdown.block.parse(lines.join('\n'), markdown, {}, tokens);
-  const found = new Map<number, TextBlock | null>();
+  const found = new Map<number, WrittenBlock | null>();
   const open = { li: 0, blockquote: 0 };
   let rows: string[][] = [];
 
@@ -71,10 +71,10 @@ function blocksByLine(lines: string[]): Map<number, TextBlock | null> {
 }
 
 /** Splits a text into blocks. A run of plain lines is one block, so that it is selected as one. */
-export function textBlocks(source: string): TextBlock[] {
+export function textBlocks(source: string): WrittenBlock[] {
   const lines = source.split(/\r\n?|\n/).map((line) => (line.trim() ? line : ''));
   const parsed = blocksByLine(lines);
-  const blocks: TextBlock[] = [];
+  const blocks: WrittenBlock[] = [];
   lines.forEach((typed, line) => {
     const plain = { line, indent: 0, quoted: false, kind: 'text', text: typed } as const;
     // ">5 km" is no quote.

@@ -22,7 +22,7 @@ const CODES = new Map(
   Object.keys(COUNTRIES).flatMap((code) => namesOfCountry(code).map((name) => [spelling(name), code] as const)),
 );
 
-export const codeOfCountry = remembered((name) => CODES.get(spelling(name)) ?? null);
+const codeOfCountry = remembered((name) => CODES.get(spelling(name)) ?? null);
 
 /** The country that an address ends in, as it is written there. */
 export function countryAtEnd(address: string): string | null {

@@ -56,6 +56,12 @@ test.each(['#', '[x]', 'x', '**', '|', '>', ']('])('the mark "%s" is no match', 
   expect(await database.read((sql) => readIdsMentioning(sql, queryWords(query)))).toEqual([]);
 });
 
+test.each(['a*c', 'a?c', 'a[b]c', 'a[^x]c'])('%s finds only itself', async (query) => {
+  const trips = ['abc', query].map((description) => aTrip({ description }));
+  const { database } = await databaseWith(trips);
+  expect(await database.read((sql) => readIdsMentioning(sql, queryWords(query)))).toEqual([trips[1].id]);
+});
+
 const cities = outsideData('cities-accents.csv');
 
 (cities ? test : test.skip)('505 real place names, saved as addresses, are found in either case', async () => {

@@ -6,12 +6,12 @@ export function storableText(text: string): string {
 const PAIRS = /[\uD800-\uDBFF][\uDC00-\uDFFF]/g;
 
 /** Length in code points. */
-export function countCharacters(text: string): number {
+function countCharacters(text: string): number {
   return text.length - (text.match(PAIRS)?.length ?? 0);
 }
 
 /** Whether text is within a limit. It is only counted when its UTF-16 length leaves that open. */
-export function fitsIn(text: string, limit: number): boolean {
+function fitsIn(text: string, limit: number): boolean {
   return text.length <= limit || (text.length <= limit * 2 && countCharacters(text) <= limit);
 }
 

@@ -39,5 +39,4 @@ export const type = StyleSheet.create({
   hint: face('JakartaMedium', 12, 15, color.muted),
   tag: face('JakartaBold', 12, 15),
   numeral: face('InterExtraBold', 18, 22),
-  hero: { ...face('InterExtraBold', 28, 34), letterSpacing: -0.6 },
 });

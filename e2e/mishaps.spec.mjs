@@ -105,3 +105,21 @@ test('the browser finds nothing against installing the app', async ({ app }) => 
   expect([errors, JSON.parse(data).display]).toEqual([[], 'standalone']);
   expect((await session.send('Page.getInstallabilityErrors')).installabilityErrors).toEqual([]);
 });
+
+test('a page whose build has gone says so when a photo is opened', async ({ page }) => {
+  const { server, url } = await serve('dist', 0);
+  await page.addInitScript(() => delete Navigator.prototype.serviceWorker);
+  const app = await new Journal(page, url).start();
+  await page.route(/gestureViews/, (route) => route.abort());
+  await app.offerPhotos(1);
+  await app.tap('Add trip');
+  await app.fill({ Title: 'Snaps' });
+  await app.tap('Add photos');
+  await app.text('1 of 200').waitFor();
+  await app.save();
+  await page.goto(url);
+  await app.openTrip('Snaps');
+  await page.getByRole('button', { name: 'Photo 1 of 1' }).click();
+  await expect(page.getByRole('alert').first()).toContainText('Reload the page');
+  server.close();
+});

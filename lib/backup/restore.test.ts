@@ -1,10 +1,11 @@
 import * as fc from 'fast-check';
 import { compareWithJournal, restoreTrips } from '@/lib/backup/restore';
+import { takeSnapshot } from '@/lib/backup/snapshot';
 import { deleteTrip } from '@/lib/journal/recentlyDeleted';
 import { openJournal } from '@/lib/journal/store';
 import { rows } from '@/test/fakes/sqlite';
 import { phone, uninstall } from '@/test/phone';
-import { aPlace, aTrip, linksTo, someTrips, storeTrips } from '@/test/trips';
+import { aPlace, databaseWith, linksTo, someTrips, storeTrips } from '@/test/trips';
 
 const TABLES = ['places', 'trip_days', 'trip_summaries', 'trip_words'];
 const everything = () =>
@@ -53,6 +54,15 @@ test('a restore over any journal stores what it would on a new phone', async () 
     }),
     { numRuns: 40 },
   );
+});
+
+test('a slow phone reads its whole journal while its timers are stopped', async () => {
+  const { database } = await databaseWith(someTrips(250));
+  let now = 0;
+  jest.spyOn(performance, 'now').mockImplementation(() => (now += 100));
+  const timers = jest.spyOn(globalThis, 'setTimeout');
+  expect([(await takeSnapshot(database)).trips, timers.mock.calls]).toEqual([250, []]);
+  jest.restoreAllMocks();
 });
 
 test('a trip that is deleted while the journal is being compared counts as missing', async () => {

@@ -23,7 +23,7 @@ export async function transaction<T>(sql: Sql, work: Work<T>): Promise<T> {
 }
 
 /** Does some work while SQLite, on its own thread, does its own. Even if the work throws, SQLite's is waited for. */
-export async function meanwhile<A, B>(running: Promise<A>, work: () => B | Promise<B>): Promise<[A, B]> {
+export async function meanwhile<A, B>(running: Promise<A>, work: () => B): Promise<[A, B]> {
   const made = new Promise<B>((resolve) => resolve(work()));
   await Promise.allSettled([running, made]);
   return [await running, await made];

@@ -62,7 +62,7 @@ function insertOwnRows(sql: Sql, trips: Trip[]): Promise<void> {
   return insertRows(sql, 'trips', `id, ${TRIP_COLUMNS}`, tripRows, orUpdate(TRIP_COLUMNS));
 }
 
-/** Ids travel as the keys of JSON objects, which SQLite reads in half the time of cells in rows. */
+/** Ids travel as the keys of JSON objects, which SQLite reads faster than cells in rows. */
 function insertLinks(sql: Sql, trips: Trip[]): Promise<unknown> {
   const linksOf = ({ photos }: Trip): string[] =>
     photos.map(

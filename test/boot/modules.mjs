@@ -72,6 +72,11 @@ export function nativeGlobals(database, settings, handOver) {
     ExpoNetwork: { getNetworkStateAsync: async () => ({ isConnected: false }) },
   };
   const reactNative = {
+    // A list's cells are placed absolutely. Each is as high as a row, and all else fills the screen.
+    NativeDOMCxx: {
+      measureLayout: ({ props }, _, __, measured) =>
+        measured(0, 0, SCREEN.width, props.position === 'absolute' ? 80 : SCREEN.height),
+    },
     NativeMicrotasksCxx: { queueMicrotask },
     DeviceInfo: withConstants({ Dimensions: { window: SCREEN, screen: SCREEN } }),
     PlatformConstants: withConstants({ Version: 36, osVersion: '27.0', reactNativeVersion: { major: 0, minor: 86 } }),

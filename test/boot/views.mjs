@@ -16,7 +16,6 @@ export function createViews() {
     appendChildToSet: (set, child) => set.push(child),
     completeRoot: (_, set) => (roots = set),
     registerEventHandler: (handler) => (dispatch = handler),
-    measureLayout: (_, __, ___, measured) => measured(0, 0, 390, 844),
     unstable_DiscreteEventPriority: 1,
   };
 

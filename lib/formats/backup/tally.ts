@@ -1,4 +1,3 @@
-import { buf } from 'crc-32';
 import { LIMITS } from '@/constants/limits';
 import { BETWEEN_TRIPS, FILE_TAIL, fileHead } from '@/lib/formats/backup/write';
 
@@ -6,21 +5,13 @@ const encoder = new TextEncoder();
 
 /** Adds up a backup file line by line, and refuses one that grows too large to be restored. */
 export class Tally {
-  private checksums = 0;
-
   constructor(public bytes = fileHead('2000-01-01T00:00:00.000Z').length + FILE_TAIL.length) {}
 
-  add(line: string): string {
+  add(line: string): Uint8Array {
     const encoded = encoder.encode(line);
     this.bytes += encoded.length + BETWEEN_TRIPS.length;
     if (this.bytes > LIMITS.backupBytes)
       throw new Error('A backup can be at most 64 MiB, and this journal would be larger');
-    this.checksums += buf(encoded);
-    return line;
-  }
-
-  /** The same for the same trips, in whatever order. */
-  get fingerprint(): string {
-    return `${this.bytes} ${this.checksums}`;
+    return encoded;
   }
 }

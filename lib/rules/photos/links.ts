@@ -7,7 +7,7 @@ export type PhotoLink = { assetId: string; sortIndex: number; takenAt?: number; 
 
 const NUMBERS = ['sortIndex', 'takenAt', 'width', 'height'] as const;
 
-/** Links in order, each photo once. They outnumber all else in a journal, and a schema for each costs ten times this loop. */
+/** Links in order, each photo once. They outnumber all else in a journal, and a schema for each is slow. */
 export const photoLinkRules = z.unknown().transform((given, context): PhotoLink[] => {
   const refuse = (message: string, ...path: (string | number)[]): never => {
     context.addIssue({ code: 'custom', message, path });

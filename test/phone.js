@@ -8,13 +8,15 @@ export function uninstall() {
     database: null,
     databases: new Map(),
     preferences: new Map(),
-    files: new Map(),
+    // A folder that the user picked is not the app's.
+    files: new Map([...phone.files].filter(([uri]) => uri.startsWith('content://'))),
     directories: new Set(),
     excluded: new Set(),
   });
 }
 
 export function resetPhone() {
+  phone.files = new Map();
   uninstall();
   Object.assign(phone, {
     locale: 'en-US',

@@ -50,7 +50,7 @@ export async function takeSnapshot<T = never>(
       checksums += buf(tally.add(line));
       lines.push(trips++ ? BETWEEN_TRIPS : '', line);
     }
-    parts.push(lines.join(''));
+    if (lines.length > 0) parts.push(lines.join(''));
     onProgress?.(trips / (counters.trips || 1));
   }
   const takeAndReadOn = (read: WholeTrip[], after: number): Promise<ReadablePage | null> =>

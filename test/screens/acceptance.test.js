@@ -181,6 +181,7 @@ test('check 11: backup and restore', async () => {
   await openTab('Settings');
   await tap('Backup', 'switch');
   await tap('Back up now');
+  expect(screen.getByText('Backed up 4 trips')).toBeOnTheScreen();
   endApp();
   uninstall();
   await launch({ firstLaunch: true });

@@ -6,7 +6,7 @@ import { notifyFailure } from '@/components/shell/notify';
 import { isShielded, shieldSpot } from '@/components/shell/TapShield';
 import { family, ITALIC_FILES } from '@/constants/typeScale';
 import { usePalette } from '@/hooks/usePalette';
-import { spansOf, type TextSpan } from '@/lib/rules/notes/spans';
+import { spansOfLines, type TextSpan } from '@/lib/rules/notes/spans';
 
 function Italic({ bold, children }: { bold?: boolean; children: ReactNode }) {
   const [loaded] = useFonts(ITALIC_FILES);
@@ -36,7 +36,7 @@ function styled({ text, bold, italic, href }: TextSpan): ReactNode {
 
 /** Lines with their bold, italics and links, to put inside a Text. */
 export const StyledLines = memo(function StyledLines({ text }: { text: string }) {
-  const spans = text.split(/(\n)/).flatMap(spansOf);
+  const spans = spansOfLines(text);
   return spans.map((span, index) => <Fragment key={index}>{styled(span)}</Fragment>);
 });
 

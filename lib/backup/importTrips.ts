@@ -6,7 +6,7 @@ import { NotText } from '@/lib/device/files/readText';
 import type { ReadFile } from '@/lib/device/files/transfer';
 import { newId } from '@/lib/device/newId';
 import { inSlices } from '@/lib/device/yieldToScreen';
-import { readTrips } from '@/lib/formats/backup/read';
+import { createTripReader } from '@/lib/formats/backup/read';
 import { SCHEMA_VERSION } from '@/lib/formats/backup/write';
 import { plansFrom } from '@/lib/formats/calendar/plans';
 import { type CalendarReading, isCalendar, type PlanEvent, readCalendar } from '@/lib/formats/calendar/read';
@@ -16,7 +16,7 @@ import { readTable, type Table } from '@/lib/formats/spreadsheet/table';
 import { takeBackTrips } from '@/lib/journal/addTrips';
 import { journalDatabase } from '@/lib/journal/store';
 import type { Progress, Steps } from '@/lib/rules/queue';
-import type { TripDay } from '@/lib/rules/trips/schema';
+import type { TripDay, WholeTrip } from '@/lib/rules/trips/schema';
 
 export type SheetImport = SheetReading & { kind: 'sheet'; table: Table; answers: Answers };
 export type ImportReading = SheetImport | (CalendarReading & { kind: 'calendar' });
@@ -41,10 +41,14 @@ export async function readImport(read: ReadFile, onProgress?: Progress): Promise
   return readSheetWith(await inSlices(readTable(text, locale)), {}, onProgress);
 }
 
-function* withIds(plans: Map<IncomingTrip, TripDay[]>): Steps<object[]> {
-  const made: object[] = [];
-  for (const [{ fields }, days] of plans) yield made.push({ ...fields, id: newId(), days }) / plans.size;
-  return made;
+function* newTrips(plans: Map<IncomingTrip, TripDay[]>): Steps<WholeTrip[]> {
+  const read = createTripReader({ version: SCHEMA_VERSION, exportedAt: timestamp() });
+  const trips: WholeTrip[] = [];
+  for (const [{ fields }, days] of plans) {
+    trips.push(read({ ...fields, id: newId(), days }));
+    yield trips.length / plans.size;
+  }
+  return trips;
 }
 
 /** Saves trips in one transaction, with the `events` within them as their plans. Returns how to take them back. */
@@ -53,10 +57,7 @@ export async function importTrips(
   events: PlanEvent[],
   onProgress: Progress,
 ): Promise<() => Promise<void>> {
-  const made = await inSlices(withIds(plansFrom(events, chosen)));
-  const trips = await inSlices(readTrips({ version: SCHEMA_VERSION, exportedAt: timestamp(), trips: made }), (part) =>
-    onProgress(part / 4),
-  );
+  const trips = await inSlices(newTrips(plansFrom(events, chosen)), (part) => onProgress(part / 4));
   const present = await takeSnapshot(journalDatabase(), (part) => onProgress((1 + part) / 4));
   await addWithinLimit(present, trips, (part) => onProgress((1 + part) / 2));
   const stamps = trips.map(({ id, updatedAt }) => ({ id, updatedAt }));

@@ -1,6 +1,6 @@
 import { type DayLine, headingLevel, readDayLine, STYLES } from '@/lib/formats/plan/dayLine';
 import { type Day, daysBetween, isDay, shiftDays } from '@/lib/rules/dates/day';
-import { nearestTo } from '@/lib/rules/dates/yearRules';
+import { HALF_YEAR, nearestTo } from '@/lib/rules/dates/yearRules';
 import { covers, nightsOf, type Span } from '@/lib/rules/trips/status';
 
 export type DatedText = { date: Day; text: string };
@@ -21,7 +21,7 @@ const WEAK_REACH = 31;
 
 /** The day lines of the one style that the plan uses, by line. */
 function dayLinesOf(lines: string[], { trip, locale, today }: Options): (DayLine | null)[] {
-  const yearFor = nearestTo(shiftDays(trip.startDate, Math.min(182, Math.floor(nightsOf(trip) / 2))));
+  const yearFor = nearestTo(shiftDays(trip.startDate, Math.min(HALF_YEAR, Math.floor(nightsOf(trip) / 2))));
   const isFar = (date: Day): boolean =>
     Math.max(daysBetween(date, trip.startDate), daysBetween(trip.endDate, date)) > WEAK_REACH;
   const read = lines

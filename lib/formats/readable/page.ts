@@ -4,7 +4,7 @@ import { formatSpan } from '@/lib/rules/dates/format';
 import { dayTitle } from '@/lib/rules/days/days';
 import { textBlocks, type WrittenBlock } from '@/lib/rules/notes/blocks';
 import { markdown } from '@/lib/rules/notes/markdown';
-import { spansOf, type TextSpan } from '@/lib/rules/notes/spans';
+import { spansOfLines, type TextSpan } from '@/lib/rules/notes/spans';
 import type { Steps } from '@/lib/rules/queue';
 import type { WholeTrip } from '@/lib/rules/trips/schema';
 
@@ -33,7 +33,7 @@ function spanHtml({ text, bold, italic, href }: TextSpan): string {
   return tags.reduce<string>((inner, name) => (name ? tag(name, inner) : inner), escapeHtml(text));
 }
 
-const linesHtml = (text: string): string => text.split(/(\n)/).flatMap(spansOf).map(spanHtml).join('');
+const linesHtml = (text: string): string => spansOfLines(text).map(spanHtml).join('');
 
 function blockHtml(block: WrittenBlock): string {
   if (block.kind === 'heading') return tag('h5', linesHtml(block.text));

@@ -1,4 +1,4 @@
-import { type Day, dayOf, daysBetween, noonOf, shiftDays } from '@/lib/rules/dates/day';
+import { type Day, daysBetween, shiftDays } from '@/lib/rules/dates/day';
 import { formatDay } from '@/lib/rules/dates/format';
 import type { TripDay } from '@/lib/rules/trips/schema';
 import { covers, nightsOf, type Span } from '@/lib/rules/trips/status';
@@ -25,15 +25,13 @@ export function dayTitle(trip: Span, date: Day, locale: string): string {
 
 /** A mistyped year can make a trip of millions of days. Past this many, only those around one are listed. */
 const MOST_LISTED = 4000;
-const DAY_MS = 86_400_000;
 
 /** A trip's dates in order. */
 export function datesOf(trip: Span, around: Day): Day[] {
   const count = nightsOf(trip) + 1;
   const length = Math.min(count, MOST_LISTED);
   const skipped = Math.max(0, Math.min(daysBetween(trip.startDate, around) - MOST_LISTED / 2, count - length));
-  const first = noonOf(shiftDays(trip.startDate, skipped)).getTime();
-  return Array.from({ length }, (_, index) => dayOf(new Date(first + index * DAY_MS)));
+  return Array.from({ length }, (_, index) => shiftDays(trip.startDate, skipped + index));
 }
 
 /** What the Days view lists: the trip's dates, and then the written days that lie outside them. */

@@ -36,3 +36,6 @@ export function spansOf(line: string): TextSpan[] {
   }
   return spans;
 }
+
+/** The spans of several lines. Each line break is one too. */
+export const spansOfLines = (text: string): TextSpan[] => text.split(/(\n)/).flatMap(spansOf);

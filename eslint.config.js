@@ -1,3 +1,4 @@
+const { readdirSync } = require('node:fs');
 const expo = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
 const globals = require('globals');
@@ -39,9 +40,13 @@ const UNSAFE = [
 /** From the top down. Each may import only from itself and from those after it. */
 const LAYERS = [
   'app',
-  'components',
+  'components/screens',
+  'components/parts',
+  'components/kit',
+  'components/shell',
   'hooks',
   'lib/startup',
+  'lib/transfer',
   'lib/backup',
   'lib/journal',
   'lib/db',
@@ -75,9 +80,18 @@ const CLOCKS = [
   'CallExpression[callee.name=/^set(Timeout|Interval)$/]',
 ].map((selector) => ({ selector, message: 'This layer is pure. Take the value as an argument.' }));
 
-function layer(folder, index) {
-  const above = { regex: `^@/(${LAYERS.slice(0, index).join('|')})(/|$)`, message: 'Imports run downward only.' };
-  const patterns = [above, RELATIVE, folder.startsWith('lib/') && SHELL, PURE.includes(folder) && IMPURE];
+const TRIP_CODE = {
+  regex: '^@/lib/(transfer|backup|journal|db|formats|rules/(trips|days|places))/',
+  message: 'The kit knows nothing of trips.',
+};
+
+function layer(folder, ...more) {
+  const higher = LAYERS.slice(
+    0,
+    LAYERS.findIndex((name) => folder.startsWith(name)),
+  );
+  const above = { regex: `^@/(${higher.join('|')})(/|$)`, message: 'Imports run downward only.' };
+  const patterns = [above, RELATIVE, folder.startsWith('lib/') && SHELL, PURE.includes(folder) && IMPURE, ...more];
   return {
     files: [`${folder}/**/*.{ts,tsx}`, `${folder}.ts`],
     ignores: TESTS,
@@ -89,6 +103,12 @@ function layer(folder, index) {
     },
   };
 }
+
+const screen = (name) =>
+  layer(`components/screens/${name}`, {
+    regex: `^@/components/screens/(?!${name}/)`,
+    message: 'One screen never imports another. Move what they share to components/parts/.',
+  });
 
 module.exports = defineConfig([
   { ignores: ['dist/', '.cache/', '.expo/', 'ios/', 'android/', 'test-results/'] },
@@ -116,7 +136,9 @@ module.exports = defineConfig([
     ignores: TESTS,
     rules: { 'no-restricted-syntax': ['error', COLOURS, ...CLOCKS] },
   },
-  ...LAYERS.map(layer),
+  ...LAYERS.map((folder) => layer(folder)),
+  ...readdirSync(`${__dirname}/components/screens`).map(screen),
+  layer('components/kit', TRIP_CODE),
   { files: ['*.js', '{scripts,plugins,bench,e2e,test}/**'], languageOptions: { globals: globals.node } },
   { files: TESTS, languageOptions: { globals: globals.jest } },
 ]);

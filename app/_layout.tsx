@@ -1,10 +1,10 @@
 import { type ErrorBoundaryProps, SplashScreen, Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { ErrorScreen } from '@/components/ErrorScreen';
-import { KeyboardWatcher } from '@/components/keyboard';
-import { AppShell } from '@/components/shell/AppShell';
-import { COVERING } from '@/components/shell/HiddenWhenCovered';
-import { LaunchGate } from '@/components/shell/LaunchGate';
+import { ErrorScreen } from '@/components/kit/ErrorScreen';
+import { COVERING } from '@/components/kit/HiddenWhenCovered';
+import { KeyboardWatcher } from '@/components/kit/keyboard';
+import { AppShell } from '@/components/screens/frame/AppShell';
+import { LaunchGate } from '@/components/screens/frame/LaunchGate';
 import { color } from '@/constants/theme';
 import { usePreferences } from '@/lib/device/preferences';
 

@@ -1,1 +1,1 @@
-export { DeletedScreen as default } from '@/components/settings/DeletedScreen';
+export { DeletedScreen as default } from '@/components/screens/deleted/DeletedScreen';

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
-import { EditorScreen } from '@/components/editor/EditorScreen';
-import { OnceOpen } from '@/components/shell/OnceOpen';
+import { EditorScreen } from '@/components/screens/editor/EditorScreen';
+import { OnceOpen } from '@/components/screens/frame/OnceOpen';
 import type { EditorRequest } from '@/lib/journal/editorSession';
 
 export default function EditRoute() {

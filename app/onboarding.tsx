@@ -1,4 +1,4 @@
-import { IntroScreen } from '@/components/lateViews';
+import { IntroScreen } from '@/components/screens/onboarding/IntroScreen';
 
 export default function Onboarding() {
   return <IntroScreen />;

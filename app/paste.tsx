@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
-import { type PasteRequest, PasteScreen } from '@/components/paste/PasteScreen';
-import { OnceOpen } from '@/components/shell/OnceOpen';
+import { OnceOpen } from '@/components/screens/frame/OnceOpen';
+import { type PasteRequest, PasteScreen } from '@/components/screens/paste/PasteScreen';
 
 export default function PasteRoute() {
   const request = useLocalSearchParams<PasteRequest>();

@@ -1,1 +1,1 @@
-export { RestoreScreen as default } from '@/components/restore/RestoreScreen';
+export { RestoreScreen as default } from '@/components/screens/restore/RestoreScreen';

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
-import { OnceOpen } from '@/components/shell/OnceOpen';
-import { type WriterRequest, WriterScreen } from '@/components/writer/WriterScreen';
+import { OnceOpen } from '@/components/screens/frame/OnceOpen';
+import { type WriterRequest, WriterScreen } from '@/components/screens/writer/WriterScreen';
 
 export default function WriteRoute() {
   const request = useLocalSearchParams<WriterRequest>();

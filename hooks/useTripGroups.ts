@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useLoaded } from '@/hooks/useLoaded';
 import { useTrips } from '@/hooks/useTrips';
 import { useClock } from '@/lib/device/clock';
-import { findMentioning } from '@/lib/journal/actions';
+import { findMentioning } from '@/lib/journal/mentions';
 import { useJournal } from '@/lib/journal/store';
 import { applyFilter, type TripFilter } from '@/lib/rules/search/filter';
 import type { QueryReading } from '@/lib/rules/search/query';

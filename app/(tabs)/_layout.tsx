@@ -1,5 +1,5 @@
 import { Tabs } from 'expo-router/js-tabs';
-import { PillTabBar, TABS } from '@/components/shell/PillTabBar';
+import { PillTabBar, TABS } from '@/components/screens/frame/PillTabBar';
 
 export default function TabsLayout() {
   return (

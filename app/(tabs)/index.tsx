@@ -1,1 +1,1 @@
-export { TripsScreen as default } from '@/components/trips/TripsScreen';
+export { TripsScreen as default } from '@/components/screens/trips/TripsScreen';

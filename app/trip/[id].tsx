@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
-import { type DetailRequest, DetailScreen } from '@/components/detail/DetailScreen';
-import { OnceOpen } from '@/components/shell/OnceOpen';
+import { type DetailRequest, DetailScreen } from '@/components/screens/detail/DetailScreen';
+import { OnceOpen } from '@/components/screens/frame/OnceOpen';
 
 export default function TripRoute() {
   const request = useLocalSearchParams<DetailRequest>();

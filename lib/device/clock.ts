@@ -1,11 +1,12 @@
 import { getCalendars } from 'expo-localization';
+import isEqual from 'fast-deep-equal';
 import { create } from 'zustand';
-import { readRegion, type Region } from '@/lib/device/region';
+import { readRegion, useRegion } from '@/lib/device/region';
 import type { Day } from '@/lib/rules/dates/day';
 import { timeInZone } from '@/lib/rules/dates/format';
 
 /** In the `smallHours` the evening that someone writes about is yesterday's. */
-type Clock = Region & { today: Day; smallHours: boolean; zone: string | undefined };
+type Clock = { today: Day; smallHours: boolean; zone: string | undefined };
 
 const NIGHT_ENDS_AT = 4;
 const MINUTE = 60_000;
@@ -21,7 +22,7 @@ export const timestamp = (): string => readInstant().toISOString();
 
 function clockIn(zone: string | undefined): Clock {
   const { day, hour } = timeInZone(readInstant(), zone);
-  return { ...readRegion(), zone, today: day, smallHours: hour < NIGHT_ENDS_AT };
+  return { zone, today: day, smallHours: hour < NIGHT_ENDS_AT };
 }
 
 /** Hermes keeps the zone that it started in, so the zone is asked of the system each time. */
@@ -34,12 +35,13 @@ function readClock(): Clock {
   }
 }
 
-/** Today and the device's region. Everything that shows a status or a date reads it from here. */
+/** Today on this device. Everything that shows a status reads it from here. */
 export const useClock = create<Clock>(readClock);
 
 export function refreshClock(): void {
-  const clock = readClock();
-  if (JSON.stringify(clock) !== JSON.stringify(useClock.getState())) useClock.setState(clock);
+  const [clock, region] = [readClock(), readRegion()];
+  if (!isEqual(clock, useClock.getState())) useClock.setState(clock);
+  if (!isEqual(region, useRegion.getState())) useRegion.setState(region);
 }
 
 /** Refreshes on each whole minute, which meets midnight in every zone and notices a new zone or a reset clock. */

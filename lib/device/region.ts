@@ -1,4 +1,5 @@
 import { getCalendars, getLocales } from 'expo-localization';
+import { create } from 'zustand';
 import { localeTag } from '@/lib/rules/locales';
 
 export type Region = {
@@ -22,3 +23,6 @@ export function readRegion(): Region {
   const { firstWeekday } = getCalendars()[0];
   return { locale, currency: currencyCode, firstWeekday: firstWeekday ? firstWeekday - 1 : browserWeekday(locale) };
 }
+
+/** How the user writes dates and amounts. It is read again along with the clock. */
+export const useRegion = create<Region>(readRegion);

@@ -1,6 +1,7 @@
 import isEqual from 'fast-deep-equal';
 import { useClock } from '@/lib/device/clock';
 import { newId } from '@/lib/device/newId';
+import { useRegion } from '@/lib/device/region';
 import type { FormDraft } from '@/lib/formats/draft';
 import { loadTrip } from '@/lib/journal/actions';
 import { dropDraft, findDraft, flushDrafts, keepDraft, nameOfDraft } from '@/lib/journal/drafts';
@@ -30,20 +31,22 @@ export function newTripSession(form: TripForm): EditorSession {
 }
 
 export function keepSession({ tripId, base, form }: EditorSession): void {
-  const { today, locale } = useClock.getState();
+  const { today } = useClock.getState();
+  const { locale } = useRegion.getState();
   keepDraft({ kind: 'form', tripId, base, form, understood: understand(form, locale, today) });
 }
 
 /** Goes on from an edit that took in the saved trip's changes, and could not be saved with them. */
 export function mergedSession(tripId: string, { base, fields }: Edit): EditorSession {
-  const session = { tripId, base, form: formOf(fields, useClock.getState().locale), resumed: true };
+  const session = { tripId, base, form: formOf(fields, useRegion.getState().locale), resumed: true };
   keepSession(session);
   return session;
 }
 
 /** The fields that a draft left alone show what the trip holds now. */
 async function resume({ tripId, base, form: typed, understood }: FormDraft): Promise<EditorSession> {
-  const { today, locale } = useClock.getState();
+  const { today } = useClock.getState();
+  const { locale } = useRegion.getState();
   const form = asUnderstood(typed, understood, locale, today);
   const saved = base && (await loadTrip(tripId));
   if (!base || !saved) return { tripId, base, form, resumed: true };
@@ -75,7 +78,8 @@ function adoptText(name: string): EditorSession {
 }
 
 export async function openSession({ id, again, start, orphan }: EditorRequest): Promise<EditorSession> {
-  const { today, locale } = useClock.getState();
+  const { today } = useClock.getState();
+  const { locale } = useRegion.getState();
   if (orphan) return adoptText(orphan);
   if (again) return newTripSession(repeatForm(await requireTrip(again), locale));
   if (!id) return newTripSession(blankForm(start && isDay(start) ? start : today));

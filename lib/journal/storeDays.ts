@@ -1,7 +1,7 @@
 import { LIMITS, TOO_MANY_DAYS } from '@/constants/limits';
 import { readDays, readWrittenDates, writeDays } from '@/lib/db/dayRows';
 import type { Sql } from '@/lib/db/sql';
-import { useClock } from '@/lib/device/clock';
+import { useRegion } from '@/lib/device/region';
 import { type Day, isDay, shiftDays } from '@/lib/rules/dates/day';
 import { formatDay } from '@/lib/rules/dates/format';
 import { blankDay } from '@/lib/rules/days/days';
@@ -25,7 +25,7 @@ export async function daysOn(sql: Sql, tripId: string, dates: Day[]): Promise<Tr
 export async function storeDays(sql: Sql, tripId: string, days: TripDay[]): Promise<TripDay[]> {
   for (const day of days) {
     if (!isDay(day.date)) throw new Error('A day would fall outside the years 1000 to 9999');
-    const date = formatDay(day.date, useClock.getState().locale, 'medium');
+    const date = formatDay(day.date, useRegion.getState().locale, 'medium');
     for (const part of ['plan', 'diary'] as const) withinLimit(`The ${part} for ${date}`, day[part], LIMITS.dayText);
   }
   await writeDays(sql, tripId, days);

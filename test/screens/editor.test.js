@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { Profiler } from 'react';
-import * as fieldParts from '@/components/Field';
+import * as fieldParts from '@/components/kit/Field';
 import {
   addTrip,
   button,

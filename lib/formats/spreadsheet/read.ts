@@ -17,7 +17,7 @@ export type Answers = { order?: DateOrder; separators?: string; currency?: strin
 export type Questions = { order: Convention<DateOrder>; separators: Convention<string>; currency?: string };
 
 /** `ready` is false while a question is open, and the trips that hang on it are then not listed. */
-export type SheetReading = { trips: IncomingTrip[]; problems: Problem[]; questions: Questions; ready: boolean };
+export type SpreadsheetReading = { trips: IncomingTrip[]; problems: Problem[]; questions: Questions; ready: boolean };
 
 type Cell = (column: Column) => string;
 
@@ -53,12 +53,12 @@ function currenciesIn(cell: Cell): string[] {
 }
 
 /** Reads a table's rows into trips, by its columns and the answers given so far. */
-export function* readSheet(
+export function* readSpreadsheet(
   { headers, columns, rows }: Table,
   answers: Answers,
   locale: string,
   today: Day,
-): Steps<SheetReading> {
+): Steps<SpreadsheetReading> {
   const cellsOf =
     ({ cells }: Row): Cell =>
     (column) =>
@@ -109,7 +109,7 @@ export function* readSheet(
     });
   };
 
-  const reading: SheetReading = { trips: [], problems: [], questions, ready: true };
+  const reading: SpreadsheetReading = { trips: [], problems: [], questions, ready: true };
   for (const [index, row] of rows.entries()) {
     yield index / rows.length;
     const fields = readRow(row, index);

@@ -9,7 +9,7 @@ const COLUMNS = (Object.keys(COLUMN_LABELS) as Column[]).filter(
 );
 
 /** A row a trip. Excel wants a byte-order mark, and semicolons where the region's decimal mark is a comma. */
-export function writeSheet(trips: Trip[], locale: string): string[] {
+export function writeSpreadsheet(trips: Trip[], locale: string): string[] {
   const decimalComma = formatAmount(0.5, locale, true).includes(',');
   const cellOf = (value?: string | number | null): string =>
     typeof value === 'number' ? String(value).replace('.', decimalComma ? ',' : '.') : asText(value ?? '');

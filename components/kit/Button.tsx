@@ -1,0 +1,50 @@
+import { type StyleProp, StyleSheet, Text, type ViewStyle } from 'react-native';
+import type { LucideIcon } from '@/components/kit/icons';
+import { Tappable } from '@/components/kit/Tappable';
+import { color, corner, size, space } from '@/constants/theme';
+import { type } from '@/constants/typeScale';
+import { usePalette } from '@/hooks/usePalette';
+
+export type ButtonKind = 'primary' | 'tinted' | 'plain' | 'danger' | 'link';
+
+type Props = {
+  label: string;
+  onPress: () => void;
+  kind?: ButtonKind;
+  icon?: LucideIcon;
+  disabled?: boolean;
+  steady?: boolean;
+  style?: StyleProp<ViewStyle>;
+};
+
+export function Button({ label, kind = 'plain', icon: Icon, style, ...tappable }: Props) {
+  const palette = usePalette();
+  const [backgroundColor, borderColor, ink] = {
+    primary: [palette.accent, palette.accent, palette.onAccent],
+    tinted: [palette.tint, palette.tint, palette.strong],
+    plain: [color.card, color.outline, color.text],
+    danger: [color.card, color.outline, color.danger],
+    link: [color.clear, color.clear, palette.strong],
+  }[kind];
+  return (
+    <Tappable {...tappable} style={[styles.button, { backgroundColor, borderColor }, style]}>
+      {Icon && <Icon size={18} color={ink} />}
+      <Text style={[type.button, styles.label, { color: ink }]}>{label}</Text>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: size.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: corner.lg,
+    borderWidth: 1,
+  },
+  label: { flexShrink: 1, textAlign: 'center' },
+});

@@ -1,0 +1,48 @@
+import { StyleSheet, Text, View } from 'react-native';
+import { Tappable } from '@/components/kit/Tappable';
+import { color, corner, size, space } from '@/constants/theme';
+import { type } from '@/constants/typeScale';
+
+type Props<Name> = { views: readonly Name[]; shown: Name; onShow: (view: Name) => void };
+
+/** Tabs between the views of one screen. */
+export function ViewSwitch<Name extends string>({ views, shown, onShow }: Props<Name>) {
+  return (
+    <View role="tablist" style={styles.track}>
+      {views.map((view) => (
+        <Tappable
+          key={view}
+          role="tab"
+          aria-selected={view === shown}
+          onPress={() => onShow(view)}
+          style={[styles.tab, view === shown && styles.shown]}
+        >
+          <Text maxFontSizeMultiplier={1.5} style={[type.chip, view !== shown && styles.resting]}>
+            {view}
+          </Text>
+        </Tappable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {
+    flexDirection: 'row',
+    marginHorizontal: space.lg,
+    marginBottom: space.sm,
+    borderRadius: corner.lg,
+    backgroundColor: color.well,
+  },
+  tab: {
+    flex: 1,
+    minHeight: size.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: corner.lg,
+    borderWidth: 1,
+    borderColor: color.clear,
+  },
+  shown: { backgroundColor: color.card, borderColor: color.outline },
+  resting: { color: color.secondary },
+});

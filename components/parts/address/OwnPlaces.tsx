@@ -1,0 +1,42 @@
+import { HistoryIcon } from '@/components/kit/icons';
+import { Notice } from '@/components/kit/Notice';
+import { OptionRow } from '@/components/kit/OptionRow';
+import { Section } from '@/components/kit/Section';
+import { useTrip } from '@/hooks/useTrip';
+import { useJournal } from '@/lib/journal/store';
+import { fullAddress } from '@/lib/rules/places/address';
+import { type AddressWork, chosenPlace } from '@/lib/rules/places/addressWork';
+import type { Place } from '@/lib/rules/trips/schema';
+import { suggestPlaces } from '@/lib/rules/trips/suggestions';
+
+type Props = { work: AddressWork; onChoose: (place: Place) => void };
+
+function OwnPlace({ tripId, work, onChoose }: Props & { tripId: string }) {
+  const { trip, error } = useTrip(tripId);
+  if (error) return <Notice error message={error} />;
+  if (!trip?.place) return null;
+  const place = chosenPlace(work, trip.place);
+  return (
+    <OptionRow
+      testID="own-place"
+      icon={HistoryIcon}
+      label={fullAddress(place)}
+      hint={`${place.lat === null ? 'No pin' : 'With its pin'} · ${trip.title}`}
+      onPress={() => onChoose(place)}
+    />
+  );
+}
+
+/** Places from the user's own trips, which need no network. Each row shows all that it will fill in. */
+export function OwnPlaces(props: Props) {
+  const journal = useJournal(({ trips }) => trips);
+  const trips = suggestPlaces(journal, props.work.query);
+  if (trips.length === 0) return null;
+  return (
+    <Section flush title="From your trips">
+      {trips.map(({ id }) => (
+        <OwnPlace key={id} tripId={id} {...props} />
+      ))}
+    </Section>
+  );
+}

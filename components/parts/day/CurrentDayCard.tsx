@@ -1,0 +1,53 @@
+import { StyleSheet, Text } from 'react-native';
+import { Chip, ChipRow } from '@/components/kit/Chip';
+import { NotebookPen } from '@/components/kit/icons';
+import { DayCard } from '@/components/parts/day/DayCard';
+import { openWriter } from '@/components/shell/navigate';
+import { color, space } from '@/constants/theme';
+import { type } from '@/constants/typeScale';
+import { useDay } from '@/hooks/useDay';
+import { useClock } from '@/lib/device/clock';
+import { useRegion } from '@/lib/device/region';
+import { shiftDays } from '@/lib/rules/dates/day';
+import { dayTitle } from '@/lib/rules/days/days';
+import { firstLine } from '@/lib/rules/notes/plainWords';
+import type { Trip } from '@/lib/rules/trips/schema';
+import { covers } from '@/lib/rules/trips/status';
+
+/** What leads an ongoing trip. On the day after the trip, only the way back to its last day is left of it. */
+export function CurrentDayCard({ trip }: { trip: Trip }) {
+  const { today, smallHours } = useClock();
+  const { locale } = useRegion();
+  const yesterday = useDay(trip.id, shiftDays(today, -1));
+  const tomorrow = firstLine(useDay(trip.id, shiftDays(today, 1))?.plan ?? '');
+  const catchUp = yesterday && covers(trip, yesterday.date) && (smallHours || !yesterday.diary) && (
+    <Chip
+      icon={NotebookPen}
+      label="Write about yesterday"
+      onPress={() => openWriter({ tripId: trip.id, kind: 'diary', date: yesterday.date })}
+    />
+  );
+  if (!covers(trip, today)) return catchUp && <ChipRow>{catchUp}</ChipRow>;
+  return (
+    <DayCard
+      tripId={trip.id}
+      date={today}
+      title={`Today · ${dayTitle(trip, today, locale)}`}
+      testID="today-card"
+      action={catchUp}
+    >
+      {tomorrow !== '' && (
+        <Text numberOfLines={2} style={[type.caption, styles.tomorrow]}>{`Tomorrow: ${tomorrow}`}</Text>
+      )}
+    </DayCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  tomorrow: {
+    marginBottom: space.sm,
+    paddingTop: space.md,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: color.outline,
+  },
+});

@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { Chip, ChipRow } from '@/components/kit/Chip';
+import { Pencil, Plus } from '@/components/kit/icons';
+import { WrittenText } from '@/components/parts/text/WrittenText';
+import { openWriter } from '@/components/shell/navigate';
+import { cardSurface, space } from '@/constants/theme';
+import { type } from '@/constants/typeScale';
+import { useDay } from '@/hooks/useDay';
+import { usePalette } from '@/hooks/usePalette';
+import { useClock } from '@/lib/device/clock';
+import type { Day } from '@/lib/rules/dates/day';
+
+/** How many days on either side are read along with one that comes into view. */
+export const READ_AHEAD = 12;
+
+const PARTS = [
+  { kind: 'plan', label: 'Plan' },
+  { kind: 'diary', label: 'Diary' },
+] as const;
+
+type Props = {
+  tripId: string;
+  date: Day;
+  title: string;
+  testID: string;
+  /** One more button after the two for writing. */
+  action?: ReactNode;
+  children?: ReactNode;
+};
+
+/** A day's plan and diary. Its buttons come first, so that no length of text puts them out of reach. */
+export function DayCard({ tripId, date, title, testID, action, children }: Props) {
+  const day = useDay(tripId, date, READ_AHEAD);
+  const isToday = useClock((clock) => clock.today === date);
+  const { strong } = usePalette();
+  return (
+    <View testID={testID} style={[cardSurface, styles.card, isToday && { borderColor: strong }]}>
+      <View style={styles.top}>
+        <Text role="heading" style={[type.strong, styles.title, isToday && { color: strong }]}>
+          {title}
+        </Text>
+        <ChipRow>
+          {PARTS.map(({ kind, label }) => (
+            <Chip
+              key={kind}
+              icon={day?.[kind] ? Pencil : Plus}
+              label={isToday ? `Write ${kind}` : label}
+              name={`Write ${kind}`}
+              filled={isToday && kind === 'diary'}
+              onPress={() => openWriter({ tripId, kind, date })}
+            />
+          ))}
+          {action}
+        </ChipRow>
+      </View>
+      {PARTS.map(({ kind, label }) =>
+        day?.[kind] ? (
+          <View key={kind} style={styles.part}>
+            <Text style={type.label}>{label}</Text>
+            <WrittenText tripId={tripId} kind={kind} date={date} text={day[kind]} />
+          </View>
+        ) : null,
+      )}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: space.md, paddingVertical: space.xs },
+  top: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.xs,
+  },
+  title: { flexShrink: 1, paddingVertical: space.xs, fontSize: 15 },
+  part: { gap: space.xs, paddingVertical: space.sm },
+});

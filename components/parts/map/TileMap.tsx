@@ -1,0 +1,97 @@
+import type { Camera as CameraRef } from '@rnmapbox/maps';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { type MapProps, PlainMap } from '@/components/parts/map/PlainMap';
+import { WAITS } from '@/constants/limits';
+import { PAGE_ENTER } from '@/constants/motion';
+import { color, statusTones } from '@/constants/theme';
+import { useLoaded } from '@/hooks/useLoaded';
+import { usePalette } from '@/hooks/usePalette';
+import { loadMapbox } from '@/lib/device/mapbox';
+import { boxAround, PROMINENCE } from '@/lib/rules/map/layout';
+
+const MARGIN = { paddingTop: 48, paddingRight: 48, paddingBottom: 48, paddingLeft: 48 };
+/** Half the least span shown, in degrees, so that one pin shows a city and not a doorstep. */
+const LEAST = 0.03;
+
+/**
+ * Pins over Mapbox tiles, with its logo and attribution. The real style is tried first so that cached tiles show
+ * offline. Android reports no loading errors, so a style that does not arrive in time counts as failed.
+ */
+export function TileMap({ pins, chosen, onPick, onFail }: MapProps & { onFail: () => void }) {
+  const tones = statusTones(usePalette());
+  const { value: mapbox } = useLoaded(loadMapbox);
+  const [styled, setStyled] = useState(false);
+  useEffect(() => {
+    if (styled) return;
+    const timer = setTimeout(onFail, WAITS.mapStyle);
+    return () => clearTimeout(timer);
+  }, [styled, onFail]);
+
+  const { shape, bounds } = useMemo(() => {
+    const { west, east, south, north } = boxAround(pins);
+    const features = pins.map(({ trip, lat, lon, status }) => ({
+      type: 'Feature' as const,
+      geometry: { type: 'Point' as const, coordinates: [lon, lat] },
+      properties: { id: trip.id, status, prominence: PROMINENCE[status] },
+    }));
+    return {
+      shape: { type: 'FeatureCollection' as const, features },
+      bounds: { sw: [west - LEAST, Math.max(-85, south - LEAST)], ne: [east + LEAST, Math.min(85, north + LEAST)] },
+    };
+  }, [pins]);
+
+  // The card takes room from the foot of the map, where the pin may have been.
+  const camera = useRef<CameraRef>(null);
+  useEffect(() => {
+    if (chosen) camera.current?.moveTo([chosen.lon, chosen.lat], PAGE_ENTER.ms);
+  }, [chosen]);
+  const isChosen = ['==', ['get', 'id'], chosen?.trip.id ?? ''] as const;
+
+  if (!mapbox) return <PlainMap pins={pins} chosen={chosen} onPick={onPick} />;
+  const { MapView, Camera, ShapeSource, CircleLayer, StyleURL } = mapbox;
+  return (
+    <MapView
+      styleURL={StyleURL.Light}
+      // At the top, since a trip's card covers the foot of the map.
+      logoPosition={{ top: 8, left: 8 }}
+      attributionPosition={{ top: 8, right: 8 }}
+      scaleBarEnabled={false}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      scrollEnabled={Boolean(onPick)}
+      zoomEnabled={Boolean(onPick)}
+      requestDisallowInterceptTouchEvent={Boolean(onPick)}
+      onDidFinishLoadingStyle={() => setStyled(true)}
+      style={styles.map}
+    >
+      {pins.length > 0 && <Camera ref={camera} bounds={bounds} padding={MARGIN} animationDuration={0} />}
+      <ShapeSource
+        id="trips"
+        shape={shape}
+        onPress={({ features }) => onPick?.(features.map((feature) => feature.properties?.id))}
+      >
+        <CircleLayer
+          id="trip-pins"
+          style={{
+            circleRadius: ['case', isChosen, 14, 10],
+            circleColor: [
+              'match',
+              ['get', 'status'],
+              'upcoming',
+              tones.upcoming.fill,
+              'ongoing',
+              tones.ongoing.fill,
+              tones.memory.fill,
+            ],
+            circleSortKey: ['get', 'prominence'],
+            circleStrokeWidth: ['case', isChosen, 4, 1.5],
+            circleStrokeColor: color.text,
+          }}
+        />
+      </ShapeSource>
+    </MapView>
+  );
+}
+
+const styles = StyleSheet.create({ map: { flex: 1 } });

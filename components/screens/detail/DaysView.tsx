@@ -1,0 +1,84 @@
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, useMemo, useRef, useState } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Notice } from '@/components/kit/Notice';
+import { DayCard, READ_AHEAD } from '@/components/parts/day/DayCard';
+import { DateStrip, type DateStripRef } from '@/components/screens/detail/DateStrip';
+import { PlanTools } from '@/components/screens/detail/PlanTools';
+import { space } from '@/constants/theme';
+import { type } from '@/constants/typeScale';
+import { useLoaded } from '@/hooks/useLoaded';
+import { useClock } from '@/lib/device/clock';
+import { useRegion } from '@/lib/device/region';
+import { loadDays, useKnownDays } from '@/lib/journal/dayStore';
+import type { Day } from '@/lib/rules/dates/day';
+import { dayTitle, listedDates } from '@/lib/rules/days/days';
+import type { Trip } from '@/lib/rules/trips/schema';
+import { covers } from '@/lib/rules/trips/status';
+
+const IN_VIEW = { minimumViewTime: 100, viewAreaCoveragePercentThreshold: 10 };
+
+/** The whole trip to read, a card a day. It opens at `day`, or else at today or the first day. */
+export function DaysView({ trip, day }: { trip: Trip; day?: Day }) {
+  const { id, startDate, endDate } = trip;
+  const { today } = useClock();
+  const { locale } = useRegion();
+  const { bottom } = useSafeAreaInsets();
+  const strip = useRef<DateStripRef>(null);
+  const [wanted, setWanted] = useState({ date: day ?? (covers(trip, today) ? today : startDate), jumps: 0 });
+  // The list starts anew at each day that is jumped to, once the cards around it have their true heights.
+  const { value: opened, error } = useLoaded(
+    useCallback(() => loadDays(id, wanted.date, READ_AHEAD).then(() => wanted), [id, wanted]),
+  );
+  const written = useKnownDays((known) => known[id]?.written);
+  const around = opened?.date;
+  const dates = useMemo(
+    () => (written && around ? listedDates({ startDate, endDate }, written, around) : []),
+    [startDate, endDate, written, around],
+  );
+
+  const renderDay = useCallback(
+    ({ item: date, index }: { item: Day; index: number }) => {
+      const span = { startDate, endDate };
+      return (
+        <View style={styles.day}>
+          {!covers(span, date) && covers(span, dates[index - 1]) && (
+            <Text role="heading" style={[type.section, styles.outside]}>
+              {"Outside the trip's dates"}
+            </Text>
+          )}
+          <DayCard tripId={id} date={date} title={dayTitle(span, date, locale)} testID={`trip-day-${date}`} />
+        </View>
+      );
+    },
+    [id, startDate, endDate, dates, locale],
+  );
+
+  if (error) return <Notice error message={`The days could not be read. ${error}`} />;
+  if (!opened || dates.length === 0) return null;
+  const first = Math.max(0, dates.indexOf(opened.date));
+  return (
+    <>
+      <DateStrip
+        ref={strip}
+        dates={dates}
+        first={first}
+        onJump={(index) => setWanted({ date: dates[index], jumps: wanted.jumps + 1 })}
+      />
+      <FlashList
+        key={opened.jumps}
+        data={dates}
+        renderItem={renderDay}
+        keyExtractor={String}
+        initialScrollIndex={first || undefined}
+        ListHeaderComponent={<PlanTools trip={trip} />}
+        viewabilityConfig={IN_VIEW}
+        onViewableItemsChanged={({ viewableItems: [top] }) => top && strip.current?.show(top.index ?? 0)}
+        contentContainerStyle={{ paddingHorizontal: space.lg, paddingBottom: bottom + space.xl }}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ day: { paddingTop: space.sm }, outside: { paddingVertical: space.md } });

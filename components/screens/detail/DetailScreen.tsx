@@ -1,0 +1,85 @@
+import { useState } from 'react';
+import { confirmDeletion } from '@/components/kit/dialogs';
+import { CopyPlus, Ellipsis, Pencil, ShareIcon, Trash } from '@/components/kit/icons';
+import { MoreMenu, type MenuAction } from '@/components/kit/MoreMenu';
+import { InnerPage } from '@/components/kit/Page';
+import { RoundButton } from '@/components/kit/RoundButton';
+import { ViewSwitch } from '@/components/kit/ViewSwitch';
+import { offerExport } from '@/components/parts/transfer/ExportSheet';
+import { TripNotHere } from '@/components/parts/trip/TripNotHere';
+import { DaysView } from '@/components/screens/detail/DaysView';
+import { Overview } from '@/components/screens/detail/Overview';
+import { goBack, openEditor } from '@/components/shell/navigate';
+import { notifyFailure } from '@/components/shell/notify';
+import { showOverlay } from '@/components/shell/overlays';
+import { offerUndo } from '@/components/shell/undoOffers';
+import { LIMITS } from '@/constants/limits';
+import { useTrip } from '@/hooks/useTrip';
+import { useClock } from '@/lib/device/clock';
+import { deleteTrip } from '@/lib/journal/recentlyDeleted';
+import { type Day, isDay } from '@/lib/rules/dates/day';
+import type { Trip } from '@/lib/rules/trips/schema';
+import { covers } from '@/lib/rules/trips/status';
+
+const VIEWS = ['Overview', 'Days'] as const;
+
+async function confirmDelete({ id, title }: Trip): Promise<void> {
+  const message = `"${title}" waits in Recently deleted, in Settings, for ${LIMITS.deletedDays} days. Its photos stay in your library.`;
+  if (!(await confirmDeletion('Delete this trip?', message))) return;
+  goBack();
+  offerUndo('Trip deleted', title, await deleteTrip(id));
+}
+
+function TripPage({ trip, day }: { trip: Trip; day?: Day }) {
+  const [view, setView] = useState(VIEWS[day ? 1 : 0]);
+  const [scrolled, setScrolled] = useState(false);
+  const ongoing = useClock(({ today }) => covers(trip, today));
+  const actions: MenuAction[] = [
+    { label: 'Plan again', icon: CopyPlus, run: () => openEditor({ again: trip.id }) },
+    { label: 'Export trip', icon: ShareIcon, run: () => offerExport(trip.id) },
+    {
+      label: 'Delete',
+      icon: Trash,
+      danger: true,
+      run: () => confirmDelete(trip).catch(notifyFailure('The trip was not deleted')),
+    },
+  ];
+  return (
+    <InnerPage
+      title={ongoing || scrolled || view === 'Days' ? trip.title : 'Trip'}
+      echo={view === 'Overview'}
+      actions={
+        <>
+          <RoundButton label="Edit" icon={Pencil} onPress={() => openEditor({ id: trip.id })} />
+          <RoundButton
+            label="More actions"
+            icon={Ellipsis}
+            onPress={() => showOverlay((close) => <MoreMenu actions={actions} onClose={close} />)}
+          />
+        </>
+      }
+    >
+      <ViewSwitch
+        views={VIEWS}
+        shown={view}
+        onShow={(next) => {
+          setView(next);
+          setScrolled(false);
+        }}
+      />
+      {view === 'Days' ? (
+        <DaysView key={trip.startDate} trip={trip} day={day} />
+      ) : (
+        <Overview trip={trip} onScrolled={setScrolled} />
+      )}
+    </InnerPage>
+  );
+}
+
+export type DetailRequest = { id: string; day?: string };
+
+export function DetailScreen({ id, day = '' }: DetailRequest) {
+  const { trip, error } = useTrip(id);
+  if (trip) return <TripPage key={id} trip={trip} day={isDay(day) ? day : undefined} />;
+  return trip === null || error ? <TripNotHere reason={error} /> : null;
+}

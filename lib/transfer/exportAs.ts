@@ -1,0 +1,56 @@
+import { takeSnapshot } from '@/lib/backup/snapshot';
+import { readWholeTrip } from '@/lib/db/tripRows';
+import { timestamp, useClock } from '@/lib/device/clock';
+import { type FileType, shareFile } from '@/lib/device/files/transfer';
+import { useRegion } from '@/lib/device/region';
+import { inSlices } from '@/lib/device/yieldToScreen';
+import { writeCalendar } from '@/lib/formats/calendar/write';
+import { writePage } from '@/lib/formats/readable/page';
+import { writePlainText } from '@/lib/formats/readable/plainText';
+import { writeSpreadsheet } from '@/lib/formats/spreadsheet/write';
+import { TripGone } from '@/lib/journal/change';
+import { journalDatabase } from '@/lib/journal/store';
+import { isWritten } from '@/lib/rules/days/days';
+import type { Progress } from '@/lib/rules/queue';
+import type { WholeTrip } from '@/lib/rules/trips/schema';
+import { soonestFirst } from '@/lib/rules/trips/summary';
+
+type Form = FileType & { write: (trips: WholeTrip[], locale: string) => string[] | Promise<string[]> };
+
+/** By the ending of their files. */
+const FORMS = {
+  html: { mimeType: 'text/html', UTI: 'public.html', write: (trips, locale) => inSlices(writePage(trips, locale)) },
+  csv: {
+    mimeType: 'text/csv',
+    UTI: 'public.comma-separated-values-text',
+    write: (trips, locale) => writeSpreadsheet(trips, locale),
+  },
+  ics: { mimeType: 'text/calendar', UTI: 'com.apple.ical.ics', write: (trips) => writeCalendar(trips, timestamp()) },
+  txt: { mimeType: 'text/plain', UTI: 'public.plain-text', write: ([trip], locale) => writePlainText(trip, locale) },
+} satisfies Record<string, Form>;
+
+export type ExportForm = keyof typeof FORMS;
+
+async function handOver(name: string, form: ExportForm, trips: WholeTrip[]): Promise<void> {
+  const { write, ...type }: Form = FORMS[form];
+  const safeName = [...name.replace(/[^\p{L}\p{M}\p{N}-]+/gu, ' ').trim()].slice(0, 50).join('') || 'Trip';
+  await shareFile(`${safeName}.${form}`, await write(trips, useRegion.getState().locale), type);
+}
+
+/** Returns how many trips could not be read and were left out. */
+export async function exportJournalAs(form: ExportForm, onProgress: Progress): Promise<number> {
+  const { unreadable, noted } = await takeSnapshot(journalDatabase(), onProgress, (trip) => trip);
+  await handOver(`Trip journal ${useClock.getState().today}`, form, noted.sort(soonestFirst));
+  return unreadable;
+}
+
+export async function exportTripAs(
+  form: ExportForm,
+  id: string,
+  include: { diary: boolean; budget: boolean },
+): Promise<void> {
+  const trip = await journalDatabase().read((sql) => readWholeTrip(sql, id));
+  if (!trip) throw new TripGone();
+  const days = include.diary ? trip.days : trip.days.map((day) => ({ ...day, diary: '' })).filter(isWritten);
+  await handOver(trip.title, form, [{ ...trip, days, ...(!include.budget && { budget: null, currency: null }) }]);
+}

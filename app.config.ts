@@ -2,7 +2,7 @@ import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
 
 const NAME = 'Trip Journal';
-const CANVAS = '#F0F0F0';
+const CANVAS = '#F2F2F7';
 const BUNDLE_ID = process.env.TRIP_JOURNAL_BUNDLE_ID ?? 'org.offlinetripjournal.app';
 const CONTAINER = `iCloud.${BUNDLE_ID}`;
 

@@ -1,10 +1,17 @@
 import type { Palette } from '@/constants/palettes';
 
 export const color = {
-  canvas: '#F0F0F0',
+  canvas: '#F2F2F7',
   card: '#FFFFFF',
+  /** Around a card and between its rows. */
+  hairline: 'rgba(0, 0, 0, 0.09)',
+  /** A line that has to be seen: a field's edge, a coast, a rule on paper. */
   outline: '#C0C0C8',
-  well: '#E8E8ED',
+  /** Sunk into white. It does not show on the canvas. */
+  well: '#F2F3F4',
+  /** Translucent, so that a pill shows on the canvas, on white and on a tint alike. */
+  wash: 'rgba(40, 44, 80, 0.075)',
+  behindSheet: '#D4D4DC',
   text: '#0D1117',
   secondary: '#4B5563',
   muted: '#52525B',
@@ -25,12 +32,12 @@ export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 
 export const corner = { sm: 8, md: 12, lg: 16, card: 18, dialog: 22, sheet: 28, pill: 999 } as const;
 
-export const size = { touch: 44, input: 50, tabBar: 62, plus: 54, column: 680 } as const;
+export const size = { touch: 44, input: 50, row: 64, tile: 40, tabBar: 62, plus: 54, column: 680 } as const;
 
-/** The white outlined surface under every group of rows. */
+/** The white surface under every group of rows. */
 export const cardSurface = {
   backgroundColor: color.card,
-  borderColor: color.outline,
+  borderColor: color.hairline,
   borderWidth: 1,
   borderRadius: corner.card,
 } as const;

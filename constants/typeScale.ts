@@ -36,6 +36,7 @@ export const type = StyleSheet.create({
   caption: face('JakartaMedium', 14, 18, color.secondary),
   meta: face('JakartaMedium', 13, 18, color.muted),
   chip: face('JakartaBold', 13, 18),
+  pill: face('JakartaSemiBold', 13, 18),
   hint: face('JakartaMedium', 12, 15, color.muted),
   tag: face('JakartaBold', 12, 15),
   numeral: face('InterExtraBold', 18, 22),

@@ -23,7 +23,7 @@
       }
       body {
         overflow: hidden;
-        background: #f0f0f0;
+        background: #f2f2f7;
       }
       #root {
         display: flex;

@@ -1,7 +1,7 @@
 import { type StyleProp, StyleSheet, Text, type ViewStyle } from 'react-native';
 import type { LucideIcon } from '@/components/kit/icons';
 import { Tappable } from '@/components/kit/Tappable';
-import { color, corner, size, space } from '@/constants/theme';
+import { color, size, space } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
 import { usePalette } from '@/hooks/usePalette';
 
@@ -19,15 +19,15 @@ type Props = {
 
 export function Button({ label, kind = 'plain', icon: Icon, style, ...tappable }: Props) {
   const palette = usePalette();
-  const [backgroundColor, borderColor, ink] = {
-    primary: [palette.accent, palette.accent, palette.onAccent],
-    tinted: [palette.tint, palette.tint, palette.strong],
-    plain: [color.card, color.outline, color.text],
-    danger: [color.card, color.outline, color.danger],
-    link: [color.clear, color.clear, palette.strong],
+  const [backgroundColor, ink] = {
+    primary: [palette.accent, palette.onAccent],
+    tinted: [palette.tint, palette.strong],
+    plain: [color.wash, color.text],
+    danger: [color.dangerTint, color.danger],
+    link: [color.clear, palette.strong],
   }[kind];
   return (
-    <Tappable {...tappable} style={[styles.button, { backgroundColor, borderColor }, style]}>
+    <Tappable {...tappable} style={[styles.button, { backgroundColor }, style]}>
       {Icon && <Icon size={18} color={ink} />}
       <Text style={[type.button, styles.label, { color: ink }]}>{label}</Text>
     </Tappable>
@@ -41,10 +41,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.sm,
-    paddingHorizontal: space.md,
+    paddingHorizontal: 14,
     paddingVertical: space.sm,
-    borderRadius: corner.lg,
-    borderWidth: 1,
+    // A pill at the height of one line, which still has room for two.
+    borderRadius: size.input / 2,
   },
   label: { flexShrink: 1, textAlign: 'center' },
 });

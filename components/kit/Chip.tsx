@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import type { LucideIcon } from '@/components/kit/icons';
+import { Check, type LucideIcon } from '@/components/kit/icons';
 import { Tappable } from '@/components/kit/Tappable';
 import { color, corner, size, space } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
@@ -12,27 +12,33 @@ type Props = {
   /** What a screen reader says, when that is more than the label. */
   name?: string;
   icon?: LucideIcon;
+  /** Stands out from its neighbours, in the palette's tint. */
   filled?: boolean;
-  /** Makes the chip one of a set of choices, checked when it is filled. */
+  /** In force: drawn in the accent, with a tick unless it has an icon. */
+  chosen?: boolean;
+  /** Makes the chip one of a set of choices, chosen when it is filled. */
   choice?: boolean;
+  /** Off for choices too: the tick widens a chip and moves its neighbours. */
   steady?: boolean;
 };
 
-export function Chip({ label, onPress, name, icon: Icon, filled, choice, steady }: Props) {
+export function Chip({ label, onPress, name, icon, filled, choice, chosen = choice && filled, steady = false }: Props) {
   const palette = usePalette();
-  const ink = filled ? palette.strong : color.secondary;
+  const resting = filled ? [palette.tint, palette.strong] : [color.wash, color.text];
+  const [backgroundColor, ink] = chosen ? [palette.accent, palette.onAccent] : resting;
+  const Icon = icon ?? (chosen && Check);
   return (
     <Tappable
       role={choice ? 'radio' : 'button'}
-      aria-checked={choice ? Boolean(filled) : undefined}
+      aria-checked={choice ? Boolean(chosen) : undefined}
       aria-label={name}
       steady={steady}
       onPress={onPress}
       style={styles.target}
     >
-      <View style={[styles.pill, filled && { backgroundColor: palette.tint, borderColor: palette.strong }]}>
-        {Icon && <Icon size={14} color={ink} />}
-        <Text style={[type.chip, styles.label, { color: ink }]}>{label}</Text>
+      <View style={[styles.pill, { backgroundColor }]}>
+        {Icon && <Icon size={14} strokeWidth={2.4} color={ink} />}
+        <Text style={[type.pill, styles.label, { color: ink }]}>{label}</Text>
       </View>
     </Tappable>
   );
@@ -54,12 +60,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.xs,
-    paddingHorizontal: 10,
+    paddingHorizontal: 11,
     paddingVertical: 7,
     borderRadius: corner.pill,
-    borderWidth: 1.5,
-    borderColor: color.outline,
-    backgroundColor: color.card,
   },
   label: { flexShrink: 1, minWidth: 0 },
 });

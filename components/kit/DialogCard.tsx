@@ -4,7 +4,8 @@ import { Button, type ButtonKind } from '@/components/kit/Button';
 import { IconDisc } from '@/components/kit/IconDisc';
 import type { LucideIcon } from '@/components/kit/icons';
 import { Overlay } from '@/components/kit/Overlay';
-import { cardSurface, color, corner, space } from '@/constants/theme';
+import { Card } from '@/components/kit/Section';
+import { color, corner, space } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
 import { usePalette } from '@/hooks/usePalette';
 
@@ -21,13 +22,20 @@ type Props<Label extends string> = DialogContent<Label> & { onChoose?: (label: L
 
 export function DialogCard<Label extends string>({ icon, title, message, choices, children, onChoose }: Props<Label>) {
   const { strong, tint } = usePalette();
+  const grave = choices[0]?.kind === 'danger';
   const wayOut = choices.at(-1);
   return (
     <Overlay label={title} onClose={() => wayOut && onChoose?.(wayOut.label)}>
       <ScrollView style={styles.scrim} contentContainerStyle={styles.centre}>
-        <View style={styles.card}>
-          <IconDisc icon={icon} side={48} ink={strong} ground={tint} />
-          <Text role="heading" style={[type.button, styles.words]}>
+        <Card style={styles.card}>
+          <IconDisc
+            icon={icon}
+            square
+            side={48}
+            ink={grave ? color.danger : strong}
+            ground={grave ? color.dangerTint : tint}
+          />
+          <Text role="heading" maxFontSizeMultiplier={1.5} style={[type.section, styles.words]}>
             {title}
           </Text>
           {message && (
@@ -41,7 +49,7 @@ export function DialogCard<Label extends string>({ icon, title, message, choices
               <Button key={label} label={label} kind={kind} onPress={() => onChoose?.(label)} />
             ))}
           </View>
-        </View>
+        </Card>
       </ScrollView>
     </Overlay>
   );
@@ -51,14 +59,12 @@ const styles = StyleSheet.create({
   scrim: { backgroundColor: color.scrim },
   centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: space.xl },
   card: {
-    ...cardSurface,
     width: '100%',
     maxWidth: 340,
     alignItems: 'center',
-    gap: space.md,
     padding: space.xl,
     borderRadius: corner.dialog,
   },
   words: { textAlign: 'center', alignSelf: 'stretch' },
-  choices: { alignSelf: 'stretch', gap: space.sm },
+  choices: { alignSelf: 'stretch', gap: space.sm, marginTop: space.xs },
 });

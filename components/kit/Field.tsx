@@ -52,7 +52,7 @@ export const inputSurface = {
   paddingVertical: space.md,
   borderRadius: corner.lg,
   borderWidth: 1,
-  borderColor: color.well,
+  borderColor: color.outline,
   backgroundColor: color.well,
 } as const;
 

@@ -2,11 +2,11 @@ import { StyleSheet, View } from 'react-native';
 import type { LucideIcon } from '@/components/kit/icons';
 import { color, corner } from '@/constants/theme';
 
-type Props = { icon: LucideIcon; side?: number; ink?: string; ground?: string };
+type Props = { icon: LucideIcon; side?: number; ink?: string; ground?: string; square?: boolean };
 
-export function IconDisc({ icon: Icon, side = 34, ink = color.secondary, ground = color.well }: Props) {
+export function IconDisc({ icon: Icon, side = 34, ink = color.secondary, ground = color.well, square }: Props) {
   return (
-    <View style={[styles.well, { width: side, height: side, backgroundColor: ground }]}>
+    <View style={[styles.well, square && styles.square, { width: side, height: side, backgroundColor: ground }]}>
       <Icon size={side / 2} color={ink} />
     </View>
   );
@@ -14,4 +14,5 @@ export function IconDisc({ icon: Icon, side = 34, ink = color.secondary, ground 
 
 const styles = StyleSheet.create({
   well: { alignItems: 'center', justifyContent: 'center', borderRadius: corner.pill },
+  square: { borderRadius: corner.lg },
 });

@@ -2,6 +2,7 @@ import { Pressable, StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { LucideIcon } from '@/components/kit/icons';
 import { Overlay } from '@/components/kit/Overlay';
+import { RuledRows } from '@/components/kit/RuledRows';
 import { Tappable } from '@/components/kit/Tappable';
 import { shieldSpot } from '@/components/shell/TapShield';
 import { cardSurface, centredColumn, color, size, space } from '@/constants/theme';
@@ -29,15 +30,17 @@ export function MoreMenu({ actions, onClose }: { actions: MenuAction[]; onClose:
       />
       <View style={styles.column}>
         <View role="menu" style={[styles.menu, { marginTop: top + size.touch + space.md }]}>
-          {actions.map((action) => {
-            const ink = action.danger ? color.danger : color.text;
-            return (
-              <Tappable key={action.label} role="menuitem" onPress={() => choose(action)} style={styles.item}>
-                <action.icon size={18} color={ink} />
-                <Text style={[type.strong, { color: ink }]}>{action.label}</Text>
-              </Tappable>
-            );
-          })}
+          <RuledRows>
+            {actions.map((action) => {
+              const ink = action.danger ? color.danger : color.text;
+              return (
+                <Tappable key={action.label} role="menuitem" onPress={() => choose(action)} style={styles.item}>
+                  <action.icon size={18} color={ink} />
+                  <Text style={[type.strong, { color: ink }]}>{action.label}</Text>
+                </Tappable>
+              );
+            })}
+          </RuledRows>
         </View>
       </View>
     </Overlay>
@@ -47,7 +50,7 @@ export function MoreMenu({ actions, onClose }: { actions: MenuAction[]; onClose:
 const styles = StyleSheet.create({
   veil: { backgroundColor: color.veil },
   column: { ...centredColumn, alignItems: 'flex-end', pointerEvents: 'box-none' },
-  menu: { ...cardSurface, minWidth: 190, marginRight: space.lg, paddingVertical: space.xs },
+  menu: { ...cardSurface, minWidth: 190, marginRight: space.lg },
   item: {
     minHeight: size.input,
     flexDirection: 'row',

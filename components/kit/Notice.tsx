@@ -15,7 +15,7 @@ export function Notice({ message, error, children }: Props) {
   const ink = error ? color.danger : palette.strong;
   useAnnouncement(error ? message : undefined);
   return (
-    <View style={[styles.notice, { backgroundColor: error ? color.dangerTint : palette.tint, borderColor: ink }]}>
+    <View style={[styles.notice, { backgroundColor: error ? color.dangerTint : palette.tint }]}>
       <View style={styles.line}>
         <Icon size={18} color={ink} />
         <Text
@@ -32,7 +32,7 @@ export function Notice({ message, error, children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  notice: { gap: space.sm, padding: space.md, borderRadius: corner.md, borderWidth: StyleSheet.hairlineWidth },
+  notice: { gap: space.sm, padding: space.md, borderRadius: corner.lg },
   line: { flexDirection: 'row', gap: space.sm },
   message: { flex: 1, color: color.text },
 });

@@ -21,6 +21,6 @@ export function ProgressTrack({ label, fraction }: { label: string; fraction: nu
 }
 
 const styles = StyleSheet.create({
-  track: { alignSelf: 'stretch', height: 8, borderRadius: corner.pill, backgroundColor: color.well },
+  track: { alignSelf: 'stretch', height: 8, borderRadius: corner.pill, backgroundColor: color.wash },
   bar: { height: 8, borderRadius: corner.pill },
 });

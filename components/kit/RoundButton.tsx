@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useWhiteGround } from '@/components/kit/ground';
 import type { LucideIcon } from '@/components/kit/icons';
 import { Tappable } from '@/components/kit/Tappable';
 import { color, corner, size } from '@/constants/theme';
@@ -14,9 +15,10 @@ type Props = {
 
 /** An icon in a 38-point circle, inside a 44-point target. */
 export function RoundButton({ label, icon: Icon, bare, ...tappable }: Props) {
+  const backgroundColor = useWhiteGround() ? color.well : color.card;
   return (
     <Tappable aria-label={label} {...tappable} style={styles.target}>
-      <View style={!bare && styles.circle}>
+      <View style={!bare && [styles.circle, { backgroundColor }]}>
         <Icon size={20} color={color.text} />
       </View>
     </Tappable>
@@ -31,8 +33,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: corner.pill,
-    borderWidth: 1,
-    borderColor: color.outline,
-    backgroundColor: color.card,
   },
 });

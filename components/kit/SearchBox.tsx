@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
+import { useWhiteGround } from '@/components/kit/ground';
 import { Search, X } from '@/components/kit/icons';
 import { RoundButton } from '@/components/kit/RoundButton';
 import { LIMITS } from '@/constants/limits';
@@ -16,6 +17,7 @@ type Props = {
 };
 
 export function SearchBox({ label, value, onChange, autoFocus, children }: Props) {
+  const sunk = useWhiteGround();
   return (
     <View style={styles.box}>
       <TextInput
@@ -29,7 +31,7 @@ export function SearchBox({ label, value, onChange, autoFocus, children }: Props
         autoCorrect={false}
         autoComplete="off"
         enterKeyHint="search"
-        style={[type.body, styles.input, Boolean(children && value) && styles.beforeTwo]}
+        style={[type.body, styles.input, sunk && styles.sunk, Boolean(children && value) && styles.beforeTwo]}
       />
       <View style={styles.magnifier}>
         <Search size={18} color={color.muted} />
@@ -51,9 +53,10 @@ const styles = StyleSheet.create({
     paddingRight: size.touch,
     borderRadius: corner.lg,
     borderWidth: 1,
-    borderColor: color.outline,
-    backgroundColor: color.well,
+    borderColor: color.hairline,
+    backgroundColor: color.card,
   },
+  sunk: { borderColor: color.outline, backgroundColor: color.well },
   magnifier: { position: 'absolute', left: space.md, pointerEvents: 'none' },
   beforeTwo: { paddingRight: 2 * size.touch },
   buttons: { position: 'absolute', right: 0, flexDirection: 'row' },

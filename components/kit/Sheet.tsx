@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { WhiteGround } from '@/components/kit/ground';
 import { X } from '@/components/kit/icons';
 import { AboveKeyboard } from '@/components/kit/keyboard';
 import { Notice } from '@/components/kit/Notice';
 import { Overlay } from '@/components/kit/Overlay';
 import { RoundButton } from '@/components/kit/RoundButton';
+import { ruleAbove } from '@/components/kit/RuledRows';
 import { centredColumn, color, corner, space } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
 
@@ -17,13 +19,15 @@ export function SheetFrame({ title, closeLabel = 'Close', onClose, children }: P
   return (
     <AboveKeyboard style={[styles.behind, { paddingTop: insets.top + space.sm }]}>
       <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
-        <View style={styles.header}>
-          <Text role="heading" maxFontSizeMultiplier={1.5} style={[type.sheet, styles.title]}>
-            {title}
-          </Text>
-          <RoundButton label={closeLabel} icon={X} onPress={onClose} />
-        </View>
-        {children}
+        <WhiteGround>
+          <View style={styles.header}>
+            <Text role="heading" maxFontSizeMultiplier={1.5} style={[type.sheet, styles.title]}>
+              {title}
+            </Text>
+            <RoundButton label={closeLabel} icon={X} onPress={onClose} />
+          </View>
+          {children}
+        </WhiteGround>
       </View>
     </AboveKeyboard>
   );
@@ -49,7 +53,7 @@ export function Sheet(props: Props) {
 }
 
 const styles = StyleSheet.create({
-  behind: { flex: 1, backgroundColor: color.outline },
+  behind: { flex: 1, backgroundColor: color.behindSheet },
   sheet: {
     ...centredColumn,
     flex: 1,
@@ -69,7 +73,6 @@ const styles = StyleSheet.create({
     gap: space.xs,
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
-    borderTopWidth: StyleSheet.hairlineWidth,
-    borderColor: color.outline,
+    ...ruleAbove,
   },
 });

@@ -17,7 +17,7 @@ export function SwitchRow({ icon, label, hint, on, onChange }: Props) {
         value={on}
         onValueChange={onChange}
         trackColor={{ true: accent, false: color.muted }}
-        thumbColor={color.well}
+        thumbColor={color.card}
         {...(ON_WEB && { activeThumbColor: color.card, style: styles.larger })}
       />
     </OptionRow>

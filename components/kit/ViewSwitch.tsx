@@ -10,14 +10,9 @@ export function ViewSwitch<Name extends string>({ views, shown, onShow }: Props<
   return (
     <View role="tablist" style={styles.track}>
       {views.map((view) => (
-        <Tappable
-          key={view}
-          role="tab"
-          aria-selected={view === shown}
-          onPress={() => onShow(view)}
-          style={[styles.tab, view === shown && styles.shown]}
-        >
-          <Text maxFontSizeMultiplier={1.5} style={[type.chip, view !== shown && styles.resting]}>
+        <Tappable key={view} role="tab" aria-selected={view === shown} onPress={() => onShow(view)} style={styles.tab}>
+          {view === shown && <View style={styles.thumb} />}
+          <Text maxFontSizeMultiplier={1.5} style={view === shown ? type.chip : [type.pill, styles.resting]}>
             {view}
           </Text>
         </Tappable>
@@ -32,17 +27,14 @@ const styles = StyleSheet.create({
     marginHorizontal: space.lg,
     marginBottom: space.sm,
     borderRadius: corner.lg,
-    backgroundColor: color.well,
+    backgroundColor: color.wash,
   },
   tab: {
     flex: 1,
     minHeight: size.touch,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: corner.lg,
-    borderWidth: 1,
-    borderColor: color.clear,
   },
-  shown: { backgroundColor: color.card, borderColor: color.outline },
+  thumb: { position: 'absolute', inset: 3, borderRadius: corner.lg - 3, backgroundColor: color.card },
   resting: { color: color.secondary },
 });

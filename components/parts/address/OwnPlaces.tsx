@@ -33,7 +33,7 @@ export function OwnPlaces(props: Props) {
   const trips = suggestPlaces(journal, props.work.query);
   if (trips.length === 0) return null;
   return (
-    <Section flush title="From your trips">
+    <Section flush ruled title="From your trips">
       {trips.map(({ id }) => (
         <OwnPlace key={id} tripId={id} {...props} />
       ))}

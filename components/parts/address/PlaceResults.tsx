@@ -27,7 +27,7 @@ export function PlaceResults({ query, onChoose }: Props) {
   if (state.kind !== 'found') return null;
   if (state.results.length === 0) return <Notice message="No places found" />;
   return (
-    <Card flush>
+    <Card flush ruled>
       {state.results.map((result, index) => {
         const place = { ...result, source: 'geocoded' } as const;
         return (

@@ -79,7 +79,7 @@ export function CurrencyChooser({ value, onChange, invalid }: Props) {
       {offered.length > 0 && (
         <ChipRow>
           {offered.map((code) => (
-            <Chip key={code} label={code} name={`Use ${code}`} filled={code === value} onPress={() => onChange(code)} />
+            <Chip key={code} label={code} name={`Use ${code}`} chosen={code === value} onPress={() => onChange(code)} />
           ))}
         </ChipRow>
       )}

@@ -70,6 +70,6 @@ export function PhotoFace({ assetId, whole, onShape, onChecked }: Props) {
 
 const styles = StyleSheet.create({
   face: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: space.xs },
-  tile: { borderRadius: corner.md, overflow: 'hidden', backgroundColor: color.well },
+  tile: { borderRadius: corner.md, overflow: 'hidden', backgroundColor: color.wash },
   words: { textAlign: 'center' },
 });

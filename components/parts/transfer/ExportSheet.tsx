@@ -10,6 +10,8 @@ import {
   Wallet,
 } from '@/components/kit/icons';
 import { OptionRow } from '@/components/kit/OptionRow';
+import { pageContent } from '@/components/kit/Page';
+import { Card } from '@/components/kit/Section';
 import { Sheet } from '@/components/kit/Sheet';
 import { SwitchRow } from '@/components/kit/SwitchRow';
 import { runExport } from '@/components/parts/backup/backupActions';
@@ -33,9 +35,9 @@ function ExportSheet({ tripId, onClose }: { tripId?: string; onClose: () => void
   };
   return (
     <Sheet title={tripId ? 'Export this trip' : 'Export every trip'} onClose={onClose}>
-      <ScrollView>
+      <ScrollView contentContainerStyle={pageContent}>
         {tripId && (
-          <>
+          <Card flush ruled>
             <SwitchRow
               icon={NotebookPen}
               label="Include diary"
@@ -48,11 +50,13 @@ function ExportSheet({ tripId, onClose }: { tripId?: string; onClose: () => void
               on={include.budget}
               onChange={(budget) => setInclude({ ...include, budget })}
             />
-          </>
+          </Card>
         )}
-        {FORMS.filter(({ form }) => tripId || form !== 'txt').map(({ form, ...row }) => (
-          <OptionRow key={form} byLabel {...row} onPress={() => run(form)} />
-        ))}
+        <Card flush ruled>
+          {FORMS.filter(({ form }) => tripId || form !== 'txt').map(({ form, ...row }) => (
+            <OptionRow key={form} byLabel {...row} onPress={() => run(form)} />
+          ))}
+        </Card>
       </ScrollView>
     </Sheet>
   );

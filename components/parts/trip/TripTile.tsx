@@ -1,6 +1,6 @@
 import { StyleSheet, Text, View } from 'react-native';
 import { LinkedImage } from '@/components/parts/photos/LinkedImage';
-import { color, corner } from '@/constants/theme';
+import { color, corner, size } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
 import { useCover } from '@/hooks/useCover';
 import { usePalette } from '@/hooks/usePalette';
@@ -23,7 +23,7 @@ export function TripTile({ trip, past }: { trip: TripSummary; past: boolean }) {
       <Text allowFontScaling={false} numberOfLines={1} style={[type.tag, styles.month, ink]}>
         {formatDay(trip.startDate, locale, 'month')}
       </Text>
-      <Text allowFontScaling={false} style={[type.numeral, ink]}>
+      <Text allowFontScaling={false} style={[type.numeral, styles.day, ink]}>
         {Number(trip.startDate.slice(8))}
       </Text>
       {trip.cover && <Cover trip={trip} first={trip.cover} />}
@@ -33,12 +33,14 @@ export function TripTile({ trip, past }: { trip: TripSummary; past: boolean }) {
 
 const styles = StyleSheet.create({
   tile: {
-    width: 48,
-    height: 48,
+    alignSelf: 'center',
+    width: size.tile,
+    height: size.tile,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: corner.md,
     overflow: 'hidden',
   },
-  month: { textTransform: 'uppercase' },
+  month: { fontSize: 10, lineHeight: 12, textTransform: 'uppercase' },
+  day: { fontSize: 16, lineHeight: 18 },
 });

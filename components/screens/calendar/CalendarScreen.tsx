@@ -99,7 +99,7 @@ export function CalendarScreen() {
         </Card>
         {listed ? (
           <View key={listed.day} onLayout={revealList}>
-            <Section flush title={formatDay(listed.day, locale, 'full')}>
+            <Section flush ruled title={formatDay(listed.day, locale, 'full')}>
               <FewTrips trips={listed.trips} testID="calendar-trip" planOn={listed.day} />
               <Button
                 kind="link"
@@ -138,7 +138,7 @@ const styles = StyleSheet.create({
   },
   month: { flexShrink: 1, textAlign: 'center' },
   centred: { flex: 1, textAlign: 'center' },
-  grid: { paddingHorizontal: space.xs },
+  grid: { padding: space.xs },
   spill: { marginHorizontal: -space.md, paddingHorizontal: 1 },
   weekdays: { flexDirection: 'row', paddingVertical: space.sm },
   legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: space.sm },

@@ -1,7 +1,7 @@
 import { openURL } from 'expo-linking';
 import { useMemo } from 'react';
 import { Platform, Text, View } from 'react-native';
-import { Button } from '@/components/kit/Button';
+import { Chip } from '@/components/kit/Chip';
 import { NavigationIcon } from '@/components/kit/icons';
 import { Section } from '@/components/kit/Section';
 import { PinMap } from '@/components/parts/map/PinMap';
@@ -14,24 +14,24 @@ import { mapsLink } from '@/lib/rules/places/mapsLink';
 import type { Place, Trip } from '@/lib/rules/trips/schema';
 import { summarize } from '@/lib/rules/trips/summary';
 
-function Located({ trip, label, lat, lon }: { trip: Trip; label: string; lat: number; lon: number }) {
+function SmallMap({ trip }: { trip: Trip }) {
   const today = useClock((clock) => clock.today);
   const pins = useMemo(() => pinsOf([summarize(trip)], today), [trip, today]);
+  return <PinMap pins={pins} />;
+}
+
+function MapsChip({ label, lat, lon }: { label: string; lat: number; lon: number }) {
   const open = () =>
     openURL(mapsLink(Platform.OS, lat, lon, label)).catch(notifyFailure('No maps app could be opened'));
-  return (
-    <>
-      <PinMap pins={pins} />
-      <Button kind="tinted" icon={NavigationIcon} label="Open in Maps" onPress={open} />
-    </>
-  );
+  return <Chip icon={NavigationIcon} label="Open in Maps" onPress={open} />;
 }
 
 export function PlaceCard({ trip, place }: { trip: Trip; place: Place }) {
   const { label, lat, lon } = place;
   const extras = addressExtras(place).join(', ');
+  const located = lat !== null && lon !== null;
   return (
-    <Section title="Address">
+    <Section title="Address" action={located && <MapsChip label={label} lat={lat} lon={lon} />}>
       <View>
         <Text selectable style={type.strong}>
           {label}
@@ -42,7 +42,7 @@ export function PlaceCard({ trip, place }: { trip: Trip; place: Place }) {
           </Text>
         )}
       </View>
-      {lat !== null && lon !== null && <Located trip={trip} label={label} lat={lat} lon={lon} />}
+      {located && <SmallMap trip={trip} />}
     </Section>
   );
 }

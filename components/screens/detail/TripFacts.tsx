@@ -73,7 +73,7 @@ export function TripFacts({ trip }: { trip: Trip }) {
         {status === 'memory' && <Rating trip={trip} />}
       </View>
       {(companions.length > 0 || currency !== null || ratedAhead) && (
-        <Section title="Details">
+        <Section ruled title="Details">
           {companions.length > 0 && <FactRow icon={Users} label="With" value={companions.join(', ')} />}
           {budget !== null && (
             <FactRow amount icon={Wallet} label="Budget" value={`${formatAmount(budget, locale)} ${currency}`} />
@@ -93,7 +93,7 @@ const styles = StyleSheet.create({
     marginBottom: space.sm,
     borderRadius: corner.card,
     overflow: 'hidden',
-    backgroundColor: color.well,
+    backgroundColor: color.wash,
   },
   standing: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
   dates: { flexGrow: 1, flexShrink: 1 },

@@ -35,7 +35,7 @@ function TileOffer() {
   return (
     <>
       <Text style={type.hint}>{WHAT_MAPBOX_GETS}</Text>
-      <Button kind="tinted" label="Show map tiles" onPress={() => setPreference('mapTiles', true)} />
+      <Button label="Show map tiles" onPress={() => setPreference('mapTiles', true)} />
     </>
   );
 }

@@ -64,7 +64,7 @@ export function RestoreScreen() {
           onDeleted={lookAgain}
         />
         {copies.error && <Notice error message={`The "Before restore" copies could not be listed. ${copies.error}`} />}
-        <Card flush>
+        <Card flush ruled>
           {destination.choose && (
             <OptionRow
               icon={FolderIcon}

@@ -51,7 +51,7 @@ export function SourceList({ title, noun, folder, sources, onDeleted }: Props) {
     onDeleted();
   };
   return (
-    <Section flush title={title}>
+    <Section flush ruled title={title}>
       {sources.map((source, index) => (
         <View key={source.name} style={styles.line}>
           <View style={styles.row}>

@@ -74,20 +74,22 @@ export function BackupCard() {
     .filter(Boolean)
     .join(' ');
   return (
-    <Section flush title="Backup and files">
-      <SwitchRow
-        icon={ShieldCheck}
-        label="Backup"
-        hint={destination.words.about}
-        on={on}
-        onChange={(wanted) => (wanted ? switchBackupOn() : turnBackupOff())}
-      />
-      {(trouble || risk !== '') && (
-        <View style={styles.notices}>
-          {trouble && <Notice error message={trouble} />}
-          {risk !== '' && <Notice message={risk} />}
-        </View>
-      )}
+    <Section flush ruled title="Backup and files">
+      <>
+        <SwitchRow
+          icon={ShieldCheck}
+          label="Backup"
+          hint={destination.words.about}
+          on={on}
+          onChange={(wanted) => (wanted ? switchBackupOn() : turnBackupOff())}
+        />
+        {(trouble || risk !== '') && (
+          <View style={styles.notices}>
+            {trouble && <Notice error message={trouble} />}
+            {risk !== '' && <Notice message={risk} />}
+          </View>
+        )}
+      </>
       <OptionRow icon={CalendarDays} label="Last backup" hint={last} />
       <OptionRow
         byLabel
@@ -141,5 +143,5 @@ export function BackupCard() {
 }
 
 const styles = StyleSheet.create({
-  notices: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.xs },
+  notices: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.md },
 });

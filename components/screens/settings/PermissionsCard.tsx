@@ -15,7 +15,7 @@ export function PermissionsCard() {
   const tiles = usePreferences((preferences) => preferences.mapTiles);
   const words = access && ACCESS_WORDS[access];
   return (
-    <Section flush title="Photos and map">
+    <Section flush ruled title="Photos and map">
       <OptionRow icon={Images} label="Photo access" hint={words?.state} onPress={words?.remedy?.run} />
       {Platform.OS !== 'web' && (
         <OptionRow icon={SettingsIcon} label="Open system settings" onPress={openSystemSettings} />

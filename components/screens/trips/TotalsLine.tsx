@@ -28,7 +28,7 @@ export function TotalsLine({ shown, filter }: { shown: TripSummary[]; filter: Tr
     <View>
       {chosen.length > 0 && (
         <ChipRow>
-          <Chip filled icon={X} label={chosen.join(' · ')} name="Clear filters" onPress={clearFilters} />
+          <Chip chosen icon={X} label={chosen.join(' · ')} name="Clear filters" onPress={clearFilters} />
         </ChipRow>
       )}
       {trips > 0 && (

@@ -1,9 +1,10 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { Platform, StyleSheet, Text, View } from 'react-native';
+import { ruleAbove } from '@/components/kit/RuledRows';
 import { TripRow } from '@/components/parts/trip/TripRow';
 import { MentionRow } from '@/components/screens/trips/MentionRow';
-import { color, corner, space } from '@/constants/theme';
+import { color, corner, size, space } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
 import { useTabBarSpace } from '@/hooks/useTabBarSpace';
 import type { TripFilter } from '@/lib/rules/search/filter';
@@ -100,21 +101,22 @@ export function TripList({ groups, words, filter, complete, header }: Props) {
 }
 
 const styles = StyleSheet.create({
-  heading: { gap: space.sm, paddingTop: space.lg, paddingBottom: space.sm },
+  heading: { gap: space.sm, paddingTop: 20, paddingBottom: space.sm },
   // Rows lie at fractions of a pixel, so each reaches under the next.
   slice: {
     marginBottom: -1,
     paddingBottom: 1,
     backgroundColor: color.card,
-    borderColor: color.outline,
+    ...ruleAbove,
+    minHeight: size.row,
+    justifyContent: 'center',
     borderLeftWidth: 1,
     borderRightWidth: 1,
   },
-  top: { borderTopWidth: 1, borderTopLeftRadius: corner.card, borderTopRightRadius: corner.card, paddingTop: space.xs },
+  top: { borderTopWidth: 1, borderTopLeftRadius: corner.card, borderTopRightRadius: corner.card },
   foot: {
     borderBottomWidth: 1,
     borderBottomLeftRadius: corner.card,
     borderBottomRightRadius: corner.card,
-    paddingBottom: space.xs,
   },
 });

@@ -62,6 +62,11 @@ async function visitDays(app, stop, name) {
     .click();
   await app.field('Text').waitFor();
   await stop(`writer-${name}`);
+  if (name === 'ongoing') {
+    await app.tap('Change day');
+    await stop('change-day');
+    await app.tap('Close');
+  }
   await app.tap('Cancel');
 }
 

@@ -1,5 +1,6 @@
 import { type Ref, useImperativeHandle, useRef, useState } from 'react';
-import { FlatList, StyleSheet, Text } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
+import { EvenList, type EvenListRef } from '@/components/kit/EvenList';
 import { Tappable } from '@/components/kit/Tappable';
 import { color, corner, size, space } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
@@ -21,24 +22,23 @@ export function DateStrip({ dates, first, onJump, ref }: Props) {
   const { today } = useClock();
   const { locale } = useRegion();
   const { strong, tint } = usePalette();
-  const list = useRef<FlatList<Day>>(null);
+  const list = useRef<EvenListRef>(null);
   const [marked, setMarked] = useState(first);
   useImperativeHandle(ref, () => ({
     show(index) {
       setMarked(index);
-      list.current?.scrollToOffset({ offset: Math.max(0, index - SHOWN_BEFORE) * CELL, animated: false });
+      list.current?.startAt(index - SHOWN_BEFORE);
     },
   }));
   return (
-    <FlatList
+    <EvenList
       ref={list}
       horizontal
       data={dates}
       extraData={marked}
       keyExtractor={(date) => date}
-      initialScrollIndex={dates.length > 6 ? Math.max(0, Math.min(first - SHOWN_BEFORE, dates.length - 6)) : 0}
-      windowSize={5}
-      getItemLayout={(_, index) => ({ index, length: CELL, offset: CELL * index })}
+      itemLength={CELL}
+      opensAt={first - SHOWN_BEFORE}
       showsHorizontalScrollIndicator={false}
       style={styles.strip}
       renderItem={({ item: date, index }) => (
@@ -52,8 +52,8 @@ export function DateStrip({ dates, first, onJump, ref }: Props) {
           }}
           style={[
             styles.cell,
+            index === marked && { backgroundColor: color.card, borderColor: strong },
             date === today && { backgroundColor: tint },
-            index === marked && { borderColor: strong },
           ]}
         >
           <Text maxFontSizeMultiplier={1.1} numberOfLines={1} style={type.hint}>

@@ -1,24 +1,50 @@
-import { FlatList, StyleSheet, Text } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
+import { EvenList } from '@/components/kit/EvenList';
 import { Check } from '@/components/kit/icons';
+import { ruleAbove } from '@/components/kit/RuledRows';
 import { Sheet } from '@/components/kit/Sheet';
 import { Tappable } from '@/components/kit/Tappable';
+import { READ_AHEAD } from '@/components/parts/day/DayCard';
 import { color, size, space } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
+import { useDay } from '@/hooks/useDay';
 import { useRegion } from '@/lib/device/region';
 import type { Day } from '@/lib/rules/dates/day';
 import { datesOf, type DayPart, dayTitle } from '@/lib/rules/days/days';
-import type { Span } from '@/lib/rules/trips/status';
+import { firstLine } from '@/lib/rules/notes/plainWords';
+import type { Trip } from '@/lib/rules/trips/schema';
 
-type Props = { trip: Span; part: DayPart; chosen: Day; onChoose: (date: Day) => void; onClose: () => void };
+type Props = { trip: Trip; part: DayPart; chosen: Day; onChoose: (date: Day) => void; onClose: () => void };
 
 const OUTCOMES = {
   plan: "When you save, this plan and that day's swap places.",
   diary: "When you save, this is added after that day's diary.",
 };
-const SHOWN_BEFORE = 7;
+const SHOWN_BEFORE = 3;
+
+type RowProps = { trip: Trip; part: DayPart; date: Day; chosen: boolean; onPress: () => void };
+
+function DayRow({ trip, part, date, chosen, onPress }: RowProps) {
+  const locale = useRegion((region) => region.locale);
+  const line = firstLine(useDay(trip.id, date, READ_AHEAD)?.[part] ?? '');
+  return (
+    <Tappable aria-current={chosen} onPress={onPress} style={styles.row}>
+      <View style={styles.words}>
+        <Text maxFontSizeMultiplier={1.3} numberOfLines={1} style={type.strong}>
+          {dayTitle(trip, date, locale)}
+        </Text>
+        {line !== '' && (
+          <Text maxFontSizeMultiplier={1.3} numberOfLines={1} style={type.meta}>
+            {line}
+          </Text>
+        )}
+      </View>
+      {chosen && <Check size={18} color={color.text} />}
+    </Tappable>
+  );
+}
 
 export function DayChooser({ trip, part, chosen, onChoose, onClose }: Props) {
-  const locale = useRegion((region) => region.locale);
   const dates = datesOf(trip, chosen);
   const choose = (date: Day): void => {
     onChoose(date);
@@ -27,18 +53,13 @@ export function DayChooser({ trip, part, chosen, onChoose, onClose }: Props) {
   return (
     <Sheet title="Which day?" onClose={onClose}>
       <Text style={[type.caption, styles.outcome]}>{OUTCOMES[part]}</Text>
-      <FlatList
+      <EvenList
         data={dates}
-        initialScrollIndex={Math.max(0, dates.indexOf(chosen) - SHOWN_BEFORE)}
-        initialNumToRender={16}
-        getItemLayout={(_, index) => ({ index, length: size.input, offset: size.input * index })}
+        keyExtractor={String}
+        itemLength={size.row}
+        opensAt={dates.indexOf(chosen) - SHOWN_BEFORE}
         renderItem={({ item: date }) => (
-          <Tappable aria-current={date === chosen} onPress={() => choose(date)} style={styles.row}>
-            <Text maxFontSizeMultiplier={1.3} numberOfLines={1} style={type.strong}>
-              {dayTitle(trip, date, locale)}
-            </Text>
-            {date === chosen && <Check size={18} color={color.text} />}
-          </Tappable>
+          <DayRow trip={trip} part={part} date={date} chosen={date === chosen} onPress={() => choose(date)} />
         )}
       />
     </Sheet>
@@ -46,12 +67,14 @@ export function DayChooser({ trip, part, chosen, onChoose, onClose }: Props) {
 }
 
 const styles = StyleSheet.create({
-  outcome: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+  outcome: { paddingHorizontal: space.lg, paddingBottom: space.md },
   row: {
-    height: size.input,
+    ...ruleAbove,
+    height: size.row,
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
+    gap: space.md,
     paddingHorizontal: space.lg,
   },
+  words: { flex: 1, gap: 2 },
 });

@@ -2,7 +2,7 @@ import { generateTrips } from '../bench/generate.mjs';
 import { expect, test } from './fixtures.mjs';
 
 /** Taps twice at a human pace, and returns how many of the taps reached the app. */
-async function doubleTap(app, target) {
+async function doubleTap(app, target, gap = 60) {
   await target.hover();
   const { mouse } = app.page;
   await app.page.evaluate(() => {
@@ -12,7 +12,7 @@ async function doubleTap(app, target) {
   for (const clickCount of [1, 2]) {
     await mouse.down({ clickCount });
     await mouse.up({ clickCount });
-    await new Promise((resolve) => setTimeout(resolve, 60));
+    await new Promise((resolve) => setTimeout(resolve, gap));
   }
   return app.page.evaluate(() => window.reached.filter(Boolean).length);
 }
@@ -78,6 +78,41 @@ test('quick taps on what stays in place all count, and so do keys', async ({ app
   await app.openTab('Calendar');
   expect(await doubleTap(app, app.button('Next month'))).toBe(2);
   await expect(app.text('March 2027')).toBeVisible();
+});
+
+for (const [width, height] of [
+  [375, 667],
+  [320, 568],
+]) {
+  test(`at ${width}x${height} a double tap on a day with a trip opens its list and nothing else`, async ({ app }) => {
+    await app.page.setViewportSize({ width, height });
+    const days = ['2027-01-05', '2027-01-13', '2027-01-21'];
+    await app.load(days.map((startDate) => ({ title: `From ${startDate}`, startDate })));
+    await app.text('Restored 3 trips').waitFor({ state: 'hidden' });
+    await app.openTab('Calendar');
+    for (const [index, gap] of [20, 150, 300].entries()) {
+      expect(await doubleTap(app, app.id(`day-${days[index]}`), gap)).toBe(1);
+      await expect(app.id('calendar-trip')).toContainText(`From ${days[index]}`);
+      await expect(app.field('Title')).toHaveCount(0);
+    }
+  });
+}
+
+test('a double tap on a star or a filter chooses it, and does not clear it again', async ({ app }) => {
+  await app.load([{ title: 'Rated', startDate: '2026-03-01', rating: 5 }]);
+  await app.openTrip('Rated');
+  const choose = async (name) => {
+    expect(await doubleTap(app, app.button(name, 'radio'))).toBe(1);
+    await expect(app.button(name, 'radio')).toBeChecked();
+  };
+  await choose('4 stars');
+  await app.tap('Edit');
+  await app.field('Title').waitFor();
+  await choose('2 stars');
+  await app.save();
+  await app.tap('Back');
+  await app.tap('Filter');
+  await choose('2026');
 });
 
 test("the browser's Back closes a sheet and stays on its screen", async ({ app }) => {

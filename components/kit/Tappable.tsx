@@ -6,7 +6,10 @@ import { vibrateOnTap } from '@/lib/device/haptics';
 type Props = Omit<PressableProps, 'style' | 'onPress'> & {
   style?: StyleProp<ViewStyle>;
   onPress: () => void;
-  /** The control stays where it is when tapped, so quick taps on it all count. Boxes, choices and tabs do. */
+  /**
+   * The control stays where it is when tapped, so quick taps on it all count. Boxes, choices and tabs do. Turn it off
+   * for a choice that a second tap would clear.
+   */
   steady?: boolean;
 };
 

@@ -8,7 +8,7 @@ import { counted } from '@/lib/rules/text/plain';
 
 type Props = { rating: number; onRate: (rating: number) => void };
 
-/** Tapping the chosen star again clears the rating. */
+/** Tapping the chosen star again clears the rating, so the second half of a double tap must not count. */
 export function StarPicker({ rating, onRate }: Props) {
   const { accent, strong } = usePalette();
   return (
@@ -17,6 +17,7 @@ export function StarPicker({ rating, onRate }: Props) {
         <Tappable
           key={stars}
           role="radio"
+          steady={false}
           aria-label={counted(stars, 'star')}
           aria-checked={stars === rating}
           accessibilityHint={stars === rating ? 'Clears the rating' : undefined}

@@ -39,7 +39,6 @@ export function WeekRow({ week: { cells, bars }, month, selected, onTap }: Props
             aria-label={`${formatDay(day, locale, 'full')}, ${trips.length > 0 ? counted(trips.length, 'trip') : 'plan a trip'}`}
             aria-current={isToday ? 'date' : undefined}
             aria-expanded={trips.length > 0 ? day === selected : undefined}
-            steady={trips.length > 0}
             onPress={() => onTap(cell)}
             style={[styles.cell, day === selected && { backgroundColor: palette.tint }]}
           >

@@ -1,7 +1,21 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { PALETTES } from '@/constants/palettes';
 import { color } from '@/constants/theme';
-import { button, fill, launch, openTab, openTrip, press, sizeMap, tap, textOf, valueOf, wait } from '@/test/app';
+import {
+  button,
+  deleteOpenTrip,
+  fill,
+  launch,
+  openTab,
+  openTrip,
+  press,
+  sizeMap,
+  tap,
+  textOf,
+  touch,
+  valueOf,
+  wait,
+} from '@/test/app';
 import { phone } from '@/test/phone';
 import { aPlace, aTrip } from '@/test/trips';
 
@@ -11,6 +25,8 @@ const trips = [
   aTrip({ title: 'Now', startDate: '2027-01-06', place: aPlace('Rome', { lat: 41.9, lon: 12.5 }) }),
   aTrip({ title: 'Next', startDate: '2027-01-08', place: OSLO }),
 ];
+
+const onCard = () => screen.queryAllByTestId('map-card').map((row) => textOf(within(row).getByTestId('row-title')));
 
 afterEach(() => delete process.env.EXPO_PUBLIC_MAPBOX_TOKEN);
 
@@ -51,6 +67,80 @@ test("the month's title jumps to any month, a second tap closes a day's list, an
   expect(valueOf('Start date')).toBe('2014-08-05');
 });
 
+test.each([60, 440])(
+  'a second tap on a day after %i ms leaves its list open, wherever the page has moved',
+  async (gap) => {
+    await launch({ trips });
+    await openTab('Calendar');
+    await touch(screen.getByTestId('day-2027-01-04'), 80, 300);
+    await wait(gap - 40);
+    for (const day of ['04', '11']) {
+      await touch(screen.getByTestId(`day-2027-01-${day}`), 80, 300);
+      expect(screen.getAllByTestId('calendar-trip')).toHaveLength(1);
+    }
+    await wait(500);
+  },
+);
+
+describe("a pin's card lists the trips that are there now", () => {
+  const LIMA = aPlace('Lima', { lat: -12, lon: -77 });
+  const move = async (title, place) => {
+    await tap('Edit');
+    await tap('Address');
+    await fill({ 'Search address': place });
+    await press(screen.getAllByTestId('own-place')[0]);
+    await tap('Save');
+    expect(button(title, 'heading')).toBeVisible();
+    await tap('Back');
+  };
+  const openCard = async (others = []) => {
+    await launch({ trips: [...trips, aTrip({ title: 'Far', startDate: '2026-05-01', place: LIMA }), ...others] });
+    await openTab('Map');
+    sizeMap();
+    await tap(/trips near Oslo/);
+  };
+  const openRow = (index) => press(screen.getAllByTestId('map-card')[index]);
+
+  test('after one moves away', async () => {
+    await openCard();
+    await openRow(0);
+    await move('Next', 'Lima');
+    expect(onCard()).toEqual(['Past']);
+  });
+
+  test('after one moves there', async () => {
+    await openCard();
+    await openTab('Trips');
+    await openTrip('Far');
+    await move('Far', 'Oslo');
+    await openTab('Map');
+    expect(onCard()).toEqual(['Next', 'Past', 'Far']);
+  });
+
+  test('after the map closes in, and parts pins that shared a spot', async () => {
+    await openCard([
+      aTrip({ title: 'Near', startDate: '2026-06-01', place: aPlace('Bergen', { lat: 60.4, lon: 5.3 }) }),
+    ]);
+    expect(onCard()).toEqual(['Next', 'Past', 'Near']);
+    await openTab('Trips');
+    await openTrip('Far');
+    await deleteOpenTrip();
+    await openTab('Map');
+    expect(onCard()).toEqual(['Next', 'Past']);
+  });
+
+  test('and closes for good with the last of them', async () => {
+    await openCard();
+    for (const left of [['Past'], []]) {
+      await openRow(0);
+      await deleteOpenTrip();
+      expect(onCard()).toEqual(left);
+    }
+    await press(screen.getAllByRole('button', { name: 'Undo' }).at(-1));
+    expect(screen.queryByLabelText('Close card')).toBeNull();
+  });
+});
+
 test('the map reaches every trip at one spot, and filters by status', async () => {
   await launch({ trips });
   await openTab('Map');
@@ -80,7 +170,7 @@ test('Mapbox is untouched until the user agrees, then gets its token and loses t
   const { shape } = screen.getByTestId('mapbox-source').props;
   expect(JSON.stringify(shape)).not.toMatch(/Oslo|Past/);
   fireEvent(screen.getByTestId('mapbox-source'), 'press', { features: shape.features.slice(0, 1) });
-  expect(screen.getByTestId('map-card')).toHaveTextContent(/Next/);
+  expect(onCard()).toEqual(['Next', 'Past']);
   expect(screen.getByTestId('mapbox-camera').props.center).toEqual(shape.features[0].geometry.coordinates);
 
   await launch();

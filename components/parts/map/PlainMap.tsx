@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import { Land } from '@/components/parts/map/Land';
 import { SpotPin } from '@/components/parts/map/SpotPin';
@@ -24,6 +24,10 @@ export function PlainMap({ pins, chosen, onPick }: MapProps) {
     return { view: fitView(pins, width, height, REACH), spots: placed, labelled: labelledSpots(placed) };
   }, [pins, width, height]);
   const marked = chosen && spots.find((spot) => spot.pins.includes(chosen));
+  // Which pins share a spot changes with the trips, and the card lists what its pin stands for.
+  useEffect(() => {
+    if (marked && width > 0) onPick?.(marked.pins.map((pin) => pin.trip.id));
+  }, [marked, width, onPick]);
   return (
     <View testID="plain-map" onLayout={measure} style={styles.sea}>
       {width > 0 && (

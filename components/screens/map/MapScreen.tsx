@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, Text, View } from 'react-native';
 import { Button } from '@/components/kit/Button';
 import { Chip, ChipRow } from '@/components/kit/Chip';
@@ -18,7 +18,7 @@ import { useClock } from '@/lib/device/clock';
 import { tilesOffered } from '@/lib/device/mapbox';
 import { setPreference, usePreferences } from '@/lib/device/preferences';
 import { useJournal } from '@/lib/journal/store';
-import { pinsOf } from '@/lib/rules/map/layout';
+import { pinsOf, pointKey } from '@/lib/rules/map/layout';
 import { counted } from '@/lib/rules/text/plain';
 
 const FILTERS = [
@@ -27,6 +27,8 @@ const FILTERS = [
   { label: 'Ongoing', status: 'ongoing' },
   { label: 'Memories', status: 'memory' },
 ] as const;
+
+const NOWHERE: ReadonlySet<string> = new Set();
 
 function TileOffer() {
   const agreed = usePreferences((preferences) => preferences.mapTiles);
@@ -46,10 +48,19 @@ export function MapScreen() {
   const today = useClock((clock) => clock.today);
   const { overBar } = useTabBarSpace();
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>(FILTERS[0]);
-  const [pickedIds, setPickedIds] = useState(new Set<string>());
+  // The card belongs to a place and not to its trips, which can move or go while it is open.
+  const [points, setPoints] = useState(NOWHERE);
   const all = useMemo(() => pinsOf(trips, today), [trips, today]);
   const pins = useMemo(() => (filter.status ? all.filter((pin) => pin.status === filter.status) : all), [all, filter]);
-  const picked = pickedIds.size > 0 ? pins.filter((pin) => pickedIds.has(pin.trip.id)) : [];
+  const picked = points.size > 0 ? pins.filter((pin) => points.has(pointKey(pin))) : [];
+  if (points.size > 0 && picked.length === 0) setPoints(NOWHERE);
+  const pick = useCallback(
+    (tripIds: string[]): void => {
+      const ids = new Set(tripIds);
+      setPoints(new Set(pins.filter((pin) => ids.has(pin.trip.id)).map(pointKey)));
+    },
+    [pins],
+  );
 
   return (
     <TabPage title="Map">
@@ -69,12 +80,12 @@ export function MapScreen() {
                   filled={choice === filter}
                   onPress={() => {
                     setFilter(choice);
-                    setPickedIds(new Set());
+                    setPoints(NOWHERE);
                   }}
                 />
               ))}
             </ChipRow>
-            <PinMap pins={pins} chosen={picked[0]} onPick={(ids) => setPickedIds(new Set(ids))} />
+            <PinMap pins={pins} chosen={picked[0]} onPick={pick} />
             {pins.length === 0 && <Text style={type.caption}>No trip with a pin fits this filter.</Text>}
             {picked.length === 0 && <TileOffer />}
           </>
@@ -84,7 +95,7 @@ export function MapScreen() {
         <Card flush style={[styles.card, { marginBottom: overBar }]}>
           <View style={styles.cardHeader}>
             <Text accessibilityLiveRegion="polite" style={type.label}>{`${counted(picked.length, 'trip')} here`}</Text>
-            <RoundButton bare label="Close card" icon={X} onPress={() => setPickedIds(new Set())} />
+            <RoundButton bare label="Close card" icon={X} onPress={() => setPoints(NOWHERE)} />
           </View>
           <ScrollView key={picked[0].trip.id}>
             <FewTrips trips={picked.map((pin) => pin.trip)} testID="map-card" />

@@ -22,6 +22,9 @@ export function pinsOf(trips: TripSummary[], today: Day): Pin[] {
   return pins;
 }
 
+/** The same for all pins at one point, whichever trips they belong to. */
+export const pointKey = ({ lat, lon }: Pin): string => `${lat},${lon}`;
+
 /** The narrowest box around some pins, which may be the one across the Pacific. */
 export function boxAround(pins: Pin[]): Box {
   const box = { west: 180, east: -180, south: 90, north: -90 };

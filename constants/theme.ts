@@ -5,6 +5,8 @@ export const color = {
   card: '#FFFFFF',
   /** Around a card and between its rows. */
   hairline: 'rgba(0, 0, 0, 0.09)',
+  /** Around what floats over the cards. */
+  rim: 'rgba(0, 0, 0, 0.16)',
   /** A line that has to be seen: a field's edge, a coast, a rule on paper. */
   outline: '#C0C0C8',
   /** Sunk into white. It does not show on the canvas. */

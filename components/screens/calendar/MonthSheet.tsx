@@ -50,7 +50,7 @@ export function MonthSheet({ month, onChoose, onClose }: Props) {
           {Array.from({ length: 12 }, (_, index) => toDay(valid ? year : yearOf(month), index + 1, 1)).map((first) => (
             <Button
               key={first.slice(5)}
-              kind={first === month ? 'tinted' : 'plain'}
+              kind={first === month ? 'primary' : 'plain'}
               label={formatDay(first, locale, 'monthName')}
               disabled={!valid}
               onPress={() => choose(first)}
@@ -68,5 +68,5 @@ const styles = StyleSheet.create({
   year: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   input: { flex: 1, minWidth: 0, textAlign: 'center' },
   months: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  month: { flexGrow: 1, minWidth: '48%' },
+  month: { flexGrow: 1, minWidth: '48%', paddingHorizontal: 0 },
 });

@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
     height: size.tabBar,
     borderRadius: corner.pill,
     borderWidth: 1,
-    borderColor: color.hairline,
+    borderColor: color.rim,
     overflow: 'hidden',
   },
   // Android draws no blur without a target view, so its bar is opaque.

@@ -6,7 +6,7 @@ import type { TripDay, WholeTrip } from '@/lib/rules/trips/schema';
 import { daySources, mentionSources, summarize, type TripSummary } from '@/lib/rules/trips/summary';
 
 /** Raise this when `cacheOf` would give anything else for the same trips. The next launch rebuilds the cache. */
-export const CACHE_VERSION = 3;
+export const CACHE_VERSION = 4;
 export const CACHE_TABLES = ['trip_summaries', 'trip_words'];
 
 /** A trip's own words have a row with no date, and each written day has another. */

@@ -2,7 +2,7 @@ import { type DateContext, leadingDate, type LeadingDate } from '@/lib/formats/p
 import type { Day } from '@/lib/rules/dates/day';
 import { dateWordKind, orderOfParts } from '@/lib/rules/dates/vocabulary';
 import { boxIn } from '@/lib/rules/notes/boxes';
-import { rowAsLine } from '@/lib/rules/notes/plainWords';
+import { rowAsLine } from '@/lib/rules/notes/cells';
 
 /** Where two styles name as many days, the earlier wins. */
 export const STYLES = ['heading', 'bold', 'list', 'table', 'bare'] as const;

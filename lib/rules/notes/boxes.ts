@@ -33,7 +33,3 @@ export function toggleCheck(text: string, line: number): string {
 export function untickAll(text: string): string {
   return text.replace(BOX_LINES, (whole, lead, box) => (isTicked(box) ? lead + flipped(box) : whole));
 }
-
-export function withoutBoxes(text: string): string {
-  return text.replace(BOX_LINES, '');
-}

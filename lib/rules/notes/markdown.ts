@@ -19,6 +19,9 @@ export const markdown = createMarkdown('zero', { linkify: true }).enable([
   'linkify',
 ]);
 
+/** An address as it was typed, without the escapes that make it safe to open. */
+export const readableAddress = markdown.normalizeLinkText.bind(markdown);
+
 markdown.validateLink = (url) => OPENED_SCHEMES.test(url);
 markdown.normalizeLinkText = (text) => text;
 

@@ -2,7 +2,8 @@ import * as fc from 'fast-check';
 import { textBlocks } from '@/lib/rules/notes/blocks';
 import { checklistProgress, toggleCheck, untickAll } from '@/lib/rules/notes/boxes';
 import { continueList, markLines } from '@/lib/rules/notes/editing';
-import { firstLine } from '@/lib/rules/notes/plainWords';
+import { markdown } from '@/lib/rules/notes/markdown';
+import { firstLine, plainWords } from '@/lib/rules/notes/plainWords';
 import { spansOf } from '@/lib/rules/notes/spans';
 
 const words = (text) =>
@@ -182,7 +183,36 @@ test.each([
 test.each([
   ['\n## **Nara** at [8](https://example.org)\nmore', 'Nara at 8'],
   ['- [x] 2*3*4', '2*3*4'],
-  ['| 07:40 | Pier |', '07:40 · Pier'],
+  ['| 07:40 | Pier |\n|-|-|', '07:40 · Pier'],
+  ['| 07:40 | Pier |', '| 07:40 | Pier |'],
+  ['- [ ]\n1. **Tram _28_**', '1. Tram 28'],
+  [`${'\n'.repeat(2000)}Late`, 'Late'],
 ])('the first line of %j is "%s"', (text, line) => {
   expect(firstLine(text)).toBe(line);
+});
+
+test('search reads any text as the screen shows it', () => {
+  const letters = (text) => text.replace(/[\s|·•]/g, '');
+  fc.assert(
+    fc.property(anyText, (text) => void expect(letters(plainWords(text, 'labels only'))).toBe(letters(shown(text)))),
+    { numRuns: 3000 },
+  );
+});
+
+test.each([
+  ['[the **map**](https://example.org/Belém_(tower))', 'the map https://example.org/Belém_(tower)'],
+  ['![view](https://example.org/v.png)', 'view https://example.org/v.png'],
+  ['www.example.org, <https://example.org> +351 21 555 0142', 'www.example.org, https://example.org +351 21 555 0142'],
+])('search reads the links of %j as "%s"', (text, read) => {
+  expect(plainWords(text)).toBe(read);
+});
+
+test('plain text is not parsed, and a first line parses only the head of its text', () => {
+  const parsers = [jest.spyOn(markdown.block, 'parse'), jest.spyOn(markdown, 'parseInline')];
+  const plain = 'Up at 7, then 2 trams.\n\nA well-earned lunch (cod).';
+  expect([plainWords(plain), firstLine(plain)]).toEqual([plain, 'Up at 7, then 2 trams.']);
+  for (const parser of parsers) expect(parser).not.toHaveBeenCalled();
+  expect(firstLine('- **Tram**\n'.repeat(900))).toBe('Tram');
+  expect(parsers.flatMap((parser) => parser.mock.calls.map(([text]) => text)).join('').length).toBeLessThan(1100);
+  for (const parser of parsers) parser.mockRestore();
 });

@@ -1,28 +1,39 @@
-import { withoutBoxes } from '@/lib/rules/notes/boxes';
+import { textBlocks, type WrittenBlock } from '@/lib/rules/notes/blocks';
+import { cellsAsLine } from '@/lib/rules/notes/cells';
+import { spansOfLines } from '@/lib/rules/notes/spans';
 
-const LINE_MARKS = /^[ \t>]*(?:#{1,6}|[-*+]|>)[ \t]+|^[ \t|:-]+$/gm;
-const LINK = /!?\[([^[\]\n]*)\]\(((?:https?|mailto|tel):[^\s[\])]*)\)/g;
-const EMPHASIS = /(^|[\s("'|])(\*{1,3}|_{1,3})([^\s*_](?:[^*_\n]*[^\s*_])?)\2/g;
-const TABLE_ROW = /^[ \t]*\|.*/gm;
+type Links = 'with addresses' | 'labels only';
 
-/** The cells of a table's row. A bar with a backslash before it is part of its cell. */
-export function cellsOf(row: string): string[] {
-  const cells = row.trim().split(/(?<!\\)\|/);
-  return cells.slice(cells[0] ? 0 : 1, cells.at(-1) ? undefined : -1).map((cell) => cell.trim());
+/** How much of a text is read for its first line: more than a row can show, with room for a long link. */
+const HEAD = 1000;
+
+/** The words of a table's cell, or of a block's text. */
+export function inlineWords(text: string, links: Links = 'with addresses'): string {
+  return spansOfLines(text)
+    .map((span) => (span.address && links === 'with addresses' ? `${span.text} ${span.address}` : span.text))
+    .join('');
 }
 
-export const rowAsLine = (row: string): string => cellsOf(row).filter(Boolean).join(' · ');
+/** An item's number is one of its words, and its bullet is not. */
+export function blockWords(block: WrittenBlock, links?: Links): string {
+  if (block.kind === 'table') {
+    return block.rows.map((row) => cellsAsLine(row.map((cell) => inlineWords(cell, links)))).join('\n');
+  }
+  const number = 'marker' in block ? block.marker.replace(/• ?/g, '').trim() : '';
+  return (number && `${number} `) + inlineWords(block.text, links);
+}
 
-/** A text's words without its marks, for search and for one-line excerpts. It spares those a full parse of every text. */
-export function plainWords(text: string, links: 'with addresses' | 'labels only' = 'with addresses'): string {
-  const lines = withoutBoxes(text).replace(LINE_MARKS, '');
-  if (!/[*_|[]/.test(lines)) return lines;
-  return lines
-    .replace(LINK, links === 'labels only' ? '$1' : '$1 $2')
-    .replace(EMPHASIS, '$1$3')
-    .replace(TABLE_ROW, rowAsLine);
+/** A text's words as the screen shows them. The database caches them, so a change here needs a new CACHE_VERSION. */
+export function plainWords(text: string, links: Links = 'with addresses'): string {
+  return textBlocks(text)
+    .map((block) => blockWords(block, links))
+    .join('\n');
 }
 
 export function firstLine(text: string): string {
-  return /\S.*/.exec(plainWords(text, 'labels only'))?.[0].trimEnd() ?? '';
+  for (const block of textBlocks(text.replace(/^\s*\n/, '').slice(0, HEAD))) {
+    const line = /\S.*/.exec(blockWords(block, 'labels only'));
+    if (line) return line[0].trimEnd();
+  }
+  return '';
 }

@@ -1,7 +1,7 @@
-import { markdown } from '@/lib/rules/notes/markdown';
+import { markdown, readableAddress } from '@/lib/rules/notes/markdown';
 
-/** A run of text in one style. */
-export type TextSpan = { text: string; bold?: boolean; italic?: boolean; href?: string };
+/** A run of text in one style. The last run of a link with a label has the `address` that the label hides. */
+export type TextSpan = { text: string; bold?: boolean; italic?: boolean; href?: string; address?: string };
 
 const MAY_BE_MARKED = /[*_[<@+]|\S\.\S|:\/\//;
 
@@ -13,9 +13,10 @@ export function spansOf(line: string): TextSpan[] {
   const add = (text: string, href?: string): void => {
     if (text) spans.push({ text, bold: open.strong > 0, italic: open.em > 0, href });
   };
-  let link: { href: string; title: unknown; from: number } | undefined;
-  const endLink = ({ href, title, from }: NonNullable<typeof link>): void => {
+  let link: { href: string; title: unknown; from: number; bare: boolean } | undefined;
+  const endLink = ({ href, title, from, bare }: NonNullable<typeof link>): void => {
     if (spans.length === from) add(href, href);
+    else if (!bare) spans[spans.length - 1].address = readableAddress(href);
     if (title) add(` "${title}"`);
   };
 
@@ -24,6 +25,7 @@ export function spansOf(line: string): TextSpan[] {
       href: String(token.attrGet(name)),
       title: token.attrGet('title'),
       from: spans.length,
+      bare: token.info === 'auto',
     });
     if (token.tag === 'strong' || token.tag === 'em') open[token.tag] += token.nesting;
     else if (token.type === 'link_open') link = target('href');
@@ -37,5 +39,7 @@ export function spansOf(line: string): TextSpan[] {
   return spans;
 }
 
-/** The spans of several lines. Each line break is one too. */
-export const spansOfLines = (text: string): TextSpan[] => text.split(/(\n)/).flatMap(spansOf);
+/** The spans of several lines. No style or link runs over a line break. */
+export function spansOfLines(text: string): TextSpan[] {
+  return MAY_BE_MARKED.test(text) ? text.split(/(\n)/).flatMap(spansOf) : [{ text }];
+}

@@ -10,13 +10,16 @@ export function openEditor(request: EditorRequest = {}): void {
   router.navigate({ pathname: '/edit', params: request });
 }
 
-export function tripHref(id: string, day?: Day) {
-  return { pathname: '/trip/[id]', params: { id, ...(day && { day }) } } as const;
+/** Search words to mark, with spaces between. The page scrolls to the first of them in the text that has this label. */
+export type FindRequest = { find: string; label: string };
+
+export function tripHref(id: string, day?: Day, found?: FindRequest) {
+  return { pathname: '/trip/[id]', params: { id, ...(day && { day }), ...found } } as const;
 }
 
 /** Opens a trip's Overview, or its Days at a day. */
-export function openTrip(id: string, day?: Day): void {
-  router.navigate(tripHref(id, day));
+export function openTrip(id: string, day?: Day, found?: FindRequest): void {
+  router.navigate(tripHref(id, day, found));
 }
 
 export function openWriter({ tripId, kind, date }: Pick<TextDraft, 'tripId' | 'kind' | 'date'>): void {

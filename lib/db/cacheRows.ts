@@ -83,9 +83,10 @@ export function readIdsMentioning(sql: Sql, words: string[]): Promise<string[]> 
   );
 }
 
-/** For each folded word, the first day of a trip that holds it. */
-export function readDatesMentioning(sql: Sql, tripId: string, words: string[]): Promise<Day[]> {
-  const first = `SELECT min(date) FROM trip_words WHERE trip_id = ? AND date > '' AND instr(words, value)`;
-  const query = `SELECT json_group_array(date) FROM (SELECT (${first}) AS date FROM json_each(?)) WHERE date NOT NULL`;
-  return selectJson(sql, query, tripId, JSON.stringify(words));
+/** Up to `limit` days of a trip that hold a folded word: first those whose words have the most letters, then the earliest. */
+export function readDatesMentioning(sql: Sql, tripId: string, words: string[], limit: number): Promise<Day[]> {
+  const weight = 'SELECT sum(length(value)) FROM json_each(?) WHERE instr(words, value)';
+  const days = `SELECT date, (${weight}) AS weight FROM trip_words WHERE trip_id = ? AND date > '' AND weight > 0`;
+  const query = `SELECT json_group_array(date) FROM (${days} ORDER BY weight DESC, date LIMIT ?)`;
+  return selectJson(sql, query, JSON.stringify(words), tripId, limit);
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { Chip, ChipRow } from '@/components/kit/Chip';
 import { Pencil, Plus } from '@/components/kit/icons';
+import type { SeekIn } from '@/components/parts/text/seeking';
 import { WrittenText } from '@/components/parts/text/WrittenText';
 import { openWriter } from '@/components/shell/navigate';
 import { cardSurface, space } from '@/constants/theme';
@@ -26,11 +27,12 @@ type Props = {
   testID: string;
   /** One more button after the two for writing. */
   action?: ReactNode;
+  seek?: SeekIn;
   children?: ReactNode;
 };
 
 /** A day's plan and diary. Its buttons come first, so that no length of text puts them out of reach. */
-export function DayCard({ tripId, date, title, testID, action, children }: Props) {
+export function DayCard({ tripId, date, title, testID, action, seek, children }: Props) {
   const day = useDay(tripId, date, READ_AHEAD);
   const isToday = useClock((clock) => clock.today === date);
   const { strong } = usePalette();
@@ -58,7 +60,13 @@ export function DayCard({ tripId, date, title, testID, action, children }: Props
         day?.[kind] ? (
           <View key={kind} style={styles.part}>
             <Text style={type.label}>{label}</Text>
-            <WrittenText tripId={tripId} kind={kind} date={date} text={day[kind]} />
+            <WrittenText
+              tripId={tripId}
+              kind={kind}
+              date={date}
+              text={day[kind]}
+              seek={seek?.label === label ? seek : undefined}
+            />
           </View>
         ) : null,
       )}

@@ -1,7 +1,8 @@
 import { memo, useState } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { CheckRow } from '@/components/kit/CheckRow';
-import { StyledLines } from '@/components/parts/text/StyledLines';
+import { Passage } from '@/components/parts/text/Passage';
+import type { Seek } from '@/components/parts/text/seeking';
 import { notifyFailure } from '@/components/shell/notify';
 import { color, space } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
@@ -9,10 +10,10 @@ import { tickLine } from '@/lib/journal/writing';
 import type { TextTarget } from '@/lib/rules/days/days';
 import { spansOf } from '@/lib/rules/notes/spans';
 
-type Props = TextTarget & { line: number; text: string; done: boolean };
+type Props = TextTarget & { line: number; text: string; done: boolean; seek?: Seek };
 
 /** A checkbox in a text. A tick shows at once, and goes again if it cannot be saved. */
-export const BoxLine = memo(function BoxLine({ line, text, done, ...target }: Props) {
+export const BoxLine = memo(function BoxLine({ line, text, done, seek, ...target }: Props) {
   const [unsaved, setUnsaved] = useState<{ done: boolean }>();
   const checked = unsaved?.done ?? done;
   const toggle = (): void => {
@@ -24,11 +25,7 @@ export const BoxLine = memo(function BoxLine({ line, text, done, ...target }: Pr
   };
   const spans = spansOf(text);
   const box = { label: spans.map((span) => span.text).join('') || 'Empty item', checked, onToggle: toggle };
-  const words = (
-    <Text selectable style={[type.reading, checked && styles.done]}>
-      <StyledLines text={text} />
-    </Text>
-  );
+  const words = <Passage text={text} seek={seek} style={[type.reading, checked && styles.done]} />;
   if (!spans.some((span) => span.href)) return <CheckRow {...box}>{words}</CheckRow>;
   // A link inside the checkbox would be out of a screen reader's reach.
   return (

@@ -21,7 +21,8 @@ type Props = {
   trip: TripSummary;
   /** The day whose plan the row shows. Otherwise an ongoing trip shows today's. */
   planOn?: Day;
-  opensAt?: Day;
+  /** Opens the trip somewhere other than at its top. */
+  onOpen?: () => void;
   testID?: string;
   /** Lines to show in place of the plan's. */
   children?: ReactNode;
@@ -42,7 +43,7 @@ function PlanLine({ tripId, date }: { tripId: string; date: Day }) {
 }
 
 /** A trip in any list. It opens Detail. */
-export const TripRow = memo(function TripRow({ trip, planOn, opensAt, testID = 'trip-row', children }: Props) {
+export const TripRow = memo(function TripRow({ trip, planOn, onOpen, testID = 'trip-row', children }: Props) {
   const { today } = useClock();
   const { locale } = useRegion();
   const { strong } = usePalette();
@@ -51,7 +52,7 @@ export const TripRow = memo(function TripRow({ trip, planOn, opensAt, testID = '
   const lines = Dimensions.get('window').fontScale > LARGE_TEXT ? 3 : 1;
   const third = [trip.where, !past && standingOn(today, trip)].filter(Boolean).join(' · ');
   return (
-    <Tappable testID={testID} onPress={() => openTrip(trip.id, opensAt)} style={styles.row}>
+    <Tappable testID={testID} onPress={onOpen ?? (() => openTrip(trip.id))} style={styles.row}>
       <TripTile trip={trip} past={past} />
       <View style={styles.words}>
         <View style={styles.line}>
@@ -94,7 +95,7 @@ export const TripRow = memo(function TripRow({ trip, planOn, opensAt, testID = '
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 10, paddingHorizontal: space.md, paddingVertical: 10 },
+  row: { minHeight: 64, flexDirection: 'row', gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.md },
   words: { flex: 1, gap: 2 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   fills: { flex: 1 },

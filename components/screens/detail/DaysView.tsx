@@ -1,9 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
-import { useCallback, useMemo, useRef, useState } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Notice } from '@/components/kit/Notice';
 import { DayCard, READ_AHEAD } from '@/components/parts/day/DayCard';
+import { type Goal, measureScroll, type SeekIn } from '@/components/parts/text/seeking';
 import { DateStrip, type DateStripRef } from '@/components/screens/detail/DateStrip';
 import { PlanTools } from '@/components/screens/detail/PlanTools';
 import { space } from '@/constants/theme';
@@ -19,8 +20,8 @@ import { covers } from '@/lib/rules/trips/status';
 
 const IN_VIEW = { minimumViewTime: 100, viewAreaCoveragePercentThreshold: 10 };
 
-/** The whole trip to read, a card a day. It opens at `day`, or else at today or the first day. */
-export function DaysView({ trip, day }: { trip: Trip; day?: Day }) {
+/** The whole trip to read, a card a day. It opens at `day` and the goal's line in it, or else at today or the first day. */
+export function DaysView({ trip, day, goal }: { trip: Trip; day?: Day; goal?: Goal }) {
   const { id, startDate, endDate } = trip;
   const { today } = useClock();
   const { locale } = useRegion();
@@ -37,27 +38,62 @@ export function DaysView({ trip, day }: { trip: Trip; day?: Day }) {
     () => (written && around ? listedDates({ startDate, endDate }, written, around) : []),
     [startDate, endDate, written, around],
   );
+  const first = Math.max(0, around ? dates.indexOf(around) : 0);
+
+  const list = useRef<FlashListRef<Day>>(null);
+  const goalCard = useRef<View>(null);
+  const [drawn, setDrawn] = useState(false);
+  const [depth, setDepth] = useState<number>();
+  const seek = useMemo(
+    (): SeekIn | undefined =>
+      goal && drawn
+        ? {
+            ...goal,
+            onFound: (ruler) =>
+              measureScroll(ruler, goalCard.current, (offset) => {
+                setDepth(offset);
+                goal.onReached();
+              }),
+          }
+        : undefined,
+    [goal, drawn],
+  );
+  // While it has an initial index, the new list keeps returning to that card's top, the last time on a timer.
+  const atLine = depth !== undefined && opened?.jumps === 0;
+  const scrollToLine = useEffectEvent(() =>
+    list.current?.scrollToIndex({ index: first, viewOffset: depth, animated: false }),
+  );
+  useEffect(() => {
+    if (!atLine) return;
+    const timer = setTimeout(() => scrollToLine());
+    return () => clearTimeout(timer);
+  }, [atLine]);
 
   const renderDay = useCallback(
     ({ item: date, index }: { item: Day; index: number }) => {
       const span = { startDate, endDate };
       return (
-        <View style={styles.day}>
+        <View ref={date === day ? goalCard : undefined} collapsable={false} style={styles.day}>
           {!covers(span, date) && covers(span, dates[index - 1]) && (
             <Text role="heading" style={[type.section, styles.outside]}>
               {"Outside the trip's dates"}
             </Text>
           )}
-          <DayCard tripId={id} date={date} title={dayTitle(span, date, locale)} testID={`trip-day-${date}`} />
+          <DayCard
+            tripId={id}
+            date={date}
+            title={dayTitle(span, date, locale)}
+            testID={`trip-day-${date}`}
+            seek={date === day ? seek : undefined}
+          />
         </View>
       );
     },
-    [id, startDate, endDate, dates, locale],
+    [id, startDate, endDate, dates, locale, day, seek],
   );
 
   if (error) return <Notice error message={`The days could not be read. ${error}`} />;
   if (!opened || dates.length === 0) return null;
-  const first = Math.max(0, dates.indexOf(opened.date));
   return (
     <>
       <DateStrip
@@ -68,10 +104,12 @@ export function DaysView({ trip, day }: { trip: Trip; day?: Day }) {
       />
       <FlashList
         key={opened.jumps}
+        ref={list}
         data={dates}
         renderItem={renderDay}
         keyExtractor={String}
-        initialScrollIndex={first || undefined}
+        initialScrollIndex={atLine ? undefined : first || undefined}
+        onLoad={goal && (() => setDrawn(true))}
         ListHeaderComponent={<PlanTools trip={trip} />}
         viewabilityConfig={IN_VIEW}
         onViewableItemsChanged={({ viewableItems: [top] }) => top && strip.current?.show(top.index ?? 0)}

@@ -1,15 +1,16 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { confirmDeletion } from '@/components/kit/dialogs';
 import { CopyPlus, Ellipsis, Pencil, ShareIcon, Trash } from '@/components/kit/icons';
 import { MoreMenu, type MenuAction } from '@/components/kit/MoreMenu';
 import { InnerPage } from '@/components/kit/Page';
 import { RoundButton } from '@/components/kit/RoundButton';
 import { ViewSwitch } from '@/components/kit/ViewSwitch';
+import { MarkedWords } from '@/components/parts/text/seeking';
 import { offerExport } from '@/components/parts/transfer/ExportSheet';
 import { TripNotHere } from '@/components/parts/trip/TripNotHere';
 import { DaysView } from '@/components/screens/detail/DaysView';
 import { Overview } from '@/components/screens/detail/Overview';
-import { goBack, openEditor } from '@/components/shell/navigate';
+import { type FindRequest, goBack, openEditor } from '@/components/shell/navigate';
 import { notifyFailure } from '@/components/shell/notify';
 import { showOverlay } from '@/components/shell/overlays';
 import { offerUndo } from '@/components/shell/undoOffers';
@@ -18,6 +19,7 @@ import { useTrip } from '@/hooks/useTrip';
 import { useClock } from '@/lib/device/clock';
 import { deleteTrip } from '@/lib/journal/recentlyDeleted';
 import { type Day, isDay } from '@/lib/rules/dates/day';
+import { queryWords } from '@/lib/rules/text/fold';
 import type { Trip } from '@/lib/rules/trips/schema';
 import { covers } from '@/lib/rules/trips/status';
 
@@ -30,7 +32,12 @@ async function confirmDelete({ id, title }: Trip): Promise<void> {
   offerUndo('Trip deleted', title, await deleteTrip(id));
 }
 
-function TripPage({ trip, day }: { trip: Trip; day?: Day }) {
+function TripPage({ trip, day, find = '', label = '' }: { trip: Trip; day?: Day } & Partial<FindRequest>) {
+  const marked = useMemo(() => queryWords(String(find)), [find]);
+  // The page goes to the word once, and is then the reader's to scroll.
+  const [arrived, setArrived] = useState(false);
+  const goal =
+    arrived || marked.length === 0 ? undefined : { word: marked[0], label, onReached: () => setArrived(true) };
   const [view, setView] = useState(VIEWS[day ? 1 : 0]);
   const [scrolled, setScrolled] = useState(false);
   const ongoing = useClock(({ today }) => covers(trip, today));
@@ -65,21 +72,24 @@ function TripPage({ trip, day }: { trip: Trip; day?: Day }) {
         onShow={(next) => {
           setView(next);
           setScrolled(false);
+          setArrived(true);
         }}
       />
-      {view === 'Days' ? (
-        <DaysView key={trip.startDate} trip={trip} day={day} />
-      ) : (
-        <Overview trip={trip} onScrolled={setScrolled} />
-      )}
+      <MarkedWords value={marked}>
+        {view === 'Days' ? (
+          <DaysView key={trip.startDate} trip={trip} day={day} goal={goal} />
+        ) : (
+          <Overview trip={trip} goal={goal} onScrolled={setScrolled} />
+        )}
+      </MarkedWords>
     </InnerPage>
   );
 }
 
-export type DetailRequest = { id: string; day?: string };
+export type DetailRequest = { id: string; day?: string } & Partial<FindRequest>;
 
-export function DetailScreen({ id, day = '' }: DetailRequest) {
+export function DetailScreen({ id, day = '', find, label }: DetailRequest) {
   const { trip, error } = useTrip(id);
-  if (trip) return <TripPage key={id} trip={trip} day={isDay(day) ? day : undefined} />;
+  if (trip) return <TripPage key={id} trip={trip} day={isDay(day) ? day : undefined} find={find} label={label} />;
   return trip === null || error ? <TripNotHere reason={error} /> : null;
 }

@@ -1,4 +1,5 @@
-import { ScrollView, Text } from 'react-native';
+import { use, useRef } from 'react';
+import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/kit/Button';
 import { NotebookPen } from '@/components/kit/icons';
@@ -7,6 +8,8 @@ import { Section } from '@/components/kit/Section';
 import { CurrentDayCard } from '@/components/parts/day/CurrentDayCard';
 import { DraftOffers } from '@/components/parts/drafts/DraftOffers';
 import { PhotoGrid } from '@/components/parts/photos/PhotoGrid';
+import { Passage } from '@/components/parts/text/Passage';
+import { type Goal, MarkedWords, measureScroll, type Seek } from '@/components/parts/text/seeking';
 import { WrittenText } from '@/components/parts/text/WrittenText';
 import { PlaceCard } from '@/components/screens/detail/PlaceCard';
 import { TripFacts } from '@/components/screens/detail/TripFacts';
@@ -20,15 +23,31 @@ import type { Trip } from '@/lib/rules/trips/schema';
 import { covers } from '@/lib/rules/trips/status';
 
 const TITLE_END = 64;
+/** Today's card loads late, and must not push a found line out of view. Browsers keep the place by themselves. */
+const KEEP_PLACE = { minIndexForVisible: 0 };
+
+type Props = { trip: Trip; goal?: Goal; onScrolled: (pastTitle: boolean) => void };
 
 /** All that belongs to the whole trip. */
-export function Overview({ trip, onScrolled }: { trip: Trip; onScrolled: (pastTitle: boolean) => void }) {
+export function Overview({ trip, goal, onScrolled }: Props) {
   const { bottom } = useSafeAreaInsets();
   const today = useClock((clock) => clock.today);
   const notes = { tripId: trip.id, kind: 'note' } as const;
   const { done, total } = checklistProgress(trip.notes);
+  const page = useRef<ScrollView>(null);
+  const searched = use(MarkedWords).length > 0;
+  const seek: Seek | undefined = goal && {
+    word: goal.word,
+    onFound: (ruler) =>
+      measureScroll(ruler, page.current?.getNativeScrollRef(), (y) => {
+        page.current?.scrollTo({ y, animated: false });
+        goal.onReached();
+      }),
+  };
   return (
     <ScrollView
+      ref={page}
+      maintainVisibleContentPosition={searched ? KEEP_PLACE : undefined}
       scrollEventThrottle={50}
       onScroll={({ nativeEvent }) => onScrolled(nativeEvent.contentOffset.y > TITLE_END)}
       contentContainerStyle={[pageContent, { paddingBottom: bottom + space.xl }]}
@@ -38,15 +57,20 @@ export function Overview({ trip, onScrolled }: { trip: Trip; onScrolled: (pastTi
       <TripFacts trip={trip} />
       {trip.description.trim() !== '' && (
         <Section title="Description">
-          <Text selectable style={type.reading}>
-            {trip.description}
-          </Text>
+          <Passage
+            asTyped
+            text={trip.description}
+            seek={goal?.label === 'Description' ? seek : undefined}
+            style={type.reading}
+          />
         </Section>
       )}
       {trip.place && <PlaceCard trip={trip} place={trip.place} />}
       {trip.photos.length > 0 && <PhotoGrid trip={trip} />}
       <Section title={total > 0 ? `Notes · ${done} of ${total} done` : 'Notes'}>
-        {trip.notes.trim() !== '' && <WrittenText {...notes} text={trip.notes} />}
+        {trip.notes.trim() !== '' && (
+          <WrittenText {...notes} text={trip.notes} seek={goal?.label === 'Notes' ? seek : undefined} />
+        )}
         <Button kind="tinted" icon={NotebookPen} label="Add note" onPress={() => openWriter(notes)} />
       </Section>
     </ScrollView>

@@ -1,6 +1,8 @@
 import { readFileSync } from 'node:fs';
 import * as fc from 'fast-check';
 import { readIdsMentioning } from '@/lib/db/cacheRows';
+import { spansOf } from '@/lib/rules/notes/spans';
+import { markSpans } from '@/lib/rules/search/marks';
 import { findMentions } from '@/lib/rules/search/mention';
 import { readingsOf } from '@/lib/rules/search/query';
 import { groupTrips } from '@/lib/rules/search/sections';
@@ -85,17 +87,37 @@ test('a mention shows the words as they were written, with their neighbours', ()
     companions: ['Zoë'],
     notes: '# Day one\n- [ ] Take the tram to Belém early, then lunch by the river',
   });
-  expect(findMentions(trip, queryWords('lisbon belem zoe 2020'))).toEqual([
-    { label: 'With', before: '', match: 'Zoë', after: '' },
-    { label: 'Notes', before: '…the tram to ', match: 'Belém', after: ' early, then lunch…' },
-    { label: 'Year', before: '', match: '2020', after: '' },
-  ]);
+  expect(findMentions(trip, queryWords('lisbon belem zoe 2020'), [], 3)).toMatchObject({
+    facts: [
+      { label: 'With', before: '', match: 'Zoë', after: '' },
+      { label: 'Year', before: '', match: '2020', after: '' },
+    ],
+    texts: [{ label: 'Notes', before: '…the tram to ', match: 'Belém', after: ' early, then lunch…' }],
+    more: false,
+  });
 });
 
 test('a mention deep in a sentence without spaces is still in view', () => {
-  const [{ match }] = findMentions(aTrip({ notes: `${'あ'.repeat(300)}寿司${'い'.repeat(300)}` }), ['寿司']);
+  const [{ match }] = findMentions(
+    aTrip({ notes: `${'あ'.repeat(300)}寿司${'い'.repeat(300)}` }),
+    ['寿司'],
+    [],
+    3,
+  ).texts;
   expect(match.indexOf('寿司')).toBeLessThan(20);
   expect(match).toContain('寿司');
+});
+
+test.each([
+  ['To BELÉM, belem', 'belem', 'To ‹BELÉM›, ‹belem›'],
+  ['Cafe\u0301 ﬁne Straße', 'cafe strasse', '‹Cafe\u0301› ﬁne ‹Straße›'],
+  ['😀 Oʻahu', 'oahu', '😀 ‹Oʻahu›'],
+  ['서울 여행'.normalize('NFD'), '여행', '서울 ‹여행›'.normalize('NFD')],
+  ['**Be**lém tram', 'belem ra', '‹Be›‹lém› t‹ra›m'],
+  ['See [the map](https://example.org/belem)', 'belem', 'See ‹the map›'],
+])('in %j, "%s" is marked as %j', (line, query, shown) => {
+  const parts = markSpans(spansOf(line), queryWords(query)).flatMap((span) => span.parts);
+  expect(parts.map(({ text, marked }) => (marked ? `‹${text}›` : text)).join('')).toBe(shown);
 });
 
 test('sections and their order do not depend on the order that trips were added in', () => {

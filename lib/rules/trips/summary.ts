@@ -57,8 +57,11 @@ export function summarize(trip: Trip): TripSummary {
   };
 }
 
+export type SourceLabel = 'With' | 'Description' | 'Notes' | 'Year' | 'Plan' | 'Diary';
+export type TextSource = [label: SourceLabel, text: string];
+
 /** The fields behind "Also mentioned in", each with its label. */
-export function mentionSources(trip: Trip): [label: string, text: string][] {
+export function mentionSources(trip: Trip): TextSource[] {
   const first = yearOf(trip.startDate);
   const years = Array.from({ length: yearOf(trip.endDate) - first + 1 }, (_, index) => first + index);
   return [
@@ -69,7 +72,7 @@ export function mentionSources(trip: Trip): [label: string, text: string][] {
   ];
 }
 
-export function daySources({ plan, diary }: TripDay): [label: string, text: string][] {
+export function daySources({ plan, diary }: TripDay): TextSource[] {
   return [
     ['Plan', plainWords(plan)],
     ['Diary', plainWords(diary)],

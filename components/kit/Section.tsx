@@ -39,7 +39,7 @@ export function Section({ title, action, ...card }: CardProps & { title: string;
 
 const styles = StyleSheet.create({
   section: { gap: space.sm },
-  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
   title: { flexGrow: 1, flexShrink: 1 },
   // The part of a chip's target that is not drawn takes no room.
   action: { maxWidth: '100%', marginVertical: -6 },

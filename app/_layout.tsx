@@ -1,3 +1,4 @@
+import { QueryClientProvider } from '@tanstack/react-query';
 import { type ErrorBoundaryProps, SplashScreen, Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { ErrorScreen } from '@/components/kit/ErrorScreen';
@@ -7,6 +8,7 @@ import { AppShell } from '@/components/screens/frame/AppShell';
 import { LaunchGate } from '@/components/screens/frame/LaunchGate';
 import { color } from '@/constants/theme';
 import { usePreferences } from '@/lib/device/preferences';
+import { queryClient } from '@/lib/journal/queryClient';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -25,24 +27,26 @@ export default function RootLayout() {
   return (
     <KeyboardWatcher>
       <StatusBar style="dark" />
-      <AppShell>
-        <LaunchGate>
-          <Stack screenOptions={{ ...COVERING, headerShown: false, contentStyle: { backgroundColor: color.canvas } }}>
-            <Stack.Protected guard={onboarded}>
-              <Stack.Screen name="(tabs)" />
-              <Stack.Screen name="trip/[id]" />
-              <Stack.Screen name="edit" options={SHEET} />
-              <Stack.Screen name="write" options={SHEET} />
-              <Stack.Screen name="paste" options={SHEET} />
-              <Stack.Screen name="restore" />
-              <Stack.Screen name="deleted" />
-            </Stack.Protected>
-            <Stack.Protected guard={!onboarded}>
-              <Stack.Screen name="onboarding" />
-            </Stack.Protected>
-          </Stack>
-        </LaunchGate>
-      </AppShell>
+      <QueryClientProvider client={queryClient}>
+        <AppShell>
+          <LaunchGate>
+            <Stack screenOptions={{ ...COVERING, headerShown: false, contentStyle: { backgroundColor: color.canvas } }}>
+              <Stack.Protected guard={onboarded}>
+                <Stack.Screen name="(tabs)" />
+                <Stack.Screen name="trip/[id]" />
+                <Stack.Screen name="edit" options={SHEET} />
+                <Stack.Screen name="write" options={SHEET} />
+                <Stack.Screen name="paste" options={SHEET} />
+                <Stack.Screen name="restore" />
+                <Stack.Screen name="deleted" />
+              </Stack.Protected>
+              <Stack.Protected guard={!onboarded}>
+                <Stack.Screen name="onboarding" />
+              </Stack.Protected>
+            </Stack>
+          </LaunchGate>
+        </AppShell>
+      </QueryClientProvider>
     </KeyboardWatcher>
   );
 }

@@ -5,6 +5,7 @@ export const LIMITS = {
   notes: 10000,
   dayText: 10000,
   days: 2000,
+  stops: 20,
   pastedPlan: 200_000,
   companions: 20,
   companionName: 40,
@@ -12,6 +13,7 @@ export const LIMITS = {
   query: 2000,
   photos: 200,
   assetId: 1024,
+  photoName: 1024,
   stars: 5,
   budget: 999_999_999_999.99,
   placeResults: 5,
@@ -24,6 +26,9 @@ export const LIMITS = {
   /** A deleted trip waits for this many days, and until the app has been opened on so many others. */
   deletedDays: 30,
   deletedOpenings: 3,
+  /** Each text keeps so many earlier versions, each for so many days. */
+  versions: 20,
+  versionDays: 30,
 } as const;
 
 export const TOO_MANY_PHOTOS = `A trip holds at most ${LIMITS.photos} photos`;

@@ -89,7 +89,7 @@ test('bad files are refused by cause, and the journal stays', async ({ app }, te
   for (const [file, cause] of [
     [text.slice(0, 500), 'damaged or cut short'],
     ['[]', 'not a journal backup'],
-    ['{"schemaVersion":3}', 'Update the app to restore this backup'],
+    ['{"schemaVersion":4}', 'Update the app to restore this backup'],
     [Buffer.from(text, 'latin1'), 'UTF-8'],
     [{ path: huge }, 'at most 64 MiB'],
   ]) {

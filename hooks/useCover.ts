@@ -1,6 +1,5 @@
-import { useCallback } from 'react';
+import { useQuery } from '@tanstack/react-query';
 import { useFindPhotos } from '@/hooks/useFindPhotos';
-import { useLoaded } from '@/hooks/useLoaded';
 import { usePhoto } from '@/hooks/usePhoto';
 import { usePhotoState } from '@/lib/device/photos/state';
 import { firstShownPhoto } from '@/lib/journal/photoLinks';
@@ -11,12 +10,11 @@ export function useCover(tripId: string, first: string, count: number): string |
   const round = usePhotoState((state) => state.round);
   const lacking = uri === null ? `${tripId} ${first} ${count}` : '';
   useFindPhotos(tripId, lacking);
-  const { value } = useLoaded(
-    useCallback(
-      async (wanted) =>
-        lacking && count > 1 ? { lacking, round, uri: await firstShownPhoto(tripId, wanted) } : undefined,
-      [tripId, lacking, count, round],
-    ),
-  );
-  return value?.lacking === lacking ? value.uri : uri;
+  const { data } = useQuery({
+    queryKey: ['cover', lacking, round],
+    queryFn: ({ signal }) => firstShownPhoto(tripId, signal),
+    enabled: lacking !== '' && count > 1,
+    placeholderData: (last: string | null | undefined, query) => (query?.queryKey[1] === lacking ? last : undefined),
+  });
+  return data ?? uri;
 }

@@ -1,12 +1,13 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { useLoaded } from '@/hooks/useLoaded';
 import { useTrips } from '@/hooks/useTrips';
 import { useClock } from '@/lib/device/clock';
-import { findMentioning } from '@/lib/journal/mentions';
+import { mentioningQuery } from '@/lib/journal/mentions';
 import { useJournal } from '@/lib/journal/store';
 import { applyFilter, type TripFilter } from '@/lib/rules/search/filter';
 import type { QueryReading } from '@/lib/rules/search/query';
 import { groupTrips } from '@/lib/rules/search/sections';
+import { reasonIn } from '@/lib/rules/text/reason';
 
 /**
  * The Trips screen's groups for a search and a filter. Titles and addresses are matched at once, in memory. The long
@@ -20,21 +21,14 @@ export function useTripGroups(
   const trips = useMemo(() => applyFilter(journal, filter), [journal, filter]);
   const complete = useJournal(({ loaded }) => loaded === 'all');
   const today = useClock((clock) => clock.today);
-  // Any change to the journal may add or remove a mention.
-  const searched = useJournal(({ changes }) => readings[0].words.length > 0 && changes + 1);
-  const mentions = useLoaded(
-    useMemo(
-      () => async (wanted: () => boolean) =>
-        searched
-          ? Promise.all(
-              readings.map(async ({ words }) => new Set(words.length > 0 ? await findMentioning(words, wanted) : [])),
-            )
-          : undefined,
-      [readings, searched],
-    ),
-  );
-  // The last keystroke's answer stands for the few frames until the next, so that the list does not flicker.
-  const mentioned = mentions.value;
+  const searched = readings[0].words.length > 0;
+  const { data, error } = useQuery({
+    ...mentioningQuery(readings.map(({ words }) => words)),
+    enabled: searched,
+    // The last keystroke's answer stands for the few frames until the next, so that the list does not flicker.
+    placeholderData: keepPreviousData,
+  });
+  const mentioned = (searched && data) || undefined;
   const grouped = useMemo(() => groupTrips(trips, today, readings, mentioned), [trips, today, readings, mentioned]);
-  return { ...grouped, settled: complete && (!searched || mentioned !== undefined), error: mentions.error };
+  return { ...grouped, settled: complete && (!searched || mentioned !== undefined), error: reasonIn(error) };
 }

@@ -6,8 +6,9 @@ import { sweepCache } from '@/lib/device/files/scratch';
 import { recheckPhotos } from '@/lib/device/photos/state';
 import { loadPreferences } from '@/lib/device/preferences';
 import { flushDrafts } from '@/lib/journal/drafts';
-import { noteOpening } from '@/lib/journal/recentlyDeleted';
-import { openJournal, useJournal } from '@/lib/journal/store';
+import { openJournal } from '@/lib/journal/openJournal';
+import { eraseExpired } from '@/lib/journal/recentlyDeleted';
+import { afterChange } from '@/lib/journal/store';
 
 /** Opens the journal, and ties the clock, drafts, photos and backup to the app's life. Returns how to stop. */
 export function startApp(): () => void {
@@ -16,16 +17,16 @@ export function startApp(): () => void {
   const clock = opened.then(() => runClock());
   opened.then(sweepThenBackUp).catch(recordFailure('Temporary files could not be cleared'));
 
-  const stopFollowing = useJournal.subscribe((journal, before) => {
-    if (journal.restores > before.restores) recheckPhotos();
-    if (journal.changes > before.changes) backUpSoon();
+  const stopFollowing = afterChange((kind) => {
+    if (kind === 'restore') recheckPhotos();
+    backUpSoon();
   });
 
   const foreground = AppState.addEventListener('change', (state) => {
     if (state === 'active') {
       refreshClock();
       recheckPhotos();
-      noteOpening();
+      eraseExpired();
     } else flushDrafts();
     void backUpIfDue();
   });
@@ -43,7 +44,7 @@ function sweepThenBackUp(): void {
   try {
     sweepCache();
   } finally {
-    noteOpening();
+    eraseExpired();
     void backUpIfDue();
   }
 }

@@ -2,6 +2,8 @@
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { useState } from 'react';
 import { AppState } from 'react-native';
+import { withdrawUndoOffers } from '@/components/shell/undoOffers';
+import { queryClient } from '@/lib/journal/queryClient';
 import { startApp } from '@/lib/startup';
 import { rows } from './fakes/sqlite';
 import { phone } from './phone';
@@ -27,6 +29,9 @@ export function endApp() {
   if (phone.database) phone.database.session = null;
   screen.unmount();
   stop();
+  // What was only in memory goes with the process.
+  queryClient.clear();
+  withdrawUndoOffers();
   stop = undefined;
 }
 

@@ -1,9 +1,10 @@
 // Two iPhones share one iCloud folder and live through random histories, driving the app from its start-up down. The
 // model beside them is a list of promises: journals that a user would expect to be able to get back.
+import { compareWithJournal } from '@/lib/backup/compare';
 import { backups, copies } from '@/lib/backup/folders';
 import { parseBackup } from '@/lib/backup/parseBackup';
 import { recoverJournal } from '@/lib/backup/recover';
-import { compareWithJournal, restoreTrips } from '@/lib/backup/restore';
+import { restoreTrips } from '@/lib/backup/restore';
 import { backUpNow } from '@/lib/backup/service';
 import { listSources } from '@/lib/backup/sources';
 import { readTripPage } from '@/lib/db/tripRows';
@@ -187,7 +188,7 @@ const EVENTS = {
   async write(world, number) {
     const trip = pickFrom(world, number);
     if (!trip) return;
-    const day = { date: '2020-05-02', plan: '', diary: `Night ${number}` };
+    const day = { date: '2020-05-02', plan: '', diary: `Night ${number}`, stops: [] };
     await saveWriting(
       { tripId: trip.id, kind: 'diary', date: day.date },
       { base: trip.days[0]?.diary ?? '', text: day.diary },

@@ -6,7 +6,20 @@ import { takeSnapshot } from '@/lib/backup/snapshot';
 import { readCounters } from '@/lib/db/backupCounters';
 import { journalDatabase, useJournal } from '@/lib/journal/store';
 import { latestFirst, summarize } from '@/lib/rules/trips/summary';
-import { button, fill, launch, listed, openRestore, openTab, press, stored, tap } from './app';
+import {
+  button,
+  deleteOpenTrip,
+  fill,
+  launch,
+  listed,
+  openRestore,
+  openTab,
+  openTrip,
+  press,
+  restoreFile,
+  stored,
+  tap,
+} from './app';
 import { newDatabase } from './fakes/sqlite';
 import { phone } from './phone';
 import { putBackup } from './platform';
@@ -22,7 +35,9 @@ async function installVersion1() {
 
 test('a version 1 backup is read whole', async () => {
   const withoutTripId = JSON.parse(backup, (key, value) => (key === 'tripId' ? undefined : value));
-  expect(await parseBackup(backup)).toEqual(withoutTripId.trips.map((trip) => ({ ...trip, days: [] })));
+  expect(await parseBackup(backup)).toEqual(
+    withoutTripId.trips.map((trip) => ({ ...trip, days: [], spent: null, idea: false, rough: false })),
+  );
 });
 
 test('a version 1 database opens whole: trips, list, search, drafts and backup state', async () => {
@@ -62,6 +77,25 @@ test('a version 2 database opens whole, and is exported as the version 2 file th
   await tap('Recently deleted');
   await tap('Put back');
   expect((await exported()).slice(-2)).toMatchObject([{ title: 'Half planned' }, { days: [{ diary: 'Rain' }] }]);
+});
+
+test('every key of a version 3 file is restored, outlasts a restart, a save and a deletion, and is exported again', async () => {
+  const file = JSON.parse(readFileSync('test/fixtures/backup-v3.json', 'utf8'));
+  await launch();
+  await restoreFile(file.trips);
+  await launch();
+  expect(await exported()).toEqual(file.trips);
+  for (const { title } of file.trips) {
+    await openTrip(title);
+    await tap('Edit');
+    await fill({ Description: 'Edited' });
+    await tap('Save');
+    await deleteOpenTrip();
+    await tap('Undo');
+  }
+  expect(await exported()).toEqual(
+    file.trips.map((trip) => ({ ...trip, description: 'Edited', updatedAt: expect.any(String) })),
+  );
 });
 
 test.each(['backup-row', 'copy-row'])('settings and a %s from version 1 are there after the update', async (row) => {

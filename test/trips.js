@@ -1,10 +1,13 @@
 import { fileBackup, pruneFolder } from '@/lib/backup/backUp';
-import { replaceJournal } from '@/lib/backup/replaceJournal';
+import { compareWithJournal } from '@/lib/backup/compare';
+import { restoreTrips } from '@/lib/backup/restore';
 import { takeSnapshot } from '@/lib/backup/snapshot';
 import { createDatabase } from '@/lib/db/database';
-import { insertTrips } from '@/lib/db/tripRows';
+import { insertTrips, readTrip, readTripPage } from '@/lib/db/tripRows';
+import { openJournal } from '@/lib/journal/openJournal';
+import { journalDatabase } from '@/lib/journal/store';
 import { connectTo, newDatabase } from './fakes/sqlite';
-import { phone } from './phone';
+import { phone, uninstall } from './phone';
 
 let made = 0;
 
@@ -20,13 +23,16 @@ export function aTrip(fields = {}) {
     rating: 0,
     companions: [],
     budget: null,
+    spent: null,
     currency: null,
+    idea: false,
+    rough: false,
     createdAt: '2020-01-01T00:00:00.000Z',
     updatedAt: '2020-01-01T00:00:00.000Z',
     place: null,
     photos: [],
-    days: [],
     ...fields,
+    days: (fields.days ?? []).map((day) => ({ plan: '', diary: '', stops: [], ...day })),
   };
 }
 
@@ -52,15 +58,18 @@ export const linksTo = (assetIds) => assetIds.map((assetId, sortIndex) => ({ ass
 
 /** Trips as a backup file holds them. */
 export function asInFile(trips) {
-  return trips.map(({ days, place, ...trip }) => ({
+  return trips.map(({ days, place, spent, idea, rough, ...trip }) => ({
     ...trip,
+    ...(spent !== null && { spent }),
+    ...(idea && { idea }),
+    ...(rough && { rough }),
     place: place && { ...place, tripId: trip.id },
-    ...(days.length > 0 && { days }),
+    ...(days.length > 0 && { days: days.map(({ stops, ...day }) => (stops.length > 0 ? { ...day, stops } : day)) }),
   }));
 }
 
 export function backupText(trips, fields = {}) {
-  return JSON.stringify({ schemaVersion: 2, exportedAt: '2026-12-01T10:00:00.000Z', trips, ...fields });
+  return JSON.stringify({ schemaVersion: 3, exportedAt: '2026-12-01T10:00:00.000Z', trips, ...fields });
 }
 
 /** A migrated database holding some trips, with the raw one behind it. */
@@ -81,9 +90,21 @@ export async function backUp(database, folder) {
   await pruneFolder(database, folder, []);
 }
 
-export async function restoreInto(database, copies, trips) {
-  await replaceJournal(database, copies, { present: await takeSnapshot(database), trips, identical: new Set() });
+/** Opens the journal of a new install that holds some trips, with no screens. */
+export async function openWith(trips) {
+  uninstall();
+  await storeTrips(trips);
+  await openJournal();
 }
+
+export const replaceWith = async (trips) => restoreTrips(await compareWithJournal(trips));
+
+const read = (work) => journalDatabase().read(work);
+
+/** Every trip of the open journal, whole, in the order that they were added. */
+export const allTrips = async () => (await read((sql) => readTripPage(sql, 0, 1e6))).trips;
+
+export const loadTrip = (id) => read((sql) => readTrip(sql, id));
 
 export function memoryFolder(files = new Map()) {
   return {

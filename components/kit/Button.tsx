@@ -14,6 +14,7 @@ type Props = {
   icon?: LucideIcon;
   disabled?: boolean;
   steady?: boolean;
+  'aria-busy'?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 

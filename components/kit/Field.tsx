@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from 'react';
+import { createContext, type ReactNode, type Ref, useContext } from 'react';
 import { Platform, StyleSheet, Text, TextInput, type TextInputProps, type TextStyle, View } from 'react-native';
 import { color, corner, size, space } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
@@ -30,6 +30,9 @@ export function Field({ label, aside, error, ref, children }: FieldProps) {
   );
 }
 
+/** True while a form is being saved, when its inputs take no typing. */
+export const Saving = createContext(false);
+
 type InputProps = TextInputProps & { label: string; invalid?: boolean; ref?: Ref<TextInput> };
 
 export function Input({ label, invalid, style, ...props }: InputProps) {
@@ -39,6 +42,7 @@ export function Input({ label, invalid, style, ...props }: InputProps) {
       aria-invalid={invalid}
       placeholderTextColor={color.muted}
       autoComplete="off"
+      readOnly={useContext(Saving)}
       {...props}
       style={[type.body, inputSurface, props.multiline && styles.long, invalid && styles.invalid, style]}
     />

@@ -11,12 +11,13 @@ type CardProps = {
   flush?: boolean;
   /** Draws a hairline between the children. */
   ruled?: boolean;
+  testID?: string;
   style?: StyleProp<ViewStyle>;
 };
 
-export function Card({ children, flush, ruled, style }: CardProps) {
+export function Card({ children, flush, ruled, testID, style }: CardProps) {
   return (
-    <View style={[cardSurface, flush ? styles.flush : styles.padded, style]}>
+    <View testID={testID} style={[cardSurface, flush ? styles.flush : styles.padded, style]}>
       <WhiteGround>{ruled ? <RuledRows>{children}</RuledRows> : children}</WhiteGround>
     </View>
   );

@@ -25,9 +25,9 @@ export async function confirmDiscard(title: string): Promise<boolean> {
 }
 
 /** The question before something is deleted. */
-export async function confirmDeletion(title: string, message: string): Promise<boolean> {
-  const choices = [{ label: 'Delete', kind: 'danger' }, { label: 'Cancel' }] as const;
-  return (await ask({ icon: Trash, title, message, choices })) === 'Delete';
+export async function confirmDeletion(title: string, message: string, verb = 'Delete'): Promise<boolean> {
+  const choices = [{ label: verb, kind: 'danger' }, { label: 'Cancel' }] as const;
+  return (await ask({ icon: Trash, title, message, choices })) === verb;
 }
 
 /** A `catch` handler for a failure that has to be read before anything else is done. */

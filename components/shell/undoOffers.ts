@@ -1,29 +1,43 @@
 import { create } from 'zustand';
-import { notifyFailure } from '@/components/shell/notify';
+import { notify, notifyFailure } from '@/components/shell/notify';
 import { WAITS } from '@/constants/limits';
 import { announce } from '@/lib/device/announce';
+import type { Undo } from '@/lib/journal/commit';
+import { someOf } from '@/lib/rules/text/plain';
 
-type Offer = { id: number; what: string; subject: string; take: () => void };
+type Offer = { id: number; what: string; subject: string; passing: boolean; take: () => void };
 
-/** Each offer stands for its full time, whatever is shown after it. */
 export const useUndoOffers = create<{ offers: Offer[] }>(() => ({ offers: [] }));
 
 let made = 0;
 
-/** Says what was done and to what, as in "Trip deleted" and "Rome", with a button that takes it back. */
-export function offerUndo(what: string, subject: string, undo: () => Promise<unknown>): void {
+function withdraw(picks: (offer: Offer) => boolean): void {
+  useUndoOffers.setState(({ offers }) => ({ offers: offers.filter((offer) => !picks(offer)) }));
+}
+
+export const withdrawUndoOffers = (): void => withdraw(() => true);
+
+export const withdrawPassingOffers = (): void => withdraw((offer) => offer.passing);
+
+function reportLeftAlone(names: string[]): void {
+  if (names.length > 0) notify('Undo left alone what was edited since', someOf(names));
+}
+
+function offer(what: string, subject: string, undo: Undo, passing: boolean): void {
   const id = made++;
-  const withdraw = (): void =>
-    useUndoOffers.setState(({ offers }) => ({ offers: offers.filter((offer) => offer.id !== id) }));
+  const end = (): void => withdraw((other) => other.id === id);
   const take = (): void => {
-    withdraw();
-    undo().catch(notifyFailure('That could not be undone'));
+    end();
+    undo().then(reportLeftAlone, notifyFailure('That could not be undone'));
   };
-  useUndoOffers.setState(({ offers }) => ({ offers: [{ id, what, subject, take }, ...offers] }));
-  setTimeout(withdraw, WAITS.undo);
+  withdrawPassingOffers();
+  useUndoOffers.setState(({ offers }) => ({ offers: [{ id, what, subject, passing, take }, ...offers] }));
+  setTimeout(end, WAITS.undo);
   announce(`${what}: ${subject}`);
 }
 
-export function withdrawUndoOffers(): void {
-  useUndoOffers.setState({ offers: [] });
-}
+/** Says what was done and to what, as in "Trip deleted" and "Rome", with Undo. It stands for its full time. */
+export const offerUndo = (what: string, subject: string, undo: Undo): void => offer(what, subject, undo, false);
+
+/** The same for an everyday change such as a save. It gives way to the next offer or form, so these never pile up. */
+export const offerPassingUndo = (what: string, subject: string, undo: Undo): void => offer(what, subject, undo, true);

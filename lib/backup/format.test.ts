@@ -1,10 +1,13 @@
 import { readFileSync } from 'node:fs';
 import { LIMITS } from '@/constants/limits';
+import { copies } from '@/lib/backup/folders';
 import { parseBackup } from '@/lib/backup/parseBackup';
 import { takeSnapshot } from '@/lib/backup/snapshot';
 import { recordChange } from '@/lib/db/backupCounters';
-import { eraseTrip } from '@/lib/db/tripRows';
+import { eraseTrips } from '@/lib/db/tripRows';
+import { journalDatabase } from '@/lib/journal/store';
 import { outsideData } from '@/test/outside';
+import { phone } from '@/test/phone';
 import {
   aPlace,
   aTrip,
@@ -13,12 +16,13 @@ import {
   databaseWith,
   linksTo,
   memoryFolder,
-  restoreInto,
+  allTrips,
+  openWith,
+  replaceWith,
   someTrips,
 } from '@/test/trips';
 
 const fileOf = async (database) => (await takeSnapshot(database)).parts.join('');
-const exported = async (database) => parseBackup(await fileOf(database));
 const rome = aTrip({ title: 'Rome' });
 const withTrip = (fields) => backupText([aTrip(), { ...rome, ...fields }]);
 
@@ -29,7 +33,7 @@ test.each([
   ['[]', '[]', 'not a journal backup'],
   ['null', 'null', 'not a journal backup'],
   ['without trips', '{"schemaVersion":1}', 'not a journal backup'],
-  ['newer', backupText('anything', { schemaVersion: 3 }), 'Update the app to restore this backup'],
+  ['newer', backupText('anything', { schemaVersion: 4 }), 'Update the app to restore this backup'],
   ['with a duplicate id', backupText([rome, aTrip(), rome]), 'Trip 3 ("Rome"), id: Duplicate of trip 1'],
   [
     'with an impossible date',
@@ -90,10 +94,10 @@ const real = outsideData('real-trips.backup.json');
 
 (real ? test : test.skip)('120 real journeys restore, and export again equal field for field', async () => {
   const text = readFileSync(real, 'utf8');
-  const { database } = await databaseWith(someTrips(3));
-  await restoreInto(database, memoryFolder(), await parseBackup(text));
-  expect(await exported(database)).toHaveLength(120);
-  expect(JSON.parse(await fileOf(database)).trips).toEqual(JSON.parse(text).trips);
+  await openWith(someTrips(3));
+  await replaceWith(await parseBackup(text));
+  expect(await allTrips()).toHaveLength(120);
+  expect(JSON.parse(await fileOf(journalDatabase())).trips).toEqual(JSON.parse(text).trips);
 });
 
 test('a failure at any one step of a restore leaves the old journal whole', async () => {
@@ -101,19 +105,17 @@ test('a failure at any one step of a restore leaves the old journal whole', asyn
   const incoming = [...someTrips(300), aTrip({ place: aPlace('Rome'), photos: linksTo(['b']) })];
   let failAt = 0;
   for (let finished = false; !finished; failAt++) {
-    let steps = -Infinity;
-    const step = (source) => {
+    await openWith(old);
+    let steps = 0;
+    phone.onSql = (source) => {
       if (source !== 'ROLLBACK' && steps++ === failAt) throw new Error('injected');
     };
-    const { database } = await databaseWith(old, step);
-    const folder = memoryFolder();
-    const copies = { ...folder, write: async (...file) => step('write') ?? folder.write(...file) };
-    steps = 0;
-    const failure = await restoreInto(database, copies, incoming).catch((error) => error.message);
-    steps = -Infinity;
+    const failure = await replaceWith(incoming).catch((error) => error.message);
+    phone.onSql = null;
     finished = failure === undefined;
-    if (finished) expect(await parseBackup([...folder.files.values()][0])).toEqual(old);
-    else expect([failure, await exported(database)]).toEqual([expect.stringContaining('injected'), old]);
+    const held = await copies.list();
+    if (finished) expect(await parseBackup(await copies.read(held[0].name))).toEqual(old);
+    else expect([failure, await allTrips(), held]).toEqual([expect.stringContaining('injected'), old, []]);
   }
   expect(failAt).toBeGreaterThan(18);
 });
@@ -123,7 +125,7 @@ test('a snapshot that is overtaken by a change holds the journal after it', asyn
   const { database } = await databaseWith(trips);
   let changed = false;
   const { parts } = await takeSnapshot(database, () => {
-    changed ||= database.write((sql) => eraseTrip(sql, trips[0].id).then(() => recordChange(sql)));
+    changed ||= database.write((sql) => eraseTrips(sql, [trips[0].id]).then(() => recordChange(sql)));
   });
   expect(await parseBackup(parts.join(''))).toEqual(trips.slice(1));
 });
@@ -132,7 +134,7 @@ test.each([
   [
     'would pass 64 MiB',
     `WITH RECURSIVE days (n) AS (SELECT 1 UNION SELECT n + 1 FROM days LIMIT 1200), text (long) AS (SELECT printf('%.*c', 10000, '語'))
-    INSERT INTO trip_days SELECT id, date(2450000 + n), long, long FROM trips, days, text`,
+    INSERT INTO trip_days SELECT id, date(2450000 + n), long, long, '[]' FROM trips, days, text`,
     'at most 64 MiB',
   ],
 ])('a backup that %s fails and prunes nothing', async (_, damage, cause) => {

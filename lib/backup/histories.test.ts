@@ -5,8 +5,9 @@ import { copies } from '@/lib/backup/folders';
 import * as rotation from '@/lib/backup/rotation';
 import { takeSnapshot } from '@/lib/backup/snapshot';
 import * as write from '@/lib/formats/backup/write';
+import { journalDatabase } from '@/lib/journal/store';
 import { EVENT_KINDS, live } from '@/test/backupWorld';
-import { databaseWith, memoryFolder, restoreInto, someTrips } from '@/test/trips';
+import { memoryFolder, openWith, replaceWith, someTrips } from '@/test/trips';
 
 const RUNS = Number(process.env.HISTORIES ?? 100);
 
@@ -37,10 +38,11 @@ test('a replaced journal outlasts a twin that only stood in for a file still upl
 });
 
 test('an empty journal is due once a first backup has landed, even if the app was ended before it recorded that', async () => {
-  const { database } = await databaseWith(someTrips(1));
+  await openWith(someTrips(1));
+  const database = journalDatabase();
   const folder = memoryFolder();
   await backUp.fileSnapshot(database, folder, await takeSnapshot(database));
-  await restoreInto(database, memoryFolder(), []);
+  await replaceWith([]);
   expect([await backUp.backupState(database, folder), await backUp.backupState(database, memoryFolder())]).toEqual([
     'due',
     'blank',

@@ -8,11 +8,13 @@ import { readDraftRows, writeDraftRow } from '@/lib/db/draftRows';
 import { markSeen, readSeen } from '@/lib/db/photoRows';
 import { type ReadablePage, readAsCurrent, readReadablePage } from '@/lib/db/salvage';
 import type { Sql } from '@/lib/db/sql';
-import { insertTrips, replaceAllTrips } from '@/lib/db/tripRows';
+import { eraseTrips, insertTrips, readTripIds } from '@/lib/db/tripRows';
+import { insertVersionRows, readVersionRows } from '@/lib/db/versionRows';
 import { readJournalNumber, storeJournalNumber } from '@/lib/device/journalFile';
 import { setPreference, usePreferences } from '@/lib/device/preferences';
 import { repairDates } from '@/lib/formats/version1';
-import { journalDatabase, openJournal } from '@/lib/journal/store';
+import { openJournal } from '@/lib/journal/openJournal';
+import { journalDatabase } from '@/lib/journal/store';
 import { type WholeTrip, wholeTripRules } from '@/lib/rules/trips/schema';
 
 /** `partial` counts those of the `trips` that lost their place, their photo links or some days. */
@@ -22,9 +24,9 @@ const soundOnes = (trips: WholeTrip[]): WholeTrip[] =>
   trips.flatMap((trip) => wholeTripRules.safeParse(repairDates(trip)).data ?? []);
 
 async function carryOver(from: Sql, to: Sql): Promise<Recovered> {
-  await readAsCurrent(from);
+  await readAsCurrent(from, to);
   // An earlier attempt may have been cut off after it had filled this file.
-  await replaceAllTrips(to, [], new Set());
+  await eraseTrips(to, await readTripIds(to));
   const recovered = { trips: 0, partial: 0 };
   for (let after: number | null = 0; after !== null;) {
     const page: ReadablePage = await readReadablePage(from, after, 100);
@@ -38,6 +40,7 @@ async function carryOver(from: Sql, to: Sql): Promise<Recovered> {
     const deleted = await unlessDamaged(readDeleted(from, id));
     if (deleted) await insertDeleted(to, deleted);
   }
+  await insertVersionRows(to, (await unlessDamaged(readVersionRows(from))) ?? []);
   await markSeen(to, (await unlessDamaged(readSeen(from))) ?? []);
   await recordChange(to);
   return recovered;

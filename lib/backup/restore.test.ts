@@ -1,8 +1,9 @@
 import * as fc from 'fast-check';
-import { compareWithJournal, restoreTrips } from '@/lib/backup/restore';
+import { compareWithJournal } from '@/lib/backup/compare';
+import { restoreTrips } from '@/lib/backup/restore';
 import { takeSnapshot } from '@/lib/backup/snapshot';
+import { openJournal } from '@/lib/journal/openJournal';
 import { deleteTrip } from '@/lib/journal/recentlyDeleted';
-import { openJournal } from '@/lib/journal/store';
 import { rows } from '@/test/fakes/sqlite';
 import { phone, uninstall } from '@/test/phone';
 import { aPlace, databaseWith, linksTo, someTrips, storeTrips } from '@/test/trips';
@@ -10,7 +11,7 @@ import { aPlace, databaseWith, linksTo, someTrips, storeTrips } from '@/test/tri
 const TABLES = ['places', 'trip_days', 'trip_summaries', 'trip_words'];
 const everything = () =>
   [
-    'SELECT * FROM trips ORDER BY rowid',
+    'SELECT * FROM trips ORDER BY id',
     'SELECT trip_id, asset_id, sort_index, added_at FROM photo_links',
     ...TABLES.map((table) => `SELECT * FROM ${table} ORDER BY 1, 2, 3`),
   ].map((query) => rows(phone.database, query));
@@ -25,7 +26,7 @@ async function restoreOver(present, trips) {
 }
 
 test('a restore over any journal stores what it would on a new phone', async () => {
-  const days = [{ date: '2020-05-02', plan: 'Walk', diary: '' }];
+  const days = [{ date: '2020-05-02', plan: 'Walk', diary: '', stops: [] }];
   const trips = someTrips(5).map((trip) => ({
     ...trip,
     days,

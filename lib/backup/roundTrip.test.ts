@@ -1,12 +1,12 @@
 import * as fc from 'fast-check';
 import { parseBackup } from '@/lib/backup/parseBackup';
 import { takeSnapshot } from '@/lib/backup/snapshot';
-import { readTripPage } from '@/lib/db/tripRows';
+import { openJournal } from '@/lib/journal/openJournal';
 import { saveTrip } from '@/lib/journal/saveTrip';
-import { journalDatabase, openJournal } from '@/lib/journal/store';
+import { journalDatabase } from '@/lib/journal/store';
 import { blankForm, formRules } from '@/lib/rules/trips/form';
 import { uninstall } from '@/test/phone';
-import { backupText, databaseWith, memoryFolder, restoreInto } from '@/test/trips';
+import { allTrips, backupText, openWith, replaceWith } from '@/test/trips';
 
 const awkward = fc.constantFrom('\0', '\ud83c', ' ', '\r\n', '"', '\\', '\ufeff', '\u2028', 'null', '{}');
 const text = fc.string({
@@ -33,12 +33,11 @@ const shared = {
   place,
 };
 
-const allIn = async (database) => (await database.read((sql) => readTripPage(sql, 0, 100))).trips;
-
-async function afterBackupAndRestore(database) {
-  const other = (await databaseWith([])).database;
-  await restoreInto(other, memoryFolder(), await parseBackup((await takeSnapshot(database)).parts.join('')));
-  return allIn(other);
+async function afterBackupAndRestore() {
+  const { parts } = await takeSnapshot(journalDatabase());
+  await openWith([]);
+  await replaceWith(await parseBackup(parts.join('')));
+  return allTrips();
 }
 
 afterEach(() => jest.restoreAllMocks());
@@ -61,25 +60,37 @@ test('any trip that the Editor gets in, at any time on the clock, survives backu
       await openJournal();
       jest.spyOn(Date, 'now').mockReturnValue(now);
       await saveTrip({ id: 'typed', fields: data, base: null });
-      const saved = await allIn(journalDatabase());
+      const saved = await allTrips();
       expect(saved).toMatchObject([data]);
-      expect(await afterBackupAndRestore(journalDatabase())).toEqual(saved);
+      expect(await afterBackupAndRestore()).toEqual(saved);
     }),
   );
 });
 
 test('any trips that a file gets in survive backup and restore', async () => {
   const link = fc.record(
-    { assetId: text, sortIndex: fc.maxSafeInteger(), takenAt: fc.maxSafeInteger(), width: fc.nat() },
+    {
+      assetId: text,
+      sortIndex: fc.maxSafeInteger(),
+      takenAt: fc.maxSafeInteger(),
+      width: fc.nat(),
+      date: fc.option(day),
+      name: fc.option(text),
+    },
     { requiredKeys: ['assetId'] },
   );
+  const stops = few(fc.record({ place: place.filter(Boolean), overnight: fc.constantFrom(true, false, null) }));
   const trip = fc.record({
+    idea: fc.boolean(),
+    rough: fc.boolean(),
+    spent: fc.constantFrom(null, 0, 19.99),
+    currency: fc.constant('EUR'),
     ...shared,
     id: fc.constantFrom('ab', 'AB', 'aB', '7'),
     endDate: fc.constantFrom('2027-01-06', '2090-12-31'),
     createdAt: moment,
     photos: few(link),
-    days: fc.uniqueArray(fc.record({ date: day, plan: text, diary: fc.option(text) }), {
+    days: fc.uniqueArray(fc.record({ date: day, plan: text, diary: fc.option(text), stops }), {
       selector: ({ date }) => date,
     }),
   });
@@ -87,7 +98,8 @@ test('any trips that a file gets in survive backup and restore', async () => {
     fc.asyncProperty(fc.array(trip, { minLength: 1, maxLength: 2 }), async (raw) => {
       const trips = await parseBackup(backupText(raw)).catch(() => null);
       fc.pre(trips !== null);
-      expect(await afterBackupAndRestore((await databaseWith(trips)).database)).toEqual(trips);
+      await openWith(trips);
+      expect(await afterBackupAndRestore()).toEqual(trips);
       expect(trips[0].createdAt.length).toBeLessThan(40);
     }),
   );

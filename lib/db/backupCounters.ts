@@ -38,11 +38,6 @@ export async function recordChange(sql: Sql, written = 0): Promise<void> {
   );
 }
 
-/** A change that the app made by itself. It is backed up, but a restored journal still counts as unedited. */
-export function recordUpkeep(sql: Sql): Promise<void> {
-  return sql.execAsync('UPDATE backup_counters SET revision = revision + 1, restored_revision = restored_revision + 1');
-}
-
 export function recordRestore(sql: Sql): Promise<void> {
   return sql.execAsync(
     `UPDATE backup_counters SET revision = revision + 1, restored_revision = revision + 1,

@@ -1,5 +1,5 @@
 import { createDatabase, NewerDatabase } from '@/lib/db/database';
-import { eraseTrip, readWholeTrip, writeTrip } from '@/lib/db/tripRows';
+import { eraseTrips, readWholeTrips, writeTrip } from '@/lib/db/tripRows';
 import { connectTo, newDatabase, rows } from '@/test/fakes/sqlite';
 import { aPlace, aTrip, databaseWith, linksTo } from '@/test/trips';
 
@@ -26,7 +26,7 @@ test('text stays text, and numbers come back digit for digit', async () => {
     photos: linksTo(['12', '{}']),
   });
   const { database } = await databaseWith([trip]);
-  expect(await database.read((sql) => readWholeTrip(sql, trip.id))).toEqual(trip);
+  expect(await database.read((sql) => readWholeTrips(sql, [trip.id]))).toEqual([trip]);
 });
 
 test('a photo link has a UUID, which it keeps when the trip is saved again', async () => {
@@ -41,7 +41,7 @@ test('a photo link has a UUID, which it keeps when the trip is saved again', asy
 test('deleted text does not stay in the file', async () => {
   const trip = aTrip({ title: 'clandestine', notes: 'clandestine '.repeat(800), place: aPlace('clandestine') });
   const { raw, database } = await databaseWith([aTrip(), trip]);
-  await database.write((sql) => eraseTrip(sql, trip.id));
+  await database.write((sql) => eraseTrips(sql, [trip.id]));
   expect(Buffer.from(raw.export()).includes('clandestine')).toBe(false);
 });
 

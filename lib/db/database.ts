@@ -1,6 +1,7 @@
 import { isDamage } from '@/lib/db/damage';
 import { toVersion1 } from '@/lib/db/migrations/toVersion1';
 import { toVersion2 } from '@/lib/db/migrations/toVersion2';
+import { toVersion3 } from '@/lib/db/migrations/toVersion3';
 import { rebuildCache } from '@/lib/db/rebuildCache';
 import { type Sql, transaction, type Work } from '@/lib/db/sql';
 import { createQueue, type Progress } from '@/lib/rules/queue';
@@ -25,7 +26,7 @@ const PRAGMAS = `
   PRAGMA cache_size = -32000;`;
 
 /** Entry n takes the database from `user_version` n to n + 1. A released entry is never edited: add another. */
-const MIGRATIONS: Work<void>[] = [toVersion1, toVersion2];
+const MIGRATIONS: Work<void>[] = [toVersion1, toVersion2, toVersion3];
 
 async function prepare(sql: Sql, onProgress?: Progress): Promise<Sql> {
   await sql.execAsync(PRAGMAS);

@@ -1,12 +1,14 @@
 import { cacheDays } from '@/lib/db/cacheRows';
-import { insertRows, selectJson, type Sql } from '@/lib/db/sql';
+import { GIVEN, insertRows, selectJson, type Sql } from '@/lib/db/sql';
 import type { Day } from '@/lib/rules/dates/day';
-import { isWritten } from '@/lib/rules/days/days';
-import type { TripDay, WholeTrip } from '@/lib/rules/trips/schema';
+import { blankDay, isWritten } from '@/lib/rules/days/days';
+import type { Place, TripDay, WholeTrip } from '@/lib/rules/trips/schema';
 
-export const SELECT_DAYS = `SELECT json_group_array(json_object('date', date, 'plan', plan, 'diary', diary) ORDER BY date) FROM trip_days`;
+const DAY = `json_object('date', date, 'plan', plan, 'diary', diary, 'stops', json(stops))`;
 
-const AMONG = 'trip_id = ? AND date IN (SELECT value FROM json_each(?))';
+export const SELECT_DAYS = `SELECT json_group_array(${DAY} ORDER BY date) FROM trip_days`;
+
+const AMONG = `trip_id = ? AND date IN ${GIVEN}`;
 
 /** A trip's written days in order: all of them, or those among some dates. */
 export function readDays(sql: Sql, tripId: string, dates?: Day[]): Promise<TripDay[]> {
@@ -14,13 +16,32 @@ export function readDays(sql: Sql, tripId: string, dates?: Day[]): Promise<TripD
   return selectJson(sql, `${SELECT_DAYS} WHERE ${AMONG}`, tripId, JSON.stringify(dates));
 }
 
+/** The days on some dates, in that order, blank ones included. */
+export async function readDaysOn(sql: Sql, tripId: string, dates: Day[]): Promise<TripDay[]> {
+  const written = new Map((await readDays(sql, tripId, dates)).map((day) => [day.date, day]));
+  return dates.map((date) => written.get(date) ?? blankDay(date));
+}
+
+/** Where the night that begins on a date is spent: at the last overnight stop from the trip's start to that date. */
+export function readBed(sql: Sql, tripId: string, date: Day): Promise<Place | null> {
+  return selectJson(
+    sql,
+    `SELECT stop.value -> 'place' FROM trips JOIN trip_days ON trip_id = trips.id, json_each(stops) AS stop
+    WHERE trips.id = ? AND date BETWEEN start_date AND ? AND stop.value ->> 'overnight' ORDER BY date DESC LIMIT 1`,
+    tripId,
+    date,
+  );
+}
+
 export function readWrittenDates(sql: Sql, tripId: string): Promise<Day[]> {
   return selectJson(sql, 'SELECT json_group_array(date ORDER BY date) FROM trip_days WHERE trip_id = ?', tripId);
 }
 
 export function insertDays(sql: Sql, trips: Pick<WholeTrip, 'id' | 'days'>[]): Promise<void> {
-  const rows = trips.flatMap(({ id, days }) => days.map(({ date, plan, diary }) => [id, date, plan, diary]));
-  return insertRows(sql, 'trip_days', 'trip_id, date, plan, diary', rows);
+  const rows = trips.flatMap(({ id, days }) =>
+    days.map(({ date, plan, diary, stops }) => [id, date, plan, diary, JSON.stringify(stops)]),
+  );
+  return insertRows(sql, 'trip_days', 'trip_id, date, plan, diary, stops', rows);
 }
 
 /** Rewrites some days of a trip and no others. A blank day has no row. */

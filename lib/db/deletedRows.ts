@@ -36,15 +36,24 @@ export async function eraseDeleted(sql: Sql, id: string): Promise<void> {
   await sql.runAsync('DELETE FROM deleted_trips WHERE id = ?', [id]);
 }
 
-/** Counts today as a day on which the app was opened, and erases the copies that have waited long enough. */
-export async function ageDeleted(sql: Sql, today: Day): Promise<void> {
+/**
+ * Counts today as a day on which the app was opened, and erases the copies that have waited long enough. A copy goes only
+ * once the app has also been opened on several days, so that a wrong clock cannot empty the list. Returns their ids.
+ */
+export async function ageDeleted(sql: Sql, today: Day): Promise<string[]> {
   await sql.runAsync(
     `UPDATE deleted_trips SET opened_on = json_insert(opened_on, '$[#]', ?1)
     WHERE json_array_length(opened_on) < ?2 AND NOT instr(deleted_on || opened_on, ?1)`,
     [today, LIMITS.deletedOpenings],
   );
-  await sql.runAsync(
-    'DELETE FROM deleted_trips WHERE julianday(?) - julianday(deleted_on) > ? AND json_array_length(opened_on) >= ?',
-    [today, LIMITS.deletedDays, LIMITS.deletedOpenings],
+  const ids = await selectJson<string[]>(
+    sql,
+    `SELECT json_group_array(id) FROM deleted_trips
+    WHERE julianday(?) - julianday(deleted_on) > ? AND json_array_length(opened_on) >= ?`,
+    today,
+    LIMITS.deletedDays,
+    LIMITS.deletedOpenings,
   );
+  for (const id of ids) await eraseDeleted(sql, id);
+  return ids;
 }

@@ -5,7 +5,7 @@ export type DraftRow = DraftKey & { body: string };
 
 /** Each body comes as text, unread, so that a damaged one cannot fail the query. */
 export function readDraftRows(sql: Sql): Promise<DraftRow[]> {
-  const row = `json_object('kind', kind, 'tripId', trip_id, 'date', date, 'body', CAST(body AS TEXT))`;
+  const row = `json_object('kind', kind, 'tripId', trip_id, 'date', coalesce(date, ''), 'body', CAST(body AS TEXT))`;
   return selectJson(sql, `SELECT json_group_array(${row} ORDER BY rowid) FROM drafts`);
 }
 
@@ -19,10 +19,4 @@ export function writeDraft(sql: Sql, draft: Draft): Promise<void> {
 
 export async function eraseDraft(sql: Sql, { kind, tripId, date = '' }: DraftKey): Promise<void> {
   await sql.runAsync('DELETE FROM drafts WHERE (kind, trip_id, date) = (?, ?, ?)', [kind, tripId, date]);
-}
-
-/** Stores those of the given drafts that are a trip's, in place of all that it had. */
-export async function rewriteDrafts(sql: Sql, tripId: string, drafts: Draft[]): Promise<void> {
-  await sql.runAsync('DELETE FROM drafts WHERE trip_id = ?', [tripId]);
-  for (const draft of drafts) if (draft.tripId === tripId) await writeDraft(sql, draft);
 }

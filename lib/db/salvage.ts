@@ -11,11 +11,11 @@ export type ReadablePage = { trips: WholeTrip[]; partial: WholeTrip[]; next: num
 const attempt = <T>(sql: Sql, query: string, ...params: (string | number)[]): Promise<T | null> =>
   unlessDamaged(selectJson<T>(sql, query, ...params));
 
-/** A table and its index lie on different pages, so where one fails the other is tried. */
+/** A table and its index lie on different pages, so where one fails the other is tried. A plus rules out the index. */
 async function readableDays(sql: Sql, id: string): Promise<{ days: TripDay[]; whole: boolean }> {
   const all =
     (await unlessDamaged(readDays(sql, id))) ??
-    (await attempt<TripDay[]>(sql, `${SELECT_DAYS} NOT INDEXED WHERE trip_id = ?`, id));
+    (await attempt<TripDay[]>(sql, `${SELECT_DAYS} WHERE +trip_id = ?`, id));
   if (all) return { days: all, whole: true };
   const days: TripDay[] = [];
   for (const date of (await unlessDamaged(readWrittenDates(sql, id))) ?? [])
@@ -26,7 +26,7 @@ async function readableDays(sql: Sql, id: string): Promise<{ days: TripDay[]; wh
 async function readOneByOne(sql: Sql, after: number, size: number): Promise<ReadablePage> {
   const end =
     (await attempt<number>(sql, 'SELECT max(rowid) FROM trips')) ??
-    (await attempt<number>(sql, 'SELECT max(+rowid) FROM trips INDEXED BY sqlite_autoindex_trips_1')) ??
+    (await attempt<number>(sql, 'SELECT max(+rowid) FROM main.trips INDEXED BY sqlite_autoindex_trips_1')) ??
     0;
   const page: ReadablePage = { trips: [], partial: [], next: after + size < end ? after + size : null };
   for (let position = after + 1; position <= Math.min(after + size, end || Infinity); position++) {
@@ -52,12 +52,26 @@ export async function readReadablePage(sql: Sql, after: number, size: number): P
   return { trips: page.trips, partial: [], next: page.trips.length < size ? null : page.last };
 }
 
-/** Lets today's queries read a version 1 database that damage kept from being migrated. Its file is not written to. */
-export async function readAsCurrent(sql: Sql): Promise<void> {
-  if ((await attempt(sql, 'SELECT user_version FROM pragma_user_version')) !== 1) return;
-  await sql.execAsync(`
-    CREATE TEMP TABLE IF NOT EXISTS trip_days (trip_id, date, plan, diary);
-    CREATE TEMP VIEW IF NOT EXISTS drafts AS SELECT rowid, *, '' AS date FROM main.drafts;
-    CREATE TEMP VIEW IF NOT EXISTS photo_links AS
-      SELECT *, NULL AS taken_at, NULL AS width, NULL AS height FROM main.photo_links`);
+type Column = [name: string, whenAbsent: string | null];
+
+function columnsOf(sql: Sql, table: string): Promise<Column[] | null> {
+  return attempt(sql, `SELECT json_group_array(json_array(name, dflt_value)) FROM pragma_table_info(?, 'main')`, table);
+}
+
+const SALVAGED_TABLES = ['trips', 'photo_links', 'trip_days', 'drafts'];
+
+/**
+ * Lets today's queries read an older database that damage kept from being migrated, without writing to its file. A
+ * table that has fewer columns than in the `current` database is hidden behind a view that adds their defaults.
+ */
+export async function readAsCurrent(sql: Sql, current: Sql): Promise<void> {
+  for (const table of SALVAGED_TABLES) {
+    const present = (await columnsOf(sql, table))?.map(([name]) => name);
+    const lacking = (await columnsOf(current, table))?.filter(([name]) => !present?.includes(name));
+    if (!present || !lacking?.length) continue;
+    const added = lacking.map(([name, whenAbsent]) => `${whenAbsent} AS ${name}`);
+    const position = table === 'photo_links' ? '' : 'rowid,';
+    const rows = present.length > 0 ? `${position} *, ${added} FROM main.${table}` : `${added} WHERE false`;
+    await sql.execAsync(`CREATE TEMP VIEW IF NOT EXISTS ${table} AS SELECT ${rows}`);
+  }
 }

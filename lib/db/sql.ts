@@ -22,13 +22,6 @@ export async function transaction<T>(sql: Sql, work: Work<T>): Promise<T> {
   }
 }
 
-/** Does some work while SQLite, on its own thread, does its own. Even if the work throws, SQLite's is waited for. */
-export async function meanwhile<A, B>(running: Promise<A>, work: () => B): Promise<[A, B]> {
-  const made = new Promise<B>((resolve) => resolve(work()));
-  await Promise.allSettled([running, made]);
-  return [await running, await made];
-}
-
 /** Runs a query whose one value is JSON. A single text crosses the bridge far faster than rows do. */
 export async function selectJson<T>(sql: Sql, query: string, ...params: Cell[]): Promise<T> {
   const row = await sql.getFirstAsync<{ json: string | null }>(`SELECT (${query}) AS json`, params);
@@ -48,6 +41,9 @@ export async function insertRows(
   const statement = `INSERT INTO ${table} (${columns}) SELECT ${cells} FROM json_each(?) WHERE true ${onConflict}`;
   await sql.runAsync(statement, [JSON.stringify(rows)]);
 }
+
+/** The values of a bound JSON array, to follow IN. */
+export const GIVEN = '(SELECT value FROM json_each(?))';
 
 /** The clause that makes an insert rewrite these columns of a row that is there already. */
 export function orUpdate(columns: string): string {

@@ -1,6 +1,7 @@
 import { z } from 'zod/v3';
 import { repairDates } from '@/lib/formats/version1';
 import { type Day, isDay } from '@/lib/rules/dates/day';
+import type { TextTarget } from '@/lib/rules/days/days';
 import type { TripForm, Understood } from '@/lib/rules/trips/form';
 import type { TripFields } from '@/lib/rules/trips/schema';
 
@@ -29,9 +30,15 @@ export type TextDraft = {
 export type Draft = FormDraft | TextDraft;
 export type DraftKey = Pick<Draft, 'kind' | 'tripId' | 'date'>;
 
-const VERSION = 2;
+/** The long text of its trip that a draft would change. A pasted plan has none of its own. */
+export function targetOf({ kind, tripId, date }: DraftKey): TextTarget | undefined {
+  if (kind === 'form' || kind === 'note') return { tripId, kind: 'note' };
+  return kind !== 'paste' && date ? { tripId, kind, date } : undefined;
+}
 
-// These check the shape alone, since unfinished work need not meet a trip's rules. A default reads version 1.
+const VERSION = 3;
+
+// These check the shape alone, since unfinished work need not meet a trip's rules. A default reads older versions.
 const text = z.string();
 const textOrNone = text.nullable();
 const numberOrNone = z.number().nullable();
@@ -59,6 +66,8 @@ const common = z.object({
   rating: z.number(),
   companions: text.array(),
   place,
+  idea: z.boolean().default(false),
+  rough: z.boolean().default(false),
 });
 
 const addressWork = z.object({
@@ -68,6 +77,11 @@ const addressWork = z.object({
   from: place,
 });
 
+const photoLink = z
+  .object({ takenAt: z.number(), width: z.number(), height: z.number() })
+  .partial()
+  .extend({ assetId: text, sortIndex: z.number() });
+
 const formDraft = z.object({
   kind: z.literal('form'),
   tripId: text,
@@ -76,8 +90,9 @@ const formDraft = z.object({
       startDate: text.refine(isDay),
       endDate: text.refine(isDay),
       budget: numberOrNone,
+      spent: numberOrNone.default(null),
       currency: textOrNone,
-      photos: z.object({ assetId: text, sortIndex: z.number() }).array(),
+      photos: photoLink.array(),
     })
     .nullable(),
   form: common.extend({
@@ -85,17 +100,21 @@ const formDraft = z.object({
     followNights: numberOrNone,
     typedCompanion: text,
     budget: text,
+    spent: text.default(''),
     currency: text,
     addressWork: addressWork.nullable().default(null),
     photos: text.array(),
     plansFrom: textOrNone.default(null),
   }),
-  understood: z.object({ startDate: text, endDate: text, budget: numberOrNone }).partial().default({}),
+  understood: z
+    .object({ startDate: text, endDate: text, budget: numberOrNone, spent: numberOrNone })
+    .partial()
+    .default({}),
 });
 
 const textDraft = z.object({ tripId: text, title: text, base: text.default(''), text });
 
-const versioned = z.object({ version: z.literal(VERSION).optional() });
+const versioned = z.object({ version: z.number().int().min(2).max(VERSION).optional() });
 
 const draftShape: z.ZodType<Draft, z.ZodTypeDef, unknown> = z.discriminatedUnion('kind', [
   formDraft,

@@ -1,18 +1,27 @@
-import isEqual from 'fast-deep-equal';
+import { readTrip } from '@/lib/db/tripRows';
 import { useClock } from '@/lib/device/clock';
 import { newId } from '@/lib/device/newId';
 import { useRegion } from '@/lib/device/region';
-import type { FormDraft } from '@/lib/formats/draft';
-import { loadTrip } from '@/lib/journal/actions';
-import { dropDraft, findDraft, flushDrafts, keepDraft, nameOfDraft } from '@/lib/journal/drafts';
-import { useJournal } from '@/lib/journal/store';
+import type { FormDraft, TextDraft } from '@/lib/formats/draft';
+import { commit } from '@/lib/journal/commit';
+import { findDraft, keepDraft } from '@/lib/journal/drafts';
+import { requireTrip } from '@/lib/journal/requireTrip';
+import { journalDatabase } from '@/lib/journal/store';
 import { isDay } from '@/lib/rules/dates/day';
-import { asUnderstood, blankForm, formOf, repeatForm, type TripForm, understand } from '@/lib/rules/trips/form';
-import { type Edit, FIELD_NAMES, pick } from '@/lib/rules/trips/merge';
+import {
+  asUnderstood,
+  blankForm,
+  formOf,
+  nightsToFollow,
+  repeatForm,
+  type TripForm,
+  understand,
+} from '@/lib/rules/trips/form';
+import { catchUp } from '@/lib/rules/trips/merge';
 import type { Trip, TripFields } from '@/lib/rules/trips/schema';
 
-/** What the Editor opens with: a trip or its draft, a trip to plan again, a first day, or a text that lost its trip. */
-export type EditorRequest = { id?: string; again?: string; start?: string; orphan?: string };
+/** What the Editor opens with: a trip or its draft, a trip to plan again, or a first day. */
+export type EditorRequest = { id?: string; again?: string; start?: string };
 
 /** One sitting in the Editor. A new trip has its id from the start, so its draft and its save cannot double. */
 export type EditorSession = {
@@ -30,61 +39,44 @@ export function newTripSession(form: TripForm): EditorSession {
   return { tripId: newId(), base: null, form, resumed: false };
 }
 
-export function keepSession({ tripId, base, form }: EditorSession): void {
-  const { today } = useClock.getState();
-  const { locale } = useRegion.getState();
-  keepDraft({ kind: 'form', tripId, base, form, understood: understand(form, locale, today) });
-}
-
-/** Goes on from an edit that took in the saved trip's changes, and could not be saved with them. */
-export function mergedSession(tripId: string, { base, fields }: Edit): EditorSession {
-  const session = { tripId, base, form: formOf(fields, useRegion.getState().locale), resumed: true };
-  keepSession(session);
-  return session;
-}
-
-/** The fields that a draft left alone show what the trip holds now. */
-async function resume({ tripId, base, form: typed, understood }: FormDraft): Promise<EditorSession> {
-  const { today } = useClock.getState();
-  const { locale } = useRegion.getState();
-  const form = asUnderstood(typed, understood, locale, today);
-  const saved = base && (await loadTrip(tripId));
-  if (!base || !saved) return { tripId, base, form, resumed: true };
-  const found = formOf(base, locale);
-  const untouched = FIELD_NAMES.filter((name) => isEqual(form[name], found[name]));
+function draftOf({ tripId, base, form }: EditorSession): FormDraft {
+  const [{ today }, { locale }] = [useClock.getState(), useRegion.getState()];
   return {
+    kind: 'form',
     tripId,
-    base: { ...base, ...pick(saved, untouched) },
-    form: { ...form, ...pick(formOf(saved, locale), untouched) },
-    resumed: true,
+    base,
+    form: { ...form, followNights: nightsToFollow(form, locale, today) },
+    understood: understand(form, locale, today),
   };
 }
 
-async function requireTrip(id: string): Promise<Trip> {
-  const trip = await loadTrip(id);
-  if (!trip) throw new Error('It may have been deleted.');
-  return trip;
+export const keepSession = (session: EditorSession): void => keepDraft(draftOf(session));
+
+async function resume({ tripId, base, form: typed, understood }: FormDraft): Promise<EditorSession> {
+  const [{ today }, { locale }] = [useClock.getState(), useRegion.getState()];
+  const form = asUnderstood(typed, understood, locale, today);
+  const saved = await journalDatabase().read((sql) => readTrip(sql, tripId));
+  return { tripId, resumed: true, ...(base && saved ? catchUp(base, form, saved, locale) : { base, form }) };
 }
 
-/** Text whose trip has gone becomes the notes of a new trip's draft. */
-function adoptText(name: string): EditorSession {
-  const note = useJournal.getState().drafts.find((draft) => nameOfDraft(draft) === name);
-  if (!note || note.kind === 'form') throw new Error('This draft is no longer here.');
-  const session = newTripSession({ ...blankForm(''), title: note.title, notes: note.text });
-  keepSession(session);
-  flushDrafts();
-  dropDraft(note);
-  return { ...session, resumed: true };
-}
+const loadTrip = (id: string): Promise<Trip> => journalDatabase().read((sql) => requireTrip(sql, id));
 
-export async function openSession({ id, again, start, orphan }: EditorRequest): Promise<EditorSession> {
-  const { today } = useClock.getState();
-  const { locale } = useRegion.getState();
-  if (orphan) return adoptText(orphan);
-  if (again) return newTripSession(repeatForm(await requireTrip(again), locale));
+export async function openSession({ id, again, start }: EditorRequest): Promise<EditorSession> {
+  const [{ today }, { locale }] = [useClock.getState(), useRegion.getState()];
+  if (again) return newTripSession(repeatForm(await loadTrip(again), locale));
   if (!id) return newTripSession(blankForm(start && isDay(start) ? start : today));
   const draft = findDraft({ kind: 'form', tripId: id });
   if (draft) return resume(draft);
-  const base = await requireTrip(id);
+  const base = await loadTrip(id);
   return { tripId: id, base, form: formOf(base, locale), resumed: false };
+}
+
+/** Makes a text whose trip has gone the notes of a new trip's draft. Returns that trip's id. */
+export async function adoptText(text: TextDraft): Promise<string> {
+  const session = newTripSession({ ...blankForm(''), title: text.title, notes: text.text });
+  await commit(async ({ drafts }) => {
+    drafts.removed.push(text);
+    drafts.added.push(draftOf(session));
+  });
+  return session.tripId;
 }

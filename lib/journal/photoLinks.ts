@@ -1,10 +1,10 @@
+// What is learned of photos by looking. It is no change of the user's, so it has no Undo and starts no backup.
 import { markLink, markSeen, readSeen, updateLink } from '@/lib/db/photoRows';
 import { readTrip, writeTrip } from '@/lib/db/tripRows';
 import { recordFailure } from '@/lib/device/failures';
 import { photoLibrary } from '@/lib/device/photos/library';
 import { canReadPhotos } from '@/lib/device/photos/types';
-import { loadTrip } from '@/lib/journal/actions';
-import { changeTrip } from '@/lib/journal/change';
+import { commit } from '@/lib/journal/commit';
 import { journalDatabase } from '@/lib/journal/store';
 import { type DescribedPhoto, onlyFit, secondOf } from '@/lib/rules/trips/relink';
 
@@ -13,20 +13,19 @@ const MOST_IN_A_SECOND = 1000;
 
 const underWay = new Set<string>();
 
-/** Whether a link resolves depends on the device, so recording it is no change to the journal and starts no backup. */
-export function recordPhotoCheck(tripId: string, assetId: string, missing: boolean): Promise<void> {
-  return journalDatabase().read((sql) => markLink(sql, tripId, assetId, missing));
+export async function recordPhotoCheck(tripId: string, assetId: string, missing: boolean): Promise<void> {
+  await commit(({ sql }) => markLink(sql, tripId, assetId, missing));
 }
 
 /** In a list that is being scrolled or searched, a row is gone again sooner than this, in milliseconds. */
 const PASSING = 150;
 
-/** The URI of the first of a trip's photos that resolves, for as long as it is `wanted`. */
-export async function firstShownPhoto(tripId: string, wanted: () => boolean): Promise<string | null> {
+/** The URI of the first of a trip's photos that resolves, unless the `signal` says that it is no longer wanted. */
+export async function firstShownPhoto(tripId: string, signal: AbortSignal): Promise<string | null> {
   await new Promise((resolve) => setTimeout(resolve, PASSING));
-  const trip = wanted() ? await loadTrip(tripId) : null;
+  const trip = signal.aborted ? null : await journalDatabase().read((sql) => readTrip(sql, tripId));
   for (const { assetId } of trip?.photos ?? []) {
-    const uri = wanted() && (await photoLibrary.resolve(assetId));
+    const uri = !signal.aborted && (await photoLibrary.resolve(assetId));
     if (uri) return uri;
   }
   return null;
@@ -50,26 +49,28 @@ async function settleLinks(tripId: string): Promise<void> {
   };
 
   const found = new Map<string, DescribedPhoto>();
-  for (const link of links.filter(({ assetId }) => !seen.includes(assetId))) {
+  for (const link of links) {
+    const isSeen = seen.includes(link.assetId);
+    if (isSeen && link.width !== undefined) continue;
     const details = await describe(link.assetId);
-    const photo = details ? { assetId: link.assetId, ...details } : await findAgain(link);
+    const photo = details ? { assetId: link.assetId, ...details } : !isSeen && (await findAgain(link));
     if (photo) found.set(link.assetId, photo);
   }
   if (found.size === 0) return;
-  await changeTrip(tripId, async (sql) => {
+  await commit(async ({ sql, rows }) => {
     for (const [was, photo] of found) await updateLink(sql, tripId, was, photo);
     await markSeen(
       sql,
       [...found.values()].map((photo) => photo.assetId),
     );
     const settled = await readTrip(sql, tripId);
-    return { trip: settled, summary: settled && (await writeTrip(sql, settled)), upkeep: true };
+    if (settled) rows.set(tripId, await writeTrip(sql, settled));
   });
 }
 
 /**
- * Goes through a trip's links that have never resolved on this install. One that resolves gains its photo's time and
- * size. One that does not is looked for by those. It asks for no access and reads no photo.
+ * Gives each of a trip's links that resolves its photo's time and size. One that has never resolved on this install is
+ * looked for by those. It asks for no access and reads no photo.
  */
 export function findPhotos(tripId: string): void {
   if (underWay.has(tripId)) return;

@@ -1,16 +1,20 @@
-import { readDays } from '@/lib/db/dayRows';
+import { readDays, readWrittenDates } from '@/lib/db/dayRows';
 import type { Sql } from '@/lib/db/sql';
-import { readTrip, readWholeTrip } from '@/lib/db/tripRows';
+import { readTrip, readWholeTrips } from '@/lib/db/tripRows';
 import { timestamp } from '@/lib/device/clock';
 import type { DraftKey } from '@/lib/formats/draft';
-import { type Changed, changeTrip, requireTrip, storeTrip } from '@/lib/journal/change';
-import { useJournal } from '@/lib/journal/store';
-import { storeShifted } from '@/lib/journal/storeDays';
-import { daysBetween, shiftDays } from '@/lib/rules/dates/day';
-import { untickAll } from '@/lib/rules/notes/boxes';
+import { insertNewTrips } from '@/lib/journal/addTrips';
+import { type Change, commit, type Inverse, type Undo } from '@/lib/journal/commit';
+import { draftsOf } from '@/lib/journal/drafts';
+import { editTrip } from '@/lib/journal/editTrip';
+import { requireTrip } from '@/lib/journal/requireTrip';
+import { storable } from '@/lib/journal/storable';
+import { daysBetween } from '@/lib/rules/dates/day';
+import { type MovedDays, plansAgain, shiftAll } from '@/lib/rules/days/moves';
 import { BLANK_FIELDS } from '@/lib/rules/trips/blank';
 import { type FieldName, mergeEdit } from '@/lib/rules/trips/merge';
-import type { Trip, TripFields } from '@/lib/rules/trips/schema';
+import { checkedFields, type Trip, type TripFields } from '@/lib/rules/trips/schema';
+import { covers } from '@/lib/rules/trips/status';
 
 /** A save found that fields which it would change have been changed since its edit began. */
 export class FieldClash extends Error {
@@ -20,6 +24,11 @@ export class FieldClash extends Error {
   ) {
     super('This trip has changed');
   }
+}
+
+/** What an edit added and what the saved trip has gained since are past a limit together. */
+export class TooLongTogether extends Error {
+  message = 'This trip has changed, and the two are too long together';
 }
 
 /** A save would move the start of a trip that has days, by `shift` days, and was not told what becomes of them. */
@@ -40,37 +49,48 @@ export type Save = {
   plansFrom?: string | null;
 };
 
-async function followStart(sql: Sql, { id, moveDays }: Save, shift: number): Promise<Partial<Changed>> {
-  if (shift === 0 || moveDays === false) return {};
+async function followStart(sql: Sql, { id, moveDays }: Save, shift: number): Promise<MovedDays | undefined> {
+  if (shift === 0 || moveDays === false) return undefined;
   const days = await readDays(sql, id);
-  if (days.length === 0 && !useJournal.getState().drafts.some(({ tripId, date }) => tripId === id && date)) return {};
-  if (!moveDays) throw new DaysUndecided(shift);
-  return { days: await storeShifted(sql, id, days, shift), moved: (date) => shiftDays(date, shift) };
+  const hasDays = days.length > 0 || draftsOf(id).some((draft) => draft.date);
+  if (hasDays && !moveDays) throw new DaysUndecided(shift);
+  return shiftAll(days, shift);
 }
 
-async function copyPlans(sql: Sql, { id, fields, plansFrom }: Save): Promise<Partial<Changed>> {
-  const source = plansFrom && (await readWholeTrip(sql, plansFrom));
-  if (!source) return {};
-  const plans = source.days.map(({ date, plan }) => ({ date, plan: untickAll(plan), diary: '' }));
-  return { days: await storeShifted(sql, id, plans, daysBetween(source.startDate, fields.startDate)) };
+async function createTrip(change: Change, { id, fields, plansFrom }: Save): Promise<Inverse> {
+  const [source] = plansFrom ? await readWholeTrips(change.sql, [plansFrom]) : [];
+  const [days, now] = [source ? plansAgain(source, fields) : [], timestamp()];
+  change.written = JSON.stringify(fields).length;
+  return insertNewTrips(change, [storable({ ...fields, id, createdAt: now, updatedAt: now, days }, days)]);
 }
 
-/** Writes the fields that an edit changed onto the trip as it is now. */
-export async function saveTrip(save: Save): Promise<void> {
-  const { id, fields, base, draft } = save;
-  const work = async (sql: Sql): Promise<Changed> => {
-    const found = await (base ? requireTrip : readTrip)(sql, id);
-    const saved = found ?? { ...BLANK_FIELDS, id, createdAt: timestamp(), updatedAt: '' };
-    const { merged, clash } = mergeEdit({ base: base ?? BLANK_FIELDS, fields }, saved);
-    if (clash.length > 0) throw new FieldClash(clash, saved);
-    return {
-      isNew: !found,
-      written: JSON.stringify(merged).length - JSON.stringify(found).length,
-      ...(await storeTrip(sql, { ...saved, ...merged })),
-      ...(await (found
-        ? followStart(sql, save, daysBetween(found.startDate, merged.startDate))
-        : copyPlans(sql, save))),
-    };
-  };
-  await changeTrip(id, work, draft);
+async function updateTrip(change: Change, save: Save, saved: Trip): Promise<Inverse> {
+  const { merged, clash } = mergeEdit({ base: save.base ?? BLANK_FIELDS, fields: save.fields }, saved);
+  if (clash.length > 0) throw new FieldClash(clash, saved);
+  if (!checkedFields.safeParse(merged).success) throw new TooLongTogether();
+  const moved = await followStart(change.sql, save, daysBetween(saved.startDate, merged.startDate));
+  return editTrip(change, saved, { fields: { ...merged, updatedAt: timestamp() }, ...moved });
+}
+
+async function countDaysOutside(sql: Sql, trip: Trip | null): Promise<number> {
+  return trip ? (await readWrittenDates(sql, trip.id)).filter((date) => !covers(trip, date)).length : 0;
+}
+
+/** `daysOutside` counts the written days outside the trip's dates, if the save has made them more. */
+export type Saved = { undo: Undo; daysOutside: number };
+
+/** Adds a trip, or writes the fields that an edit changed onto the trip as it is now. */
+export async function saveTrip(save: Save): Promise<Saved> {
+  let daysOutside = 0;
+  const undo = await commit(async (change) => {
+    const { sql } = change;
+    if (save.draft) change.drafts.removed.push(save.draft);
+    const saved = await (save.base ? requireTrip : readTrip)(sql, save.id);
+    const outsideBefore = await countDaysOutside(sql, saved);
+    const inverse = await (saved ? updateTrip(change, save, saved) : createTrip(change, save));
+    const outside = await countDaysOutside(sql, await readTrip(sql, save.id));
+    if (outside > outsideBefore) daysOutside = outside;
+    return inverse;
+  });
+  return { undo, daysOutside };
 }

@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { useJournal } from '@/lib/journal/store';
+import { afterChange, afterReopening } from '@/lib/journal/store';
 import type { TripFilter } from '@/lib/rules/search/filter';
 
 /** The search and the filter on Trips. */
@@ -7,7 +7,8 @@ export const useTripSearch = create<{ query: string; filter: TripFilter }>(() =>
 
 export const clearFilters = (): void => useTripSearch.setState({ filter: {} });
 
+const clearSearch = (): void => useTripSearch.setState(useTripSearch.getInitialState());
+
 // Trips that arrive must not be hidden by an earlier search.
-useJournal.subscribe(({ arrivals, loaded }, before) => {
-  if (arrivals !== before.arrivals || loaded === 'none') useTripSearch.setState(useTripSearch.getInitialState());
-});
+afterChange((kind) => kind !== 'edit' && clearSearch());
+afterReopening(clearSearch);

@@ -1,58 +1,58 @@
 import { LIMITS } from '@/constants/limits';
-import type { Sql } from '@/lib/db/sql';
-import { touchTrip } from '@/lib/db/tripRows';
-import { timestamp } from '@/lib/device/clock';
-import { type Changed, changeTrip, requireTrip, storeTrip } from '@/lib/journal/change';
+import { readDaysOn } from '@/lib/db/dayRows';
+import { type Change, commit, type Inverse, type Undo, undoAll } from '@/lib/journal/commit';
 import { findDraft } from '@/lib/journal/drafts';
+import { editTrip } from '@/lib/journal/editTrip';
+import { readSavedText, requireTrip } from '@/lib/journal/requireTrip';
 import { journalDatabase } from '@/lib/journal/store';
-import { daysOn, storeDays, withinLimit } from '@/lib/journal/storeDays';
 import type { Day } from '@/lib/rules/dates/day';
-import { addedAfter, type TextTarget } from '@/lib/rules/days/days';
+import type { TextTarget } from '@/lib/rules/days/days';
+import { sendTo } from '@/lib/rules/days/moves';
 import { toggleCheck } from '@/lib/rules/notes/boxes';
 import { keepBoth } from '@/lib/rules/text/keepBoth';
 import { storableText } from '@/lib/rules/text/plain';
 import type { Trip } from '@/lib/rules/trips/schema';
 
-/** Rewrites one text. Sent `to` another day, a plan swaps with that day's and a diary follows that day's. */
-async function rewrite(sql: Sql, target: TextTarget, edit: (saved: string) => string, to?: Day): Promise<Changed> {
-  const trip = { ...(await requireTrip(sql, target.tripId)), updatedAt: timestamp() };
-  if (target.kind === 'note')
-    return storeTrip(sql, { ...trip, notes: withinLimit('The notes', edit(trip.notes), LIMITS.notes) });
+async function rewrite(
+  change: Change,
+  target: TextTarget,
+  edit: (saved: string) => string,
+  to?: Day,
+): Promise<Inverse> {
+  const trip = await requireTrip(change.sql, target.tripId);
+  if (target.kind === 'note') return editTrip(change, trip, { fields: { notes: edit(trip.notes) } });
 
   const { kind, date } = target;
-  await touchTrip(sql, trip);
-  const [day, other] = await daysOn(sql, trip.id, [date, to ?? date]);
-  const text = edit(day[kind]);
-  if (other.date === date) return { trip, days: await storeDays(sql, trip.id, [{ ...day, [kind]: text }]) };
-  const [left, arrived] = kind === 'plan' ? [other.plan, text] : ['', addedAfter(other.diary, text)];
-  return {
-    trip,
-    days: await storeDays(sql, trip.id, [
-      { ...day, [kind]: left },
-      { ...other, [kind]: arrived },
-    ]),
-    moved: (from, part) => (kind === 'plan' && part === 'plan' && from === other.date ? date : from),
-  };
+  const [day, other] = await readDaysOn(change.sql, trip.id, [date, to ?? date]);
+  const edited = { ...day, [kind]: edit(day[kind]) };
+  return editTrip(change, trip, other.date === date ? { days: [edited] } : sendTo(kind, edited, other));
 }
 
-export async function tickLine(target: TextTarget, line: number): Promise<void> {
-  await changeTrip(target.tripId, (sql) => rewrite(sql, target, (saved) => toggleCheck(saved, line)));
+export function tickLine(target: TextTarget, line: number): Promise<Undo> {
+  return commit((change) => rewrite(change, target, (saved) => toggleCheck(saved, line)));
 }
 
-/** A text in the Writer. `base` is what was saved when it opened. */
+/** A text in the Writer. `base` is what was saved when it opened, and `to` the day that "Change day" chose. */
 export type Writing = { base: string; text: string; to?: Day };
 
-/** Saves a text, together with whatever was saved there since it began. */
-export async function saveWriting(target: TextTarget, { base, text, to }: Writing): Promise<void> {
+function saveText(change: Change, target: TextTarget, { base, text, to }: Writing): Promise<Inverse> {
   const typed = text.trim() ? storableText(text) : '';
-  await changeTrip(
-    target.tripId,
-    async (sql) => ({
-      ...(await rewrite(sql, target, (saved) => keepBoth(base, saved, typed), to)),
-      written: typed.length - base.length,
-    }),
-    target,
-  );
+  return rewrite(change, target, (saved) => keepBoth(base, saved, typed), to);
+}
+
+/**
+ * Saves a text, together with whatever was saved there since it began, and clears its draft. `readAgain` gives the text
+ * once more, so that a key or a correction that arrived during the save is saved too.
+ */
+export async function saveWriting(target: TextTarget, writing: Writing, readAgain = () => writing.text): Promise<Undo> {
+  const undo = await commit((change) => {
+    change.drafts.removed.push(target);
+    return saveText(change, target, writing);
+  });
+  const late = { base: writing.text, text: readAgain() };
+  if (late.text === late.base) return undo;
+  const landed = target.kind !== 'note' && writing.to ? { ...target, date: writing.to } : target;
+  return undoAll([undo, await commit((change) => saveText(change, landed, late))]);
 }
 
 export type WriterSession = Writing & { trip: Trip; resumed: boolean };
@@ -61,7 +61,7 @@ export type WriterSession = Writing & { trip: Trip; resumed: boolean };
 export function openWriting(target: TextTarget): Promise<WriterSession> {
   return journalDatabase().read(async (sql) => {
     const trip = await requireTrip(sql, target.tripId);
-    const base = target.kind === 'note' ? trip.notes : (await daysOn(sql, trip.id, [target.date]))[0][target.kind];
+    const base = await readSavedText(sql, trip, target);
     const draft = findDraft(target);
     if (draft) return { trip, base, text: keepBoth(draft.base, base, draft.text), to: draft.to, resumed: true };
     const hasRoom = target.kind === 'note' && /[^\n]$/.test(base) && base.length < LIMITS.notes;

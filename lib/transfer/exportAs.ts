@@ -1,5 +1,3 @@
-import { takeSnapshot } from '@/lib/backup/snapshot';
-import { readWholeTrip } from '@/lib/db/tripRows';
 import { timestamp, useClock } from '@/lib/device/clock';
 import { type FileType, shareFile } from '@/lib/device/files/transfer';
 import { useRegion } from '@/lib/device/region';
@@ -8,8 +6,9 @@ import { writeCalendar } from '@/lib/formats/calendar/write';
 import { writePage } from '@/lib/formats/readable/page';
 import { writePlainText } from '@/lib/formats/readable/plainText';
 import { writeSpreadsheet } from '@/lib/formats/spreadsheet/write';
-import { TripGone } from '@/lib/journal/change';
+import { requireTrip, withDays } from '@/lib/journal/requireTrip';
 import { journalDatabase } from '@/lib/journal/store';
+import { walkJournal } from '@/lib/journal/walkJournal';
 import { isWritten } from '@/lib/rules/days/days';
 import type { Progress } from '@/lib/rules/queue';
 import type { WholeTrip } from '@/lib/rules/trips/schema';
@@ -37,10 +36,16 @@ async function handOver(name: string, form: ExportForm, trips: WholeTrip[]): Pro
   await shareFile(`${safeName}.${form}`, await write(trips, useRegion.getState().locale), type);
 }
 
+async function inOrder(trips: AsyncIterable<WholeTrip>): Promise<WholeTrip[]> {
+  const all: WholeTrip[] = [];
+  for await (const trip of trips) all.push(trip);
+  return all.sort(soonestFirst);
+}
+
 /** Returns how many trips could not be read and were left out. */
 export async function exportJournalAs(form: ExportForm, onProgress: Progress): Promise<number> {
-  const { unreadable, noted } = await takeSnapshot(journalDatabase(), onProgress, (trip) => trip);
-  await handOver(`Trip journal ${useClock.getState().today}`, form, noted.sort(soonestFirst));
+  const { result, unreadable } = await walkJournal(journalDatabase(), inOrder, onProgress);
+  await handOver(`Trip journal ${useClock.getState().today}`, form, result);
   return unreadable;
 }
 
@@ -49,8 +54,9 @@ export async function exportTripAs(
   id: string,
   include: { diary: boolean; budget: boolean },
 ): Promise<void> {
-  const trip = await journalDatabase().read((sql) => readWholeTrip(sql, id));
-  if (!trip) throw new TripGone();
+  const trip = await journalDatabase().read(async (sql) => withDays(sql, await requireTrip(sql, id)));
   const days = include.diary ? trip.days : trip.days.map((day) => ({ ...day, diary: '' })).filter(isWritten);
-  await handOver(trip.title, form, [{ ...trip, days, ...(!include.budget && { budget: null, currency: null }) }]);
+  await handOver(trip.title, form, [
+    { ...trip, days, ...(!include.budget && { budget: null, spent: null, currency: null }) },
+  ]);
 }

@@ -108,6 +108,7 @@ test("a feed's stay and flight join its trip, in a named zone", async () => {
       {
         date: '2027-09-10',
         diary: '',
+        stops: [],
         plan: '- 15:00 (America/Los_Angeles) Hotel · 3 days\n- 18:30 (America/Los_Angeles) Flight',
       },
     ],

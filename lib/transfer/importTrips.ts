@@ -1,6 +1,5 @@
 import { LIMITS } from '@/constants/limits';
-import { addWithinLimit } from '@/lib/backup/restore';
-import { takeSnapshot } from '@/lib/backup/snapshot';
+import { addWithinLimit } from '@/lib/backup/addWithinLimit';
 import { timestamp, useClock } from '@/lib/device/clock';
 import { NotText } from '@/lib/device/files/readText';
 import type { ReadFile } from '@/lib/device/files/transfer';
@@ -14,8 +13,7 @@ import { type CalendarReading, isCalendar, type PlanEvent, readCalendar } from '
 import type { IncomingTrip } from '@/lib/formats/incoming';
 import { type Answers, readSpreadsheet, type SpreadsheetReading } from '@/lib/formats/spreadsheet/read';
 import { readTable, type Table } from '@/lib/formats/spreadsheet/table';
-import { takeBackTrips } from '@/lib/journal/addTrips';
-import { journalDatabase } from '@/lib/journal/store';
+import type { Undo } from '@/lib/journal/commit';
 import type { Progress, Steps } from '@/lib/rules/queue';
 import type { TripDay, WholeTrip } from '@/lib/rules/trips/schema';
 
@@ -63,15 +61,8 @@ function* newTrips(plans: Map<IncomingTrip, TripDay[]>): Steps<WholeTrip[]> {
   return trips;
 }
 
-/** Saves trips in one transaction, with the `events` within them as their plans. Returns how to take them back. */
-export async function importTrips(
-  chosen: IncomingTrip[],
-  events: PlanEvent[],
-  onProgress: Progress,
-): Promise<() => Promise<void>> {
+/** Saves trips in one transaction, with the `events` within them as their plans. */
+export async function importTrips(chosen: IncomingTrip[], events: PlanEvent[], onProgress: Progress): Promise<Undo> {
   const trips = await inSlices(newTrips(plansFrom(events, chosen)), (part) => onProgress(part / 4));
-  const present = await takeSnapshot(journalDatabase(), (part) => onProgress((1 + part) / 4));
-  await addWithinLimit(present, trips, (part) => onProgress((1 + part) / 2));
-  const stamps = trips.map(({ id, updatedAt }) => ({ id, updatedAt }));
-  return () => takeBackTrips(stamps);
+  return addWithinLimit(trips, (part) => onProgress((1 + 3 * part) / 4));
 }

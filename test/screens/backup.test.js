@@ -68,7 +68,7 @@ test('rapid changes make one file 10 seconds after the last, and 50 spaced ones 
   }
   expect(files()).toEqual([]);
   await wait(1000);
-  expect(files()).toMatchObject([{ schemaVersion: 2, trips: [{ notes: '- [x] Box' }] }]);
+  expect(files()).toMatchObject([{ schemaVersion: 3, trips: [{ notes: '- [x] Box' }] }]);
   for (let count = 0; count < 50; count++) {
     await tick();
     await wait(10_000);
@@ -240,7 +240,7 @@ test('an export restores from file, and its temporary copy is gone by the next l
 
 test.each([
   [{ text: '{"schemaVersion":1,"tri' }, /damaged or cut short/],
-  [{ text: backupText([], { schemaVersion: 3 }) }, 'Update the app to restore this backup'],
+  [{ text: backupText([], { schemaVersion: 4 }) }, 'Update the app to restore this backup'],
   [{ text: backupText([]), size: 64 * 1024 * 1024 + 1 }, /at most 64 MiB/],
 ])('bad file %# is refused and changes nothing', async (file, cause) => {
   phone.pickedDocument = file;

@@ -112,13 +112,12 @@ test('a draft, a tick and a note are all kept with no question, and Detail offer
   expect(screen.queryByText('Continue draft')).toBeNull();
 });
 
-test('a field that changed on both sides is named, and both texts are kept', async () => {
+test('notes that changed on both sides are joined before the draft is shown', async () => {
   await keepAsDraft({ Notes: '- [ ] Book\nHotel\nTrain' });
   await tap('Book', 'checkbox');
   await tap('Continue draft');
+  expect(valueOf('Notes')).toBe('- [x] Book\nHotel\nTrain');
   await tap('Save');
-  expect(screen.getByText('Notes changed in two places')).toBeVisible();
-  await tap('Keep both');
   expect(stored('SELECT notes FROM trips')).toEqual([{ notes: '- [x] Book\nHotel\nTrain' }]);
 });
 
@@ -130,7 +129,6 @@ test('two texts that are too long together stay in the Editor', async () => {
   await tap('Save');
   await tap('Continue draft');
   await tap('Save');
-  await tap('Keep both');
   expect(valueOf('Notes')).toContain(`${theirs}\n${mine}`);
   await fill({ Notes: 'Short' });
   await tap('Save');
@@ -186,7 +184,7 @@ test('an address that is being searched or typed comes back after a restart', as
 test.each([
   ['cut short', '{"kind":"form","form":{"title":"Lost","notes":"Dear diary'],
   ['of another shape', '{"kind":"form","tripId":"t","form":{"title":7,"notes":"Dear diary"}}'],
-  ['from a later version', '{"version":3,"kind":"note","tripId":"t","title":"Lost","text":"Dear diary"}'],
+  ['from a later version', '{"version":4,"kind":"note","tripId":"t","title":"Lost","text":"Dear diary"}'],
 ])('a draft that is %s stops nothing, and its text is offered', async (_, body) => {
   await storeTrips([aTrip({ title: 'Rome' })]);
   phone.database.run("INSERT INTO drafts VALUES ('form', 't', '', ?)", [body]);

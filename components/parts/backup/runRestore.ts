@@ -2,8 +2,10 @@ import { ask, explainFailure, withProgress } from '@/components/kit/dialogs';
 import { HistoryIcon } from '@/components/kit/icons';
 import { showTrips } from '@/components/shell/navigate';
 import { notify } from '@/components/shell/notify';
+import { offerUndo } from '@/components/shell/undoOffers';
+import { compareWithJournal, type Comparison } from '@/lib/backup/compare';
 import { parseBackup } from '@/lib/backup/parseBackup';
-import { addMissingTrips, compareWithJournal, type Comparison, restoreTrips } from '@/lib/backup/restore';
+import { addMissingTrips, restoreTrips } from '@/lib/backup/restore';
 import { NotText } from '@/lib/device/files/readText';
 import { NotABackup } from '@/lib/formats/backup/read';
 import { counted, someOf } from '@/lib/rules/text/plain';
@@ -21,8 +23,8 @@ function describe({ trips, present, lost, changed, missing }: Comparison): strin
       missing.map((trip) => trip.title),
     ),
   ];
-  const counts = `This device has ${counted(present.trips, 'trip')}. The backup has ${counted(trips.length, 'trip')}.`;
-  const wayBack = present.trips > 0 && 'Your present journal is kept under "Before restore".';
+  const counts = `This device has ${counted(present, 'trip')}. The backup has ${counted(trips.length, 'trip')}.`;
+  const wayBack = present > 0 && 'Your present journal is kept under "Before restore".';
   return [counts, differences.filter(Boolean).join('\n') || 'They are the same.', wayBack].filter(Boolean).join('\n\n');
 }
 
@@ -32,8 +34,7 @@ async function restore(read: () => Promise<string>): Promise<void> {
     return compareWithJournal(trips, (part) => report((1 + part) / 2));
   });
   const { trips, present, missing } = comparison;
-  const adding =
-    present.trips > 0 && missing.length > 0 ? ([{ label: 'Add missing trips', kind: 'tinted' }] as const) : [];
+  const adding = present > 0 && missing.length > 0 ? ([{ label: 'Add missing trips', kind: 'tinted' }] as const) : [];
   const answer = await ask({
     icon: HistoryIcon,
     title: 'Replace all trips on this device?',
@@ -41,12 +42,14 @@ async function restore(read: () => Promise<string>): Promise<void> {
     choices: [{ label: 'Replace', kind: 'danger' }, ...adding, { label: 'Cancel' }],
   });
   if (answer === 'Cancel') return;
-  await withProgress(HistoryIcon, 'Restoring', (report) =>
-    (answer === 'Replace' ? restoreTrips : addMissingTrips)(comparison, report),
-  );
-  notify(
-    answer === 'Replace' ? `Restored ${counted(trips.length, 'trip')}` : `Added ${counted(missing.length, 'trip')}`,
-  );
+  if (answer === 'Replace') {
+    await withProgress(HistoryIcon, 'Restoring', (report) => restoreTrips(comparison, report));
+    notify(`Restored ${counted(trips.length, 'trip')}`);
+  } else {
+    const undo = await withProgress(HistoryIcon, 'Restoring', (report) => addMissingTrips(comparison, report));
+    const titles = missing.map((trip) => trip.title);
+    offerUndo(`Added ${counted(missing.length, 'trip')}`, someOf(titles, 1), undo);
+  }
   showTrips();
 }
 

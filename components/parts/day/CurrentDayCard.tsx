@@ -1,9 +1,11 @@
 import { StyleSheet, Text } from 'react-native';
 import { Chip, ChipRow } from '@/components/kit/Chip';
 import { NotebookPen } from '@/components/kit/icons';
+import { ruleAbove } from '@/components/kit/RuledRows';
 import { DayCard } from '@/components/parts/day/DayCard';
+import { LastNight } from '@/components/parts/day/LastNight';
 import { openWriter } from '@/components/shell/navigate';
-import { color, space } from '@/constants/theme';
+import { space } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
 import { useDay } from '@/hooks/useDay';
 import { useClock } from '@/lib/device/clock';
@@ -24,10 +26,12 @@ export function CurrentDayCard({ trip }: { trip: Trip }) {
     <Chip
       icon={NotebookPen}
       label="Write about yesterday"
+      filled={smallHours}
       onPress={() => openWriter({ tripId: trip.id, kind: 'diary', date: yesterday.date })}
     />
   );
   if (!covers(trip, today)) return catchUp && <ChipRow>{catchUp}</ChipRow>;
+  const isLateEvening = smallHours && yesterday && covers(trip, yesterday.date);
   return (
     <DayCard
       tripId={trip.id}
@@ -35,6 +39,8 @@ export function CurrentDayCard({ trip }: { trip: Trip }) {
       title={`Today · ${dayTitle(trip, today, locale)}`}
       testID="today-card"
       action={catchUp}
+      actionLeads={isLateEvening}
+      opening={isLateEvening && <LastNight tripId={trip.id} day={yesterday} />}
     >
       {tomorrow !== '' && (
         <Text numberOfLines={2} style={[type.caption, styles.tomorrow]}>{`Tomorrow: ${tomorrow}`}</Text>
@@ -47,7 +53,6 @@ const styles = StyleSheet.create({
   tomorrow: {
     marginBottom: space.sm,
     paddingTop: space.md,
-    borderTopWidth: StyleSheet.hairlineWidth,
-    borderColor: color.outline,
+    ...ruleAbove,
   },
 });

@@ -1,11 +1,11 @@
 import type { Camera as CameraRef } from '@rnmapbox/maps';
+import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { type MapProps, PlainMap } from '@/components/parts/map/PlainMap';
 import { WAITS } from '@/constants/limits';
 import { PAGE_ENTER } from '@/constants/motion';
 import { color, statusTones } from '@/constants/theme';
-import { useLoaded } from '@/hooks/useLoaded';
 import { usePalette } from '@/hooks/usePalette';
 import { loadMapbox } from '@/lib/device/mapbox';
 import { boxAround, PROMINENCE } from '@/lib/rules/map/layout';
@@ -20,7 +20,7 @@ const LEAST = 0.03;
  */
 export function TileMap({ pins, chosen, onPick, onFail }: MapProps & { onFail: () => void }) {
   const tones = statusTones(usePalette());
-  const { value: mapbox } = useLoaded(loadMapbox);
+  const { data: mapbox } = useQuery({ queryKey: ['mapbox'], queryFn: loadMapbox, structuralSharing: false });
   const [styled, setStyled] = useState(false);
   useEffect(() => {
     if (styled) return;

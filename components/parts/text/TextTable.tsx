@@ -64,6 +64,6 @@ export function TextTable({ rows, seek }: { rows: string[][]; seek?: Seek }) {
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: 6, borderBottomWidth: StyleSheet.hairlineWidth, borderColor: color.outline },
+  row: { paddingVertical: 6, borderBottomWidth: StyleSheet.hairlineWidth, borderColor: color.hairline },
   across: { flexDirection: 'row', gap: space.sm },
 });

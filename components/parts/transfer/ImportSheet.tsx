@@ -1,4 +1,5 @@
-import { useCallback, useMemo, useState } from 'react';
+import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
+import { useCallback, useId, useMemo, useState } from 'react';
 import { FlatList, StyleSheet, Text, View } from 'react-native';
 import { Button } from '@/components/kit/Button';
 import { explainFailure, withProgress } from '@/components/kit/dialogs';
@@ -12,23 +13,29 @@ import { showOverlay } from '@/components/shell/overlays';
 import { offerUndo } from '@/components/shell/undoOffers';
 import { space } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
-import { useLoaded } from '@/hooks/useLoaded';
 import { chooseFile } from '@/lib/device/files/transfer';
 import { plansFrom } from '@/lib/formats/calendar/plans';
 import { identityOf, type IncomingTrip } from '@/lib/formats/incoming';
 import { useJournal } from '@/lib/journal/store';
 import { counted, someOf } from '@/lib/rules/text/plain';
+import { reasonIn } from '@/lib/rules/text/reason';
 import { type ImportReading, importTrips, readImport, readSpreadsheetWith } from '@/lib/transfer/importTrips';
 
 const REFUSED = 'Nothing was imported';
 
 function ImportSheet({ first, onClose }: { first: ImportReading; onClose: () => void }) {
   const [changed, setChanged] = useState<Parameters<typeof readSpreadsheetWith>>();
+  const [table, answers] = changed ?? [];
   const {
-    value: reading = first,
-    current,
+    data: reading = first,
+    isFetching,
     error,
-  } = useLoaded(useCallback(async () => (changed ? readSpreadsheetWith(...changed) : first), [changed, first]));
+  } = useQuery({
+    queryKey: ['import', useId(), table?.columns, answers],
+    queryFn: changed ? (): Promise<ImportReading> => readSpreadsheetWith(...changed) : skipToken,
+    placeholderData: keepPreviousData,
+    structuralSharing: false,
+  });
   const [withPlans, setWithPlans] = useState(true);
   // By title and dates, so that a choice outlasts another reading of the file.
   const [flipped, setFlipped] = useState<string[]>([]);
@@ -115,11 +122,11 @@ function ImportSheet({ first, onClose }: { first: ImportReading; onClose: () => 
           )
         }
       />
-      <SheetFooter error={error}>
+      <SheetFooter error={reasonIn(error)}>
         <Button
           kind="primary"
           label="Import"
-          disabled={!answered || !current || loaded !== 'all' || chosen.length === 0}
+          disabled={!answered || isFetching || loaded !== 'all' || chosen.length === 0}
           onPress={() => save().catch(explainFailure(REFUSED))}
         />
       </SheetFooter>

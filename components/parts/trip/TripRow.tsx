@@ -4,7 +4,7 @@ import { Tappable } from '@/components/kit/Tappable';
 import { StatusBadge } from '@/components/parts/trip/StatusBadge';
 import { TripTile } from '@/components/parts/trip/TripTile';
 import { openTrip } from '@/components/shell/navigate';
-import { space } from '@/constants/theme';
+import { size, space } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
 import { useDay } from '@/hooks/useDay';
 import { usePalette } from '@/hooks/usePalette';
@@ -95,7 +95,7 @@ export const TripRow = memo(function TripRow({ trip, planOn, onOpen, testID = 't
 });
 
 const styles = StyleSheet.create({
-  row: { minHeight: 64, flexDirection: 'row', gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.md },
+  row: { minHeight: size.row, flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md },
   words: { flex: 1, gap: 2 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   fills: { flex: 1 },

@@ -9,10 +9,9 @@ import { DateStrip, type DateStripRef } from '@/components/screens/detail/DateSt
 import { PlanTools } from '@/components/screens/detail/PlanTools';
 import { space } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
-import { useLoaded } from '@/hooks/useLoaded';
+import { useOpenedDays } from '@/hooks/useOpenedDays';
 import { useClock } from '@/lib/device/clock';
 import { useRegion } from '@/lib/device/region';
-import { loadDays, useKnownDays } from '@/lib/journal/dayStore';
 import type { Day } from '@/lib/rules/dates/day';
 import { dayTitle, listedDates } from '@/lib/rules/days/days';
 import type { Trip } from '@/lib/rules/trips/schema';
@@ -29,10 +28,7 @@ export function DaysView({ trip, day, goal }: { trip: Trip; day?: Day; goal?: Go
   const strip = useRef<DateStripRef>(null);
   const [wanted, setWanted] = useState({ date: day ?? (covers(trip, today) ? today : startDate), jumps: 0 });
   // The list starts anew at each day that is jumped to, once the cards around it have their true heights.
-  const { value: opened, error } = useLoaded(
-    useCallback(() => loadDays(id, wanted.date, READ_AHEAD).then(() => wanted), [id, wanted]),
-  );
-  const written = useKnownDays((known) => known[id]?.written);
+  const { opened, written, error } = useOpenedDays(id, wanted, READ_AHEAD);
   const around = opened?.date;
   const dates = useMemo(
     () => (written && around ? listedDates({ startDate, endDate }, written, around) : []),

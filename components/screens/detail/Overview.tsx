@@ -1,7 +1,7 @@
 import { use, useRef } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, Text } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button } from '@/components/kit/Button';
+import { Chip } from '@/components/kit/Chip';
 import { NotebookPen } from '@/components/kit/icons';
 import { pageContent } from '@/components/kit/Page';
 import { Section } from '@/components/kit/Section';
@@ -67,11 +67,15 @@ export function Overview({ trip, goal, onScrolled }: Props) {
       )}
       {trip.place && <PlaceCard trip={trip} place={trip.place} />}
       {trip.photos.length > 0 && <PhotoGrid trip={trip} />}
-      <Section title={total > 0 ? `Notes · ${done} of ${total} done` : 'Notes'}>
-        {trip.notes.trim() !== '' && (
+      <Section
+        title={total > 0 ? `Notes · ${done} of ${total} done` : 'Notes'}
+        action={<Chip filled icon={NotebookPen} label="Add note" onPress={() => openWriter(notes)} />}
+      >
+        {trip.notes.trim() === '' ? (
+          <Text style={type.caption}>Bookings, packing, things to remember.</Text>
+        ) : (
           <WrittenText {...notes} text={trip.notes} seek={goal?.label === 'Notes' ? seek : undefined} />
         )}
-        <Button kind="tinted" icon={NotebookPen} label="Add note" onPress={() => openWriter(notes)} />
       </Section>
     </ScrollView>
   );

@@ -8,14 +8,16 @@ import { LinkedImage } from '@/components/parts/photos/LinkedImage';
 import { StarPicker } from '@/components/parts/trip/StarPicker';
 import { StatusBadge } from '@/components/parts/trip/StatusBadge';
 import { notifyFailure } from '@/components/shell/notify';
+import { offerPassingUndo } from '@/components/shell/undoOffers';
 import { color, corner, space } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
 import { useCover } from '@/hooks/useCover';
 import { useClock } from '@/lib/device/clock';
 import { useRegion } from '@/lib/device/region';
-import { rateTrip } from '@/lib/journal/actions';
+import { rateTrip } from '@/lib/journal/rateTrip';
 import { formatSpan } from '@/lib/rules/dates/format';
 import { formatAmount } from '@/lib/rules/money/amount';
+import { counted } from '@/lib/rules/text/plain';
 import type { Trip } from '@/lib/rules/trips/schema';
 import { nightsInWords, nightsOf, standingOn, statusOn } from '@/lib/rules/trips/status';
 
@@ -30,10 +32,13 @@ function Cover({ trip: { id, photos } }: { trip: Trip }) {
 }
 
 /** An unrated memory shows no stars until they are asked for. */
-function Rating({ trip: { id, rating } }: { trip: Trip }) {
+function Rating({ trip: { id, title, rating } }: { trip: Trip }) {
   const [asked, setAsked] = useState(false);
   const rate = (stars: number): void => {
-    rateTrip(id, stars).then(() => setAsked(false), notifyFailure('The rating was not saved'));
+    rateTrip(id, stars).then((undo) => {
+      setAsked(false);
+      offerPassingUndo(stars > 0 ? `Rated ${counted(stars, 'star')}` : 'Rating cleared', title, undo);
+    }, notifyFailure('The rating was not saved'));
   };
   if (rating > 0 || asked) return <StarPicker rating={rating} onRate={rate} />;
   return (

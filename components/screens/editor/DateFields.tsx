@@ -10,9 +10,8 @@ import { useRegion } from '@/lib/device/region';
 import type { EditorSession } from '@/lib/journal/editorSession';
 import { type Day, isDay } from '@/lib/rules/dates/day';
 import { formatDay } from '@/lib/rules/dates/format';
-import { endAfter } from '@/lib/rules/trips/form';
+import { endAfter, nightsToFollow } from '@/lib/rules/trips/form';
 import { readDates, typedDay, typedMonth } from '@/lib/rules/trips/formDates';
-import { nightsOf } from '@/lib/rules/trips/status';
 
 type DateProps = ReturnType<typeof useField<'startDate'>> & {
   label: string;
@@ -74,7 +73,7 @@ export function DateFields({ session }: { session: EditorSession }) {
   };
   // An ISO date reads the same everywhere, so it stays as it was typed.
   const leaveStart = (): void => {
-    if (dates.range && dates.range.endDate >= dates.range.startDate) follow.onChange(nightsOf(dates.range));
+    if (dates.range) follow.onChange(nightsToFollow(editor.values(), locale, today));
     if (startDate && !isDay(start.value)) start.onChange(typedDay(startDate, locale));
     editor.check('startDate');
     if (startDate) editor.check('endDate');

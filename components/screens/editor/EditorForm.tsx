@@ -3,10 +3,12 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 import { type FieldErrors, useForm } from 'react-hook-form';
 import { Keyboard, type ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/kit/Button';
+import { Saving } from '@/components/kit/Field';
 import { FormScroll } from '@/components/kit/keyboard';
+import { SaveButton } from '@/components/kit/SaveButton';
 import { SheetFooter, SheetFrame } from '@/components/kit/Sheet';
 import { EditorFields, FIELD_ORDER } from '@/components/screens/editor/EditorFields';
-import { saveSession } from '@/components/screens/editor/saveSession';
+import { type SavedTrip, saveSession } from '@/components/screens/editor/saveSession';
 import { useDraftGuard } from '@/components/screens/editor/useDraftGuard';
 import { Editor, type EditorContext } from '@/components/screens/editor/useField';
 import { goBack } from '@/components/shell/navigate';
@@ -18,13 +20,13 @@ import { useClock } from '@/lib/device/clock';
 import { vibrateOnSave } from '@/lib/device/haptics';
 import { useRegion } from '@/lib/device/region';
 import type { EditorSession } from '@/lib/journal/editorSession';
+import { TooLongTogether } from '@/lib/journal/saveTrip';
 import { reasonOf } from '@/lib/rules/text/reason';
 import { formRules, type TripForm } from '@/lib/rules/trips/form';
-import type { Edit } from '@/lib/rules/trips/merge';
 import type { TripFields } from '@/lib/rules/trips/schema';
 
-type Saved = (id: string, fields: TripFields) => void;
-type Props = { session: EditorSession; onSaved: Saved; onAddAnother: Saved; onOverfull: (edit: Edit) => void };
+type AfterSave = (saved: SavedTrip) => void;
+type Props = { session: EditorSession; onSaved: AfterSave; onAddAnother: AfterSave; onTooLongTogether: () => void };
 
 /** Fields whose error can be mended from another field. */
 const MENDS: Partial<Record<string, keyof TripForm>> = {
@@ -33,10 +35,11 @@ const MENDS: Partial<Record<string, keyof TripForm>> = {
   typedCompanion: 'companions',
 };
 
-export function EditorForm({ session, onSaved, onAddAnother, onOverfull }: Props) {
+export function EditorForm({ session, onSaved, onAddAnother, onTooLongTogether }: Props) {
   const { today } = useClock();
   const { locale } = useRegion();
-  const resolver = useMemo(() => zodResolver(formRules(locale, today)), [locale, today]);
+  const rules = useMemo(() => formRules(locale, today), [locale, today]);
+  const resolver = useMemo(() => zodResolver(rules), [rules]);
   const form = useForm<TripForm, unknown, TripFields>({
     defaultValues: session.form,
     resolver,
@@ -63,7 +66,8 @@ export function EditorForm({ session, onSaved, onAddAnother, onOverfull }: Props
       },
     };
   }, [control, getValues, trigger]);
-  const finish = useDraftGuard(session, form);
+  const { finished, finish } = useDraftGuard(session, form);
+  const [saving, setSaving] = useState(false);
   const once = useOneAtATime();
   const [failure, setFailure] = useState<string>();
 
@@ -86,14 +90,16 @@ export function EditorForm({ session, onSaved, onAddAnother, onOverfull }: Props
     editor.scrollTo(wrong[0]);
   };
 
-  const submit = (next: Saved): void => {
+  const submit = (next: AfterSave): void => {
     const save = async (fields: TripFields): Promise<void> => {
-      const { savedId, overfull } = await saveSession(session, fields);
-      if (overfull) onOverfull(overfull);
-      if (!savedId) return;
+      if (finished.current) return;
+      setSaving(true);
+      const readAgain = (): TripFields | undefined => rules.safeParse(getValues()).data;
+      const saved = await saveSession(session, fields, readAgain).finally(() => setSaving(false));
+      if (!saved || finished.current) return;
       finish();
       vibrateOnSave();
-      next(savedId, fields);
+      next(saved);
     };
     Keyboard.dismiss();
     setFailure(undefined);
@@ -101,21 +107,25 @@ export function EditorForm({ session, onSaved, onAddAnother, onOverfull }: Props
       if (awaited.current) notify('Waiting for your photos…');
       await awaited.current;
       await form.handleSubmit(save, showFirstError)();
-    }).catch((error) => setFailure(`The trip was not saved. ${reasonOf(error)}`));
+    }).catch((error) =>
+      error instanceof TooLongTogether ? onTooLongTogether() : setFailure(`The trip was not saved. ${reasonOf(error)}`),
+    );
   };
 
   return (
     <SheetFrame title={session.base ? 'Edit trip' : 'New trip'} closeLabel="Cancel" onClose={goBack}>
       <FormScroll ref={scroll}>
-        <View ref={content} collapsable={false} style={styles.fields}>
+        <View ref={content} collapsable={false} style={[styles.fields, saving && styles.locked]}>
           <Editor value={editor}>
-            <EditorFields session={session} />
+            <Saving value={saving}>
+              <EditorFields session={session} />
+            </Saving>
           </Editor>
         </View>
       </FormScroll>
       <SheetFooter error={failure}>
         <View style={styles.buttons}>
-          <Button kind="primary" label="Save" onPress={() => submit(onSaved)} style={styles.save} />
+          <SaveButton saving={saving} onPress={() => submit(onSaved)} style={styles.save} />
           {!session.base && (
             <Button
               kind="link"
@@ -132,6 +142,7 @@ export function EditorForm({ session, onSaved, onAddAnother, onOverfull }: Props
 
 const styles = StyleSheet.create({
   fields: { gap: space.lg, paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.xl },
+  locked: { pointerEvents: 'none' },
   buttons: { flexDirection: 'row', gap: space.xs },
   save: { flexGrow: 1, minWidth: 88, minHeight: size.input },
   another: { flexShrink: 1 },

@@ -7,15 +7,18 @@ import { type EditorSession, keepSession } from '@/lib/journal/editorSession';
 import type { TripForm } from '@/lib/rules/trips/form';
 import type { TripFields } from '@/lib/rules/trips/schema';
 
-/** Keeps a draft for as long as the form differs from how it opened. Returns what to call once the work is saved. */
-export function useDraftGuard(session: EditorSession, form: UseFormReturn<TripForm, unknown, TripFields>): () => void {
+/** Keeps a draft for as long as the form differs from how it opened. */
+export function useDraftGuard(
+  session: EditorSession,
+  form: UseFormReturn<TripForm, unknown, TripFields>,
+): ReturnType<typeof useLeaveGuard> {
   const [unsaved, setUnsaved] = useState(session.resumed);
   const draft = { kind: 'form', tripId: session.tripId } as const;
   const outcome = session.base ? 'The trip stays as it was last saved.' : 'This trip has not been saved.';
-  const { finished, finish } = useLeaveGuard(unsaved, draft, outcome);
+  const guard = useLeaveGuard({ draft, unsaved, resumed: session.resumed, outcome });
 
   const onChange = useEffectEvent((values: TripForm) => {
-    if (finished.current) return;
+    if (guard.finished.current) return;
     const changed = session.resumed || !isEqual({ ...values, followNights: session.form.followNights }, session.form);
     setUnsaved(changed);
     if (changed) keepSession({ ...session, form: { ...values } });
@@ -23,5 +26,10 @@ export function useDraftGuard(session: EditorSession, form: UseFormReturn<TripFo
   });
   useEffect(() => form.subscribe({ formState: { values: true }, callback: ({ values }) => onChange(values) }), [form]);
 
-  return finish;
+  // Leaving a date field rewords it, which can begin a draft again while the save runs.
+  const finish = (): void => {
+    guard.finish();
+    dropDraft(draft);
+  };
+  return { ...guard, finish };
 }

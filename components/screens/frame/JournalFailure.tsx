@@ -1,7 +1,8 @@
 import { Platform } from 'react-native';
 import { ErrorScreen } from '@/components/kit/ErrorScreen';
 import { DamageScreen } from '@/components/parts/recovery/DamageNotice';
-import { type OpenFailure, openJournal } from '@/lib/journal/store';
+import { openJournal } from '@/lib/journal/openJournal';
+import type { OpenFailure } from '@/lib/journal/store';
 
 /** A browser's database worker stays broken after a failed start, so there the whole page starts again. */
 function retry(): void {

@@ -8,7 +8,7 @@ import { color, corner, size, space } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
 import { useTabBarSpace } from '@/hooks/useTabBarSpace';
 import { useFailure } from '@/lib/device/failures';
-import { useJournal } from '@/lib/journal/store';
+import { afterChange, afterReopening } from '@/lib/journal/store';
 
 type NoteProps = { message?: string; detail?: string; raisedBy?: number; children?: ReactNode };
 
@@ -29,7 +29,6 @@ export function ToastStack() {
   const bottom = useTabBarSpace().overPlus;
   const { offers } = useUndoOffers();
   const { failure } = useFailure();
-  const restores = useJournal((journal) => journal.restores);
   const [height, setHeight] = useState(0);
 
   useEffect(() => {
@@ -38,7 +37,8 @@ export function ToastStack() {
     useFailure.setState({ failure: null });
   }, [failure]);
   // What an offer would undo happened to another journal.
-  useEffect(() => withdrawUndoOffers, [restores]);
+  useEffect(() => afterChange((kind) => kind === 'restore' && withdrawUndoOffers()), []);
+  useEffect(() => afterReopening(withdrawUndoOffers), []);
 
   // "success" is the library's default kind. It only slides a toast away, where screen readers would still find it.
   const config: ToastConfig = {

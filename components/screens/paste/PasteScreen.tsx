@@ -14,9 +14,15 @@ import type { Trip } from '@/lib/rules/trips/schema';
 
 function Paste({ trip }: { trip: Trip }) {
   const draft = { kind: 'paste', tripId: trip.id } as const;
-  const [text, setText] = useState(() => findDraft(draft)?.text ?? '');
+  const [kept] = useState(() => findDraft(draft)?.text ?? '');
+  const [text, setText] = useState(kept);
   const [previewing, setPreviewing] = useState(false);
-  const { finish } = useLeaveGuard(text !== '', draft, 'Nothing has been added to the trip.');
+  const { finish } = useLeaveGuard({
+    draft,
+    unsaved: text !== '',
+    resumed: kept !== '',
+    outcome: 'Nothing has been added to the trip.',
+  });
   const tooLong = overLimit(text, LIMITS.pastedPlan);
   const change = (typed: string): void => {
     setText(typed);

@@ -1,5 +1,5 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useEffect, useMemo, useReducer } from 'react';
 import { ScrollView, StyleSheet, Text } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/kit/Button';
@@ -14,38 +14,44 @@ import { SourceList } from '@/components/screens/restore/SourceList';
 import { notifyFailure } from '@/components/shell/notify';
 import { space } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
-import { type Loaded, useLoaded } from '@/hooks/useLoaded';
 import * as folders from '@/lib/backup/folders';
 import { listSources, type RestoreSource } from '@/lib/backup/sources';
 import { destination } from '@/lib/device/backupFolder/destination';
-import type { BackupFolder } from '@/lib/device/backupFolder/types';
+import { reasonOf } from '@/lib/rules/text/reason';
 
 const LOOK_AGAIN_MS = 3000;
 
-function useSources(folder: BackupFolder, looks: number): Loaded<RestoreSource[]> {
-  // eslint-disable-next-line react-hooks/exhaustive-deps -- each look lists the folder anew
-  return useLoaded(useMemo(() => () => listSources(folder), [folder, looks]));
+type Listing = { sources: RestoreSource[]; failure?: string };
+
+/** Files arrive from other devices at any time, so a folder is listed again and again while the screen is in front. */
+function useListing(name: 'backups' | 'copies'): UseQueryResult<Listing> {
+  return useQuery({
+    queryKey: ['folder', name],
+    // A failure is an answer too, so that it stays on screen during the next look.
+    queryFn: () =>
+      listSources(folders[name]).then(
+        (sources): Listing => ({ sources }),
+        (error): Listing => ({ sources: [], failure: reasonOf(error) }),
+      ),
+    refetchInterval: useIsFocused() && LOOK_AGAIN_MS,
+  });
 }
 
 export function RestoreScreen() {
   const { bottom } = useSafeAreaInsets();
-  const [looks, lookAgain] = useReducer((count: number) => count + 1, 0);
-  const [backups, copies] = [useSources(folders.backups, looks), useSources(folders.copies, looks)];
-  const none = backups.error ?? (backups.value?.length === 0 && destination.words.empty);
-  const resting = useIsFocused() && backups.current;
-  useEffect(() => {
-    const timer = resting ? setTimeout(lookAgain, LOOK_AGAIN_MS) : undefined;
-    return () => clearTimeout(timer);
-  }, [resting, looks]);
+  const listings = [useListing('backups'), useListing('copies')];
+  const [backups, copies] = listings.map((listing) => listing.data);
+  const lookAgain = (): void => listings.forEach((listing) => void listing.refetch());
+  const none = backups?.failure ?? (backups?.sources.length === 0 && destination.words.empty);
 
   return (
     <InnerPage title="Restore">
       <ScrollView contentContainerStyle={[pageContent, { paddingBottom: bottom + space.xl }]}>
         <DamageNotice />
         <RecoveredNotice />
-        {!backups.value && !backups.error && <Text style={[type.caption, styles.centred]}>Looking for backups…</Text>}
+        {!backups && <Text style={[type.caption, styles.centred]}>Looking for backups…</Text>}
         {none && (
-          <Notice error={Boolean(backups.error)} message={none}>
+          <Notice error={Boolean(backups?.failure)} message={none}>
             <Button label="Look again" onPress={lookAgain} />
           </Notice>
         )}
@@ -53,17 +59,19 @@ export function RestoreScreen() {
           title="Backups"
           noun="backup"
           folder={folders.backups}
-          sources={backups.value}
+          sources={backups?.sources}
           onDeleted={lookAgain}
         />
         <SourceList
           title="Before restore"
           noun="copy"
           folder={folders.copies}
-          sources={copies.value}
+          sources={copies?.sources}
           onDeleted={lookAgain}
         />
-        {copies.error && <Notice error message={`The "Before restore" copies could not be listed. ${copies.error}`} />}
+        {copies?.failure && (
+          <Notice error message={`The "Before restore" copies could not be listed. ${copies.failure}`} />
+        )}
         <Card flush ruled>
           {destination.choose && (
             <OptionRow

@@ -1,3 +1,4 @@
+import { useQuery } from '@tanstack/react-query';
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -24,7 +25,6 @@ import { runImport } from '@/components/parts/transfer/ImportSheet';
 import { openRestore } from '@/components/shell/navigate';
 import { notifyFailure } from '@/components/shell/notify';
 import { space } from '@/constants/theme';
-import { useLoaded } from '@/hooks/useLoaded';
 import { deleteDamagedFiles } from '@/lib/backup/recover';
 import { refreshUpload, turnBackupOff } from '@/lib/backup/service';
 import { useBackupStatus } from '@/lib/backup/status';
@@ -51,7 +51,7 @@ export function BackupCard() {
   const { locale } = useRegion();
   const { progress, upload, problem } = useBackupStatus();
   const setAside = usePreferences((preferences) => preferences.damagedFiles.length > 0);
-  const fleeting = useLoaded(isStorageLasting).value === false;
+  const fleeting = useQuery({ queryKey: ['lasting storage'], queryFn: isStorageLasting }).data === false;
   const uploading = upload === 'waiting' || upload === 'full';
 
   useFocusEffect(

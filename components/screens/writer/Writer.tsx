@@ -1,14 +1,16 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { Button } from '@/components/kit/Button';
-import { Chip } from '@/components/kit/Chip';
+import { Chip, ChipRow } from '@/components/kit/Chip';
+import { SaveButton } from '@/components/kit/SaveButton';
 import { SheetFooter, SheetFrame } from '@/components/kit/Sheet';
 import { useLeaveGuard } from '@/components/parts/drafts/useLeaveGuard';
 import { PageInput } from '@/components/parts/text/PageInput';
 import { useTextEditing } from '@/components/parts/text/useTextEditing';
 import { DayChooser } from '@/components/screens/writer/DayChooser';
+import { EarlierVersions } from '@/components/screens/writer/EarlierVersions';
 import { goBack } from '@/components/shell/navigate';
 import { showOverlay } from '@/components/shell/overlays';
+import { offerPassingUndo } from '@/components/shell/undoOffers';
 import { LIMITS } from '@/constants/limits';
 import { space } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
@@ -18,6 +20,7 @@ import { useRegion } from '@/lib/device/region';
 import { dropDraft, keepDraft } from '@/lib/journal/drafts';
 import { saveWriting, type WriterSession, type Writing } from '@/lib/journal/writing';
 import { dayTitle, type TextTarget } from '@/lib/rules/days/days';
+import { removesWords } from '@/lib/rules/text/differences';
 import { countNearLimit, overLimit } from '@/lib/rules/text/plain';
 import { reasonOf } from '@/lib/rules/text/reason';
 
@@ -33,27 +36,47 @@ export function Writer({ target, session }: { target: TextTarget; session: Write
   const { title, limit, placeholder } = KINDS[target.kind];
   const locale = useRegion((region) => region.locale);
   const [writing, setWriting] = useState<Writing>({ base, text: session.text, to: session.to });
+  const latest = useRef(writing);
+  const [saving, setSaving] = useState(false);
   const [failure, setFailure] = useState<string>();
-  const isUnsaved = ({ text, to }: Writing): boolean =>
-    resumed || text !== session.text || (to ?? target.date) !== target.date;
-  const { finished, finish } = useLeaveGuard(isUnsaved(writing), target, 'The text stays as it was last saved.');
+  const isMoved = ({ to }: Writing): boolean => (to ?? target.date) !== target.date;
+  const isUnsaved = (typed: Writing): boolean => resumed || typed.text !== session.text || isMoved(typed);
+  const { finished, finish } = useLeaveGuard({
+    draft: target,
+    unsaved: isUnsaved(writing),
+    resumed,
+    outcome: 'The text stays as it was last saved.',
+  });
   const once = useOneAtATime();
 
+  const updateDraft = (): void =>
+    isUnsaved(latest.current) ? keepDraft({ ...target, ...latest.current, title: trip.title }) : dropDraft(target);
   const change = (changed: Partial<Writing>): void => {
     if (finished.current) return;
-    const next = { ...writing, ...changed };
-    setWriting(next);
+    latest.current = { ...latest.current, ...changed };
+    setWriting(latest.current);
     setFailure(undefined);
-    if (isUnsaved(next)) keepDraft({ ...target, ...next, title: trip.title });
-    else dropDraft(target);
+    // A save takes late typing along, and may be bringing another day's draft to this one.
+    if (!saving) updateDraft();
   };
   const editing = useTextEditing(writing.text, (text) => change({ text }), true);
+
+  const saveChanges = async (): Promise<void> => {
+    setSaving(true);
+    const undo = await saveWriting(target, latest.current, () => latest.current.text).finally(() => setSaving(false));
+    if (isMoved(latest.current)) offerPassingUndo(`${title} moved`, trip.title, undo);
+    else if (removesWords(base, latest.current.text)) offerPassingUndo(`${title} changed`, trip.title, undo);
+  };
   const save = async (): Promise<void> => {
+    if (!finished.current && isUnsaved(latest.current)) await saveChanges();
     if (finished.current) return;
-    if (isUnsaved(writing)) await saveWriting(target, writing);
     finish();
     vibrateOnSave();
     goBack();
+  };
+  const showFailure = (error: unknown): void => {
+    updateDraft();
+    setFailure(reasonOf(error));
   };
 
   const date = writing.to ?? target.date;
@@ -72,22 +95,20 @@ export function Writer({ target, session }: { target: TextTarget; session: Write
   const about = [date ? dayTitle(trip, date, locale) : trip.title, countNearLimit(writing.text, limit)];
   return (
     <SheetFrame title={title} closeLabel="Cancel" onClose={goBack}>
-      <View style={styles.about}>
+      <View style={[styles.about, saving && styles.locked]}>
         <Text maxFontSizeMultiplier={1.3} style={[type.caption, styles.day]}>
           {about.filter(Boolean).join(' · ')}
         </Text>
-        {date && <Chip label="Change day" onPress={chooseDay} />}
+        <ChipRow>
+          {date && <Chip label="Change day" onPress={chooseDay} />}
+          <EarlierVersions target={target} saved={base} typed={writing.text} onChoose={(text) => change({ text })} />
+        </ChipRow>
       </View>
-      <PageInput {...editing.input} placeholder={placeholder} />
+      <PageInput {...editing.input} readOnly={saving} placeholder={placeholder} />
       <SheetFooter error={overLimit(writing.text, limit) ?? failure}>
         <View style={styles.tools}>
           {editing.buttons}
-          <Button
-            kind="primary"
-            label="Save"
-            onPress={() => once(save).catch((error) => setFailure(reasonOf(error)))}
-            style={styles.save}
-          />
+          <SaveButton saving={saving} onPress={() => once(save).catch(showFailure)} style={styles.save} />
         </View>
       </SheetFooter>
     </SheetFrame>
@@ -97,12 +118,14 @@ export function Writer({ target, session }: { target: TextTarget; session: Write
 const styles = StyleSheet.create({
   about: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: space.sm,
+    columnGap: space.sm,
     marginTop: -space.md,
     paddingHorizontal: space.lg,
   },
-  day: { flex: 1, paddingVertical: space.sm },
+  locked: { pointerEvents: 'none' },
+  day: { flexGrow: 1, flexShrink: 1, paddingVertical: space.sm },
   tools: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   save: { flex: 1 },
 });

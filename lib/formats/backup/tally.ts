@@ -5,7 +5,7 @@ const encoder = new TextEncoder();
 
 /** Adds up a backup file line by line, and refuses one that grows too large to be restored. */
 export class Tally {
-  constructor(public bytes = fileHead('2000-01-01T00:00:00.000Z').length + FILE_TAIL.length) {}
+  bytes = fileHead('2000-01-01T00:00:00.000Z').length + FILE_TAIL.length;
 
   add(line: string): Uint8Array {
     const encoded = encoder.encode(line);

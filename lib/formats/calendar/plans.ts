@@ -1,5 +1,6 @@
 import type { PlanEvent } from '@/lib/formats/calendar/read';
 import type { IncomingTrip } from '@/lib/formats/incoming';
+import { blankDay } from '@/lib/rules/days/days';
 import { storableText } from '@/lib/rules/text/plain';
 import type { TripDay } from '@/lib/rules/trips/schema';
 
@@ -15,7 +16,7 @@ export function plansFrom(events: PlanEvent[], chosen: IncomingTrip[]): Map<Inco
     const days = around && !(trip && plans.has(trip)) && plans.get(around);
     if (!days) continue;
     if (days.at(-1)?.date === date) days[days.length - 1].plan += `\n${storableText(line)}`;
-    else days.push({ date, plan: storableText(line), diary: '' });
+    else days.push({ ...blankDay(date), plan: storableText(line) });
   }
   return plans;
 }

@@ -3,14 +3,16 @@ import { formatDay } from '@/lib/rules/dates/format';
 import type { TripDay } from '@/lib/rules/trips/schema';
 import { covers, nightsOf, type Span } from '@/lib/rules/trips/status';
 
-export type DayPart = 'plan' | 'diary';
+export const DAY_PARTS = ['plan', 'diary'] as const;
+
+export type DayPart = (typeof DAY_PARTS)[number];
 
 /** One of a trip's long texts: its notes, or a day's plan or diary. */
 export type TextTarget = { tripId: string } & ({ kind: 'note'; date?: undefined } | { kind: DayPart; date: Day });
 
-export const blankDay = (date: Day): TripDay => ({ date, plan: '', diary: '' });
+export const blankDay = (date: Day): TripDay => ({ date, plan: '', diary: '', stops: [] });
 
-export const isWritten = ({ plan, diary }: TripDay): boolean => plan !== '' || diary !== '';
+export const isWritten = ({ plan, diary, stops }: TripDay): boolean => plan !== '' || diary !== '' || stops.length > 0;
 
 /** One text after another, a blank line apart. */
 export function addedAfter(first: string, second: string): string {

@@ -1,9 +1,20 @@
 import { z } from 'zod/v3';
 import { LIMITS, TOO_MANY_PHOTOS } from '@/constants/limits';
+import { type Day, isDay } from '@/lib/rules/dates/day';
 import { overLimit, storableText } from '@/lib/rules/text/plain';
 
-/** `takenAt`, in milliseconds since 1970, and the size in pixels let another phone find the photo again. */
-export type PhotoLink = { assetId: string; sortIndex: number; takenAt?: number; width?: number; height?: number };
+export type PhotoLink = {
+  assetId: string;
+  sortIndex: number;
+  /** In milliseconds since 1970. With the size in pixels, it lets another phone find the photo again. */
+  takenAt?: number;
+  width?: number;
+  height?: number;
+  /** The day on which it was taken, where it was taken, or the day that the user gave it. */
+  date?: Day;
+  /** The name of its file. */
+  name?: string;
+};
 
 const NUMBERS = ['sortIndex', 'takenAt', 'width', 'height'] as const;
 
@@ -23,10 +34,20 @@ export const photoLinkRules = z.unknown().transform((given, context): PhotoLink[
     const fault = assetId ? overLimit(assetId, LIMITS.assetId) : "Give the photo's identifier";
     if (fault) return refuse(fault, at, 'assetId');
     const link: PhotoLink = { assetId, sortIndex: at };
-    for (const name of NUMBERS) {
-      if (raw[name] === undefined) continue;
-      if (!Number.isSafeInteger(raw[name])) return refuse('Use a whole number', at, name);
-      link[name] = raw[name];
+    for (const key of NUMBERS) {
+      if (raw[key] === undefined) continue;
+      if (!Number.isSafeInteger(raw[key])) return refuse('Use a whole number', at, key);
+      link[key] = raw[key];
+    }
+    const { date = null, name = null } = raw;
+    if (date !== null) {
+      if (typeof date !== 'string' || !isDay(date)) return refuse('Use a real YYYY-MM-DD date', at, 'date');
+      link.date = date;
+    }
+    if (name !== null) {
+      const nameFault = typeof name === 'string' ? overLimit(name, LIMITS.photoName) : "Give the file's name as text";
+      if (nameFault) return refuse(nameFault, at, 'name');
+      if (storableText(name)) link.name = storableText(name);
     }
     links.push(link);
   }

@@ -33,3 +33,6 @@ export function reasonOf(error: unknown): string {
   const isDebugText = root !== full && /:\/\/|\w\.\w+\.\w|[a-z][A-Z]\w+[A-Z]|\bn(ull|il)\b/.test(root);
   return advice ?? (isDebugText ? 'The phone could not do that. Try again, and restart the app if it goes on' : root);
 }
+
+/** The same for a query's `error`, which is null while there is none. */
+export const reasonIn = (error: Error | null): string | undefined => (error ? reasonOf(error) : undefined);

@@ -10,7 +10,10 @@ export const BLANK_FIELDS: TripFields = {
   rating: 0,
   companions: [],
   budget: null,
+  spent: null,
   currency: null,
   place: null,
   photos: [],
+  idea: false,
+  rough: false,
 };

@@ -20,11 +20,14 @@ export type TripForm = TypedDates & {
   companions: string[];
   typedCompanion: string;
   budget: string;
+  spent: string;
   currency: string;
   place: Place | null;
   /** An address that is still being typed or searched. */
   addressWork: AddressWork | null;
   photos: string[];
+  idea: boolean;
+  rough: boolean;
   /** The trip whose plans a save copies, for "Plan again". */
   plansFrom: string | null;
 };
@@ -48,10 +51,13 @@ export function blankForm(start: string): TripForm {
     companions: [],
     typedCompanion: '',
     budget: '',
+    spent: '',
     currency: '',
     place: null,
     addressWork: null,
     photos: [],
+    idea: false,
+    rough: false,
     plansFrom: null,
   };
 }
@@ -61,13 +67,14 @@ function typedAmount(amount: number | null, locale: string): string {
 }
 
 export function formOf(trip: TripFields, locale: string): TripForm {
-  const { title, startDate, endDate, description, notes, rating, companions, place } = trip;
+  const { title, startDate, endDate, description, notes, rating, companions, place, idea, rough } = trip;
   return {
     ...blankForm(''),
-    ...{ title, startDate, endDate, description, notes, rating, companions, place },
+    ...{ title, startDate, endDate, description, notes, rating, companions, place, idea, rough },
     yearsFrom: shiftDays(startDate, -HALF_YEAR),
     followNights: nightsOf(trip),
     budget: typedAmount(trip.budget, locale),
+    spent: typedAmount(trip.spent, locale),
     currency: trip.currency ?? '',
     photos: trip.photos.map((photo) => photo.assetId),
   };
@@ -81,7 +88,10 @@ export function repeatForm(trip: Trip, locale: string): TripForm {
     ...undated,
     notes: untickAll(trip.notes),
     rating: 0,
+    spent: '',
     photos: [],
+    idea: false,
+    rough: false,
     plansFrom: trip.id,
   };
 }
@@ -100,12 +110,13 @@ export function withCompanions(chosen: string[], typed: string): string[] {
   return all;
 }
 
-/** What the typed dates and amount meant, where and when they were typed. */
-export type Understood = { startDate?: Day; endDate?: Day; budget?: number | null };
+/** What the typed dates and amounts meant, where and when they were typed. */
+export type Understood = { startDate?: Day; endDate?: Day; budget?: number | null; spent?: number | null };
 
 export function understand(form: TripForm, locale: string, today: Day): Understood {
   const { start, end } = readDates(form, locale, today);
-  return { startDate: start.value, endDate: end.value, budget: parseAmount(form.budget, locale).value };
+  const [budget, spent] = [form.budget, form.spent].map((typed) => parseAmount(typed, locale).value);
+  return { startDate: start.value, endDate: end.value, budget, spent };
 }
 
 /** Types again whatever would no longer be read as it was meant, as after a change of region. */
@@ -113,9 +124,21 @@ export function asUnderstood(form: TripForm, meant: Understood, locale: string, 
   const read = understand(form, locale, today);
   const dayIn = (field: 'startDate' | 'endDate'): string =>
     meant[field] === read[field] ? form[field] : (meant[field] ?? form[field]);
-  const budget =
-    meant.budget === undefined || meant.budget === read.budget ? form.budget : typedAmount(meant.budget, locale);
-  return { ...form, startDate: dayIn('startDate'), endDate: dayIn('endDate'), budget };
+  const amountIn = (field: 'budget' | 'spent'): string =>
+    meant[field] === undefined || meant[field] === read[field] ? form[field] : typedAmount(meant[field], locale);
+  return {
+    ...form,
+    startDate: dayIn('startDate'),
+    endDate: dayIn('endDate'),
+    budget: amountIn('budget'),
+    spent: amountIn('spent'),
+  };
+}
+
+/** How far the end follows the start once typing stops. A range in the start's field gives its own length. */
+export function nightsToFollow(form: TripForm, locale: string, today: Day): number | null {
+  const { range } = readDates(form, locale, today);
+  return range && range.endDate >= range.startDate ? nightsOf(range) : form.followNights;
 }
 
 /** Turns what was typed into a trip's fields, or into an error for every field that is wrong. */
@@ -134,6 +157,7 @@ export function formRules(locale: string, today: Day): z.ZodType<TripFields, z.Z
       endDate: read('endDate', end, ''),
       companions: withCompanions(form.companions, form.typedCompanion),
       budget: read('budget', parseAmount(form.budget, locale), 0),
+      spent: read('spent', parseAmount(form.spent, locale), 0),
       currency: form.currency || null,
       photos: form.photos.map((assetId) => ({ assetId })),
     });

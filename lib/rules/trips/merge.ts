@@ -1,7 +1,10 @@
 import isEqual from 'fast-deep-equal';
+import type { PhotoLink } from '@/lib/rules/photos/links';
 import { keepBoth } from '@/lib/rules/text/keepBoth';
 import { BLANK_FIELDS } from '@/lib/rules/trips/blank';
-import type { TripFields } from '@/lib/rules/trips/schema';
+import { formOf, type TripForm } from '@/lib/rules/trips/form';
+import { successorOf } from '@/lib/rules/trips/relink';
+import type { TripFields, WholeTrip } from '@/lib/rules/trips/schema';
 
 export type FieldName = keyof TripFields;
 
@@ -19,9 +22,12 @@ export const FIELD_LABELS: Record<FieldName, string> = {
   rating: 'Rating',
   companions: 'Companions',
   budget: 'Budget',
+  spent: 'Spent',
   currency: 'Currency',
   place: 'Address',
   photos: 'Photos',
+  idea: 'Idea',
+  rough: 'Rough dates',
 };
 
 /** A photo's details come from the library and not from the user, so they make no difference. */
@@ -35,34 +41,81 @@ export function pick<T>(from: T, names: (keyof T)[]): Partial<T> {
   return Object.fromEntries(names.map((name) => [name, from[name]])) as Partial<T>;
 }
 
-/**
- * Puts the fields that an edit changed onto the trip as it is saved now. `clash` is the first field that both changed,
- * or a pair that no longer fits together, and is empty when the result can be saved.
- */
-export function mergeEdit({ base, fields }: Edit, saved: TripFields): { merged: TripFields; clash: FieldName[] } {
-  const changed = FIELD_NAMES.filter((name) => !agreeOn(name, fields, base) && !agreeOn(name, fields, saved));
-  const merged = { ...saved, ...pick(fields, changed) };
-  const contested = changed.find((name) => !agreeOn(name, saved, base));
-  if (contested) return { merged, clash: [contested] };
-  if (merged.endDate < merged.startDate) return { merged, clash: ['startDate', 'endDate'] };
-  return { merged, clash: merged.budget !== null && merged.currency === null ? ['budget', 'currency'] : [] };
+/** Whether two trips hold the same, whatever their times of change. */
+export function holdTheSame(a: WholeTrip, b: WholeTrip): boolean {
+  return FIELD_NAMES.every((name) => agreeOn(name, a, b)) && isEqual(a.days, b.days);
 }
 
-/** Both sides' values of a field in one, or undefined for a field that holds only one. */
-export function bothValues(
-  name: FieldName,
-  { base, fields }: Edit,
-  saved: TripFields,
-): Partial<TripFields> | undefined {
-  if (name === 'description' || name === 'notes') return { [name]: keepBoth(base[name], saved[name], fields[name]) };
-  if (name === 'title') return { title: `${saved.title} / ${fields.title}` };
-  if (name === 'companions') return { companions: [...new Set([...saved.companions, ...fields.companions])] };
-  if (name !== 'photos') return undefined;
-  const assetIds = new Set([...saved.photos, ...fields.photos].map((link) => link.assetId));
-  return { photos: [...assetIds].map((assetId, sortIndex) => ({ assetId, sortIndex })) };
+/** Both sides' additions, less what either removed, in the edit's order. */
+function joinLists(base: string[], saved: string[], mine: string[]): string[] {
+  const kept = mine.filter((item) => saved.includes(item) || !base.includes(item));
+  return [...new Set([...kept, ...saved.filter((item) => !base.includes(item))])];
+}
+
+/** A link that was found again under another identifier is still the link that the edit saw. */
+function joinPhotos(base: PhotoLink[], saved: PhotoLink[], mine: PhotoLink[]): PhotoLink[] {
+  const idNow = (assetId: string): string => successorOf(assetId, base, saved) ?? assetId;
+  const ids = (links: PhotoLink[]): string[] => links.map((link) => idNow(link.assetId));
+  const known = new Map([...mine, ...saved].map((link) => [link.assetId, link]));
+  return joinLists(ids(base), ids(saved), ids(mine)).map((assetId, sortIndex) => ({
+    ...known.get(assetId),
+    assetId,
+    sortIndex,
+  }));
+}
+
+/** The fields that can hold two sides' changes at once. */
+function joined({ base, fields }: Edit, saved: TripFields): Partial<TripFields> {
+  return {
+    description: keepBoth(base.description, saved.description, fields.description),
+    notes: keepBoth(base.notes, saved.notes, fields.notes),
+    companions: joinLists(base.companions, saved.companions, fields.companions),
+    photos: joinPhotos(base.photos, saved.photos, fields.photos),
+  };
+}
+
+/** Fields whose values only make sense together. */
+export const DATE_FIELDS: FieldName[] = ['startDate', 'endDate'];
+export const MONEY_FIELDS: FieldName[] = ['budget', 'spent', 'currency'];
+
+/**
+ * Puts the fields that an edit changed onto the trip as it is saved now. `clash` is the first field of one value that
+ * both changed, or the fields that no longer fit together, and is empty when nothing has to be asked.
+ */
+export function mergeEdit(edit: Edit, saved: TripFields): { merged: TripFields; clash: FieldName[] } {
+  const { base, fields } = edit;
+  const both = joined(edit, saved);
+  const changed = FIELD_NAMES.filter((name) => !agreeOn(name, fields, base) && !agreeOn(name, fields, saved));
+  const merged = { ...saved, ...pick({ ...fields, ...both }, changed) };
+  const contested = changed.find((name) => !(name in both) && !agreeOn(name, saved, base));
+  if (contested) return { merged, clash: [contested] };
+  if (merged.endDate < merged.startDate) return { merged, clash: DATE_FIELDS };
+  const amounts = (['budget', 'spent'] as const).filter((name) => merged[name] !== null);
+  return { merged, clash: amounts.length > 0 && merged.currency === null ? [...amounts, 'currency'] : [] };
 }
 
 /** The edit as if it had found the saved values of some fields, and changed them to the chosen ones. */
 export function settle({ base, fields }: Edit, saved: TripFields, chosen: Partial<TripFields>): Edit {
   return { base: { ...base, ...pick(saved, Object.keys(chosen) as FieldName[]) }, fields: { ...fields, ...chosen } };
+}
+
+/**
+ * Brings the Editor's form up to date with the saved trip. The fields that it left alone show what is saved, and texts
+ * and lists take in both sides. A single value that both changed is left for Save to ask about.
+ */
+export function catchUp(
+  base: TripFields,
+  form: TripForm,
+  saved: TripFields,
+  locale: string,
+): { base: TripFields; form: TripForm } {
+  const { description, notes, companions } = form;
+  const photos = form.photos.map((assetId, sortIndex) => ({ assetId, sortIndex }));
+  const both = joined({ base, fields: { ...base, description, notes, companions, photos } }, saved);
+  const found = formOf(base, locale);
+  const names = FIELD_NAMES.filter((name) => name in both || isEqual(form[name], found[name]));
+  return {
+    base: { ...base, ...pick(saved, names) },
+    form: { ...form, ...pick(formOf({ ...saved, ...both }, locale), names) },
+  };
 }

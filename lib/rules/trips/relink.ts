@@ -24,3 +24,11 @@ export function onlyFit(
     photo && links.some((other) => other !== link && (other.assetId === photo.assetId || fits(other, photo)));
   return second || contested ? undefined : photo;
 }
+
+/** The identifier that a link has been given between two readings of its trip, if it was found again meanwhile. */
+export function successorOf(assetId: string, before: PhotoLink[], after: PhotoLink[]): string | undefined {
+  const has = (links: PhotoLink[], id: string): boolean => links.some((link) => link.assetId === id);
+  const old = before.find((link) => link.assetId === assetId);
+  if (!old || has(after, assetId)) return undefined;
+  return after.find((link) => fits(old, link) && !has(before, link.assetId))?.assetId;
+}

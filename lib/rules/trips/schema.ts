@@ -1,9 +1,11 @@
 import { z } from 'zod/v3';
 import { LIMITS, TOO_MANY_DAYS } from '@/constants/limits';
 import { isDay } from '@/lib/rules/dates/day';
+import { isWritten } from '@/lib/rules/days/days';
 import { BUDGET_TOO_LARGE, NEGATIVE_BUDGET, TOO_MANY_DECIMALS } from '@/lib/rules/money/amount';
 import { photoLinkRules } from '@/lib/rules/photos/links';
 import { overLimit, storableText } from '@/lib/rules/text/plain';
+import { spansWholeMonths } from '@/lib/rules/trips/status';
 
 function text(limit: number, whenBlank?: string) {
   return z.string().transform((typed, context) => {
@@ -36,6 +38,15 @@ export const placeRules = z
   })
   .refine(({ lat, lon }) => (lat === null) === (lon === null), 'Give both lat and lon, or neither');
 
+const amount = z
+  .number()
+  .min(0, NEGATIVE_BUDGET)
+  .max(LIMITS.budget, BUDGET_TOO_LARGE)
+  .refine((value) => Number(value.toFixed(2)) === value, TOO_MANY_DECIMALS)
+  .nullable();
+
+const flag = z.boolean({ message: 'Use true or false' });
+
 /** The rules of each field that a traveler fills in. The Editor and Restore both check against these. */
 const fieldRules = {
   title: text(LIMITS.title, 'Enter a title'),
@@ -47,32 +58,40 @@ const fieldRules = {
   companions: z
     .array(text(LIMITS.companionName, 'Enter a name'))
     .max(LIMITS.companions, `List at most ${LIMITS.companions} companions`),
-  budget: z
-    .number()
-    .min(0, NEGATIVE_BUDGET)
-    .max(LIMITS.budget, BUDGET_TOO_LARGE)
-    .refine((amount) => Number(amount.toFixed(2)) === amount, TOO_MANY_DECIMALS)
-    .nullable(),
+  budget: amount,
+  spent: amount,
   currency: z
     .string()
     .regex(/^[A-Z]{3}$/, 'Use a three-letter currency code in capitals')
     .nullable(),
   place: placeRules.nullable(),
   photos: photoLinkRules,
+  /** The trip is not fixed, or was called off. */
+  idea: flag,
+  /** Only the months or the year are known, and the dates are that period's first and last day. */
+  rough: flag,
 };
 
 const dayText = z.preprocess((value) => value ?? '', text(LIMITS.dayText));
-const dayRules = z.object({ date: day, plan: dayText, diary: dayText });
+const stopRules = z.object({ place: placeRules, overnight: flag.nullish().transform(Boolean) });
+const dayStops = z
+  .array(stopRules)
+  .max(LIMITS.stops, `A day holds at most ${LIMITS.stops} stops`)
+  .refine((stops) => stops.filter((stop) => stop.overnight).length <= 1, 'Only one stop of a day can be overnight')
+  .nullish()
+  .transform((stops) => stops ?? []);
+const dayRules = z.object({ date: day, plan: dayText, diary: dayText, stops: dayStops });
 
-/** The days that have text, in order. */
+/** The days that hold something, in order. */
 function writtenDays(days: TripDay[], context: z.RefinementCtx): TripDay[] {
-  const written = days.filter(({ plan, diary }) => plan || diary).sort((a, b) => (a.date < b.date ? -1 : 1));
+  const written = days.filter(isWritten).sort((a, b) => (a.date < b.date ? -1 : 1));
   const twice = written.find(({ date }, index) => date === written[index + 1]?.date);
   if (twice) context.addIssue({ code: 'custom', message: `${twice.date} is listed twice` });
   return written;
 }
 
 export type Place = z.output<typeof placeRules>;
+export type Stop = z.output<typeof stopRules>;
 export type TripDay = z.output<typeof dayRules>;
 export type TripFields = z.output<z.ZodObject<typeof fieldRules>>;
 /** A trip without its days, which are read and written one at a time. */
@@ -81,11 +100,11 @@ export type WholeTrip = Trip & { days: TripDay[] };
 
 /** The rules that join two fields. They are checked even when another field is wrong, so all errors show together. */
 function checkAcrossFields(trip: Partial<TripFields>, context: z.RefinementCtx): void {
-  const { startDate = '', endDate = '', budget, currency } = trip;
+  const { startDate = '', endDate = '', budget, spent, currency } = trip;
   if (endDate < startDate && isDay(startDate) && isDay(endDate)) {
     context.addIssue({ code: 'custom', path: ['endDate'], message: 'End date must be on or after the start date' });
   }
-  if (budget !== null && currency === null) {
+  if ((budget !== null || spent !== null) && currency === null) {
     context.addIssue({ code: 'custom', path: ['currency'], message: 'Pick a currency' });
   }
 }
@@ -107,4 +126,8 @@ export const wholeTripRules: z.ZodType<WholeTrip, z.ZodTypeDef, unknown> = z
     updatedAt: momentRules,
     days: z.array(dayRules).max(LIMITS.days, TOO_MANY_DAYS).transform(writtenDays),
   })
-  .superRefine(checkAcrossFields);
+  .superRefine(checkAcrossFields)
+  .refine((trip) => !trip.rough || spansWholeMonths(trip), {
+    path: ['rough'],
+    message: 'A rough trip runs from the first day of a month to the last day of one',
+  });

@@ -1,4 +1,4 @@
-import { type Day, daysBetween } from '@/lib/rules/dates/day';
+import { type Day, daysBetween, isDay } from '@/lib/rules/dates/day';
 import { counted } from '@/lib/rules/text/plain';
 
 export type TripStatus = 'upcoming' | 'ongoing' | 'memory';
@@ -15,6 +15,12 @@ export function covers(span: Span, day: Day): boolean {
 
 export function nightsOf({ startDate, endDate }: Span): number {
   return daysBetween(startDate, endDate);
+}
+
+/** From the first day of a month to the last day of one. */
+export function spansWholeMonths({ startDate, endDate }: Span): boolean {
+  const dayAfter = `${endDate.slice(0, 8)}${Number(endDate.slice(8)) + 1}`;
+  return startDate.endsWith('-01') && endDate.slice(8) >= '28' && !isDay(dayAfter);
 }
 
 export const nightsInWords = (nights: number): string => (nights === 0 ? 'Day trip' : counted(nights, 'night'));

@@ -1,13 +1,13 @@
 import * as fc from 'fast-check';
-import { loadTrip } from '@/lib/journal/actions';
+import { openJournal } from '@/lib/journal/openJournal';
 import { deleteTrip } from '@/lib/journal/recentlyDeleted';
 import { saveTrip } from '@/lib/journal/saveTrip';
-import { openJournal, useJournal } from '@/lib/journal/store';
+import { useJournal } from '@/lib/journal/store';
 import { tickLine } from '@/lib/journal/writing';
 import { latestFirst, summarize } from '@/lib/rules/trips/summary';
 import { rows } from '@/test/fakes/sqlite';
 import { phone, uninstall } from '@/test/phone';
-import { aPlace, aTrip, linksTo, someTrips, storeTrips } from '@/test/trips';
+import { aPlace, aTrip, linksTo, loadTrip, someTrips, storeTrips } from '@/test/trips';
 
 const id = fc.constantFrom('a', 'b', 'c', 'd');
 const fields = fc.record({

@@ -20,7 +20,7 @@ jest.mock(
   () => require('react-native').ScrollView,
 );
 jest.mock('react-native-keyboard-controller/src/components/KeyboardAvoidingView', () => require('react-native').View);
-jest.mock('expo-haptics', () => require('./fakes/system').haptics);
+jest.mock('expo-haptics', () => ({ ...jest.requireActual('expo-haptics'), ...require('./fakes/system').haptics }));
 for (const picker of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker']) {
   jest.doMock(
     `@react-native-community/datetimepicker/src/specs/NativeModule${picker}`,

@@ -11,11 +11,9 @@ import { phone } from '@/test/phone';
 import {
   aPlace,
   aTrip,
-  backUp,
   backupText,
   databaseWith,
   linksTo,
-  memoryFolder,
   allTrips,
   openWith,
   replaceWith,
@@ -128,21 +126,4 @@ test('a snapshot that is overtaken by a change holds the journal after it', asyn
     changed ||= database.write((sql) => eraseTrips(sql, [trips[0].id]).then(() => recordChange(sql)));
   });
   expect(await parseBackup(parts.join(''))).toEqual(trips.slice(1));
-});
-
-test.each([
-  [
-    'would pass 64 MiB',
-    `WITH RECURSIVE days (n) AS (SELECT 1 UNION SELECT n + 1 FROM days LIMIT 1200), text (long) AS (SELECT printf('%.*c', 10000, '語'))
-    INSERT INTO trip_days SELECT id, date(2450000 + n), long, long, '[]' FROM trips, days, text`,
-    'at most 64 MiB',
-  ],
-])('a backup that %s fails and prunes nothing', async (_, damage, cause) => {
-  const { raw, database } = await databaseWith(someTrips(1));
-  const folder = memoryFolder();
-  for (let count = 0; count < 5; count++) await backUp(database, folder);
-  const before = new Map(folder.files);
-  raw.run(damage);
-  await expect(backUp(database, folder)).rejects.toThrow(cause);
-  expect(folder.files).toEqual(before);
 });

@@ -82,7 +82,6 @@ export const dateDialog = {
 const feel = async (kind) => void phone.haptics.push(kind);
 
 export const haptics = {
-  ...jest.requireActual('expo-haptics'),
   impactAsync: feel,
   notificationAsync: feel,
   performAndroidHapticsAsync: feel,

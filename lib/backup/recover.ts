@@ -3,25 +3,41 @@ import { recordChange } from '@/lib/db/backupCounters';
 import { connect, deleteJournalFile } from '@/lib/db/connect';
 import { unlessDamaged } from '@/lib/db/damage';
 import { createDatabase } from '@/lib/db/database';
-import { insertDeleted, listDeleted, readDeleted } from '@/lib/db/deletedRows';
-import { readDraftRows, writeDraftRow } from '@/lib/db/draftRows';
+import { insertDeleted } from '@/lib/db/deletedRows';
+import { writeDraftRow } from '@/lib/db/draftRows';
 import { markSeen, readSeen } from '@/lib/db/photoRows';
-import { type ReadablePage, readAsCurrent, readReadablePage } from '@/lib/db/salvage';
+import {
+  readableDeleted,
+  readableDrafts,
+  type ReadablePage,
+  readableVersions,
+  readAsCurrent,
+  readReadablePage,
+} from '@/lib/db/salvage';
 import type { Sql } from '@/lib/db/sql';
 import { eraseTrips, insertTrips, readTripIds } from '@/lib/db/tripRows';
-import { insertVersionRows, readVersionRows } from '@/lib/db/versionRows';
+import { insertVersionRows } from '@/lib/db/versionRows';
 import { readJournalNumber, storeJournalNumber } from '@/lib/device/journalFile';
 import { setPreference, usePreferences } from '@/lib/device/preferences';
-import { repairDates } from '@/lib/formats/version1';
+import { repairDates, repairMoment } from '@/lib/formats/version1';
 import { openJournal } from '@/lib/journal/openJournal';
 import { journalDatabase } from '@/lib/journal/store';
+import { photoLinkRules } from '@/lib/rules/photos/links';
 import { type WholeTrip, wholeTripRules } from '@/lib/rules/trips/schema';
 
 /** `partial` counts those of the `trips` that lost their place, their photo links or some days. */
 export type Recovered = { trips: number; partial: number };
 
+/** Mends what migrating from version 1 would have, had damage not stopped it. */
+const repaired = (trip: WholeTrip): WholeTrip => ({
+  ...repairDates(trip),
+  createdAt: repairMoment(trip.createdAt),
+  updatedAt: repairMoment(trip.updatedAt),
+  photos: trip.photos.filter((link) => photoLinkRules.safeParse([link]).success),
+});
+
 const soundOnes = (trips: WholeTrip[]): WholeTrip[] =>
-  trips.flatMap((trip) => wholeTripRules.safeParse(repairDates(trip)).data ?? []);
+  trips.flatMap((trip) => wholeTripRules.safeParse(repaired(trip)).data ?? []);
 
 async function carryOver(from: Sql, to: Sql): Promise<Recovered> {
   await readAsCurrent(from, to);
@@ -35,12 +51,9 @@ async function carryOver(from: Sql, to: Sql): Promise<Recovered> {
     recovered.partial += partial.length;
     after = page.next;
   }
-  for (const row of (await unlessDamaged(readDraftRows(from))) ?? []) await writeDraftRow(to, row);
-  for (const { id } of (await unlessDamaged(listDeleted(from))) ?? []) {
-    const deleted = await unlessDamaged(readDeleted(from, id));
-    if (deleted) await insertDeleted(to, deleted);
-  }
-  await insertVersionRows(to, (await unlessDamaged(readVersionRows(from))) ?? []);
+  for (const row of await readableDrafts(from)) await writeDraftRow(to, row);
+  for (const deleted of await readableDeleted(from)) await insertDeleted(to, deleted);
+  await insertVersionRows(to, await readableVersions(from));
   await markSeen(to, (await unlessDamaged(readSeen(from))) ?? []);
   await recordChange(to);
   return recovered;

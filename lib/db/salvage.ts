@@ -1,8 +1,11 @@
 // Reads what can still be read of a damaged database.
 import { unlessDamaged } from '@/lib/db/damage';
 import { readDays, readWrittenDates, SELECT_DAYS } from '@/lib/db/dayRows';
-import { selectJson, type Sql } from '@/lib/db/sql';
+import type { DeletedCopy } from '@/lib/db/deletedRows';
+import type { DraftRow } from '@/lib/db/draftRows';
+import { type Cell, selectJson, type Sql } from '@/lib/db/sql';
 import { OWN_FIELDS, PHOTOS, PLACE, readTripPage } from '@/lib/db/tripRows';
+import { readVersionRows } from '@/lib/db/versionRows';
 import type { Trip, TripDay, WholeTrip } from '@/lib/rules/trips/schema';
 
 /** `partial` trips have lost their place, their photo links or some days. `next` is null after the last page. */
@@ -50,6 +53,34 @@ export async function readReadablePage(sql: Sql, after: number, size: number): P
   const page = await unlessDamaged(readTripPage(sql, after, size));
   if (!page) return readOneByOne(sql, after, size);
   return { trips: page.trips, partial: [], next: page.trips.length < size ? null : page.last };
+}
+
+/** A table's rows, oldest first, each as the JSON that `row` makes. Damage costs only the rows that it touches. */
+async function readableRows<T>(sql: Sql, table: string, row: string): Promise<T[]> {
+  const listing = `SELECT json_group_array(rowid ORDER BY rowid) FROM ${table}`;
+  const positions = (await attempt<number[]>(sql, listing)) ?? (await attempt<number[]>(sql, `${listing} NOT INDEXED`));
+  const rows: T[] = [];
+  for (const position of positions ?? []) {
+    const found = await attempt<T>(sql, `SELECT ${row} FROM ${table} WHERE rowid = ?`, position);
+    if (found) rows.push(found);
+  }
+  return rows;
+}
+
+export function readableDrafts(sql: Sql): Promise<DraftRow[]> {
+  const row = `json_object('kind', kind, 'tripId', trip_id, 'date', coalesce(date, ''), 'body', CAST(body AS TEXT))`;
+  return readableRows(sql, 'drafts', row);
+}
+
+export function readableDeleted(sql: Sql): Promise<DeletedCopy[]> {
+  const row = `json_object('id', id, 'title', title, 'deletedOn', deleted_on, 'file', file, 'drafts', json(drafts))`;
+  return readableRows(sql, 'deleted_trips', row);
+}
+
+/** Earlier versions can be many, so they are first tried all at once. */
+export async function readableVersions(sql: Sql): Promise<Cell[][]> {
+  const row = 'json_array(id, owner_id, kind, date, kept_at, text)';
+  return (await unlessDamaged(readVersionRows(sql))) ?? readableRows(sql, 'text_versions', row);
 }
 
 type Column = [name: string, whenAbsent: string | null];

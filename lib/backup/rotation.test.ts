@@ -66,6 +66,7 @@ test.each([
 test.each([
   ['the journal that a restore replaced stays beside five newer ones', 'A B C D E F G H', [2], [1, 3]],
   ['a restore before the first backup keeps nothing', 'A B C D E F', [0], [1]],
+  ['a later restore still keeps the journal that it replaced', 'A B C D E F G', [0, 1], [2]],
   ['a restored journal that is replaced unedited does not displace the written one', 'A b C D E F G', [1, 2], [2]],
   ['an uploaded file stands in for a replaced one that still waits', 'A B C? D E F G H', [3], [1]],
   ['a replaced journal stays though its twin stands in for another', 'A B A C? D E F G H', [1, 4], [2]],

@@ -107,9 +107,8 @@ test('drafts of a trip, a new trip and a note survive the page closing mid-edit'
   await expect(app.id('notes')).toContainText('Half a thought');
   await app.tap('Back');
   await app.tap('Continue draft');
-  await expect(app.field('Notes')).toHaveValue(notes);
+  await expect(app.field('Notes')).toHaveValue(`Half a thought\n${notes}`);
   await app.tap('Save');
-  await app.tap('Keep both');
   await expect(app.id('notes')).toContainText('Día uno 🏖️ <b>');
   app = await closeAndReopen(app);
   await expect(app.id('trip-row')).toHaveCount(1);

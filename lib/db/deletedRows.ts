@@ -10,16 +10,14 @@ export type DeletedCopy = DeletedTrip & { file: string; drafts: string[] };
 
 const LISTED = `'id', id, 'title', title, 'deletedOn', deleted_on`;
 
+export const DELETED_COPY = `json_object(${LISTED}, 'file', file, 'drafts', json(drafts))`;
+
 export function listDeleted(sql: Sql): Promise<DeletedTrip[]> {
   return selectJson(sql, `SELECT json_group_array(json_object(${LISTED}) ORDER BY rowid DESC) FROM deleted_trips`);
 }
 
 export function readDeleted(sql: Sql, id: string): Promise<DeletedCopy | null> {
-  return selectJson(
-    sql,
-    `SELECT json_object(${LISTED}, 'file', file, 'drafts', json(drafts)) FROM deleted_trips WHERE id = ?`,
-    id,
-  );
+  return selectJson(sql, `SELECT ${DELETED_COPY} FROM deleted_trips WHERE id = ?`, id);
 }
 
 export async function insertDeleted(sql: Sql, { id, title, deletedOn, drafts, file }: DeletedCopy): Promise<void> {

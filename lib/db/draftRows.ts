@@ -3,10 +3,11 @@ import { type Draft, draftBody, type DraftKey } from '@/lib/formats/draft';
 
 export type DraftRow = DraftKey & { body: string };
 
-/** Each body comes as text, unread, so that a damaged one cannot fail the query. */
+/** The body comes as text, unread, so that a damaged one cannot fail the query. Version 1 had no dates. */
+export const DRAFT_ROW = `json_object('kind', kind, 'tripId', trip_id, 'date', coalesce(date, ''), 'body', CAST(body AS TEXT))`;
+
 export function readDraftRows(sql: Sql): Promise<DraftRow[]> {
-  const row = `json_object('kind', kind, 'tripId', trip_id, 'date', coalesce(date, ''), 'body', CAST(body AS TEXT))`;
-  return selectJson(sql, `SELECT json_group_array(${row} ORDER BY rowid) FROM drafts`);
+  return selectJson(sql, `SELECT json_group_array(${DRAFT_ROW} ORDER BY rowid) FROM drafts`);
 }
 
 export async function writeDraftRow(sql: Sql, { kind, tripId, date = '', body }: DraftRow): Promise<void> {

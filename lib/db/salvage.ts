@@ -1,11 +1,11 @@
 // Reads what can still be read of a damaged database.
 import { unlessDamaged } from '@/lib/db/damage';
 import { readDays, readWrittenDates, SELECT_DAYS } from '@/lib/db/dayRows';
-import type { DeletedCopy } from '@/lib/db/deletedRows';
-import type { DraftRow } from '@/lib/db/draftRows';
+import { DELETED_COPY, type DeletedCopy } from '@/lib/db/deletedRows';
+import { DRAFT_ROW, type DraftRow } from '@/lib/db/draftRows';
 import { type Cell, selectJson, type Sql } from '@/lib/db/sql';
 import { OWN_FIELDS, PHOTOS, PLACE, readTripPage } from '@/lib/db/tripRows';
-import { readVersionRows } from '@/lib/db/versionRows';
+import { VERSION_ROW } from '@/lib/db/versionRows';
 import type { Trip, TripDay, WholeTrip } from '@/lib/rules/trips/schema';
 
 /** `partial` trips have lost their place, their photo links or some days. `next` is null after the last page. */
@@ -67,21 +67,11 @@ async function readableRows<T>(sql: Sql, table: string, row: string): Promise<T[
   return rows;
 }
 
-export function readableDrafts(sql: Sql): Promise<DraftRow[]> {
-  const row = `json_object('kind', kind, 'tripId', trip_id, 'date', coalesce(date, ''), 'body', CAST(body AS TEXT))`;
-  return readableRows(sql, 'drafts', row);
-}
+export const readableDrafts = (sql: Sql): Promise<DraftRow[]> => readableRows(sql, 'drafts', DRAFT_ROW);
 
-export function readableDeleted(sql: Sql): Promise<DeletedCopy[]> {
-  const row = `json_object('id', id, 'title', title, 'deletedOn', deleted_on, 'file', file, 'drafts', json(drafts))`;
-  return readableRows(sql, 'deleted_trips', row);
-}
+export const readableDeleted = (sql: Sql): Promise<DeletedCopy[]> => readableRows(sql, 'deleted_trips', DELETED_COPY);
 
-/** Earlier versions can be many, so they are first tried all at once. */
-export async function readableVersions(sql: Sql): Promise<Cell[][]> {
-  const row = 'json_array(id, owner_id, kind, date, kept_at, text)';
-  return (await unlessDamaged(readVersionRows(sql))) ?? readableRows(sql, 'text_versions', row);
-}
+export const readableVersions = (sql: Sql): Promise<Cell[][]> => readableRows(sql, 'text_versions', VERSION_ROW);
 
 type Column = [name: string, whenAbsent: string | null];
 

@@ -71,10 +71,8 @@ export async function eraseExpiredVersions(sql: Sql, now: string): Promise<void>
   await sql.runAsync(`DELETE FROM text_versions WHERE ${EXPIRED}`, [now]);
 }
 
-/** Every version, in the form that `insertVersionRows` takes. */
-export function readVersionRows(sql: Sql): Promise<Cell[][]> {
-  return selectJson(sql, `SELECT json_group_array(json_array(id, ${COLUMNS})) FROM text_versions`);
-}
+/** A whole version, in the form that `insertVersionRows` takes. */
+export const VERSION_ROW = `json_array(id, ${COLUMNS})`;
 
 export function insertVersionRows(sql: Sql, rows: Cell[][]): Promise<void> {
   return insertRows(sql, 'text_versions', `id, ${COLUMNS}`, rows, 'ON CONFLICT DO NOTHING');

@@ -4,7 +4,7 @@ import { backUpNow } from '@/lib/backup/service';
 import { readCounters } from '@/lib/db/backupCounters';
 import { listDeleted } from '@/lib/db/deletedRows';
 import { markSeen, readSeen } from '@/lib/db/photoRows';
-import { readVersionRows } from '@/lib/db/versionRows';
+import { readableVersions } from '@/lib/db/salvage';
 import { usePreferences } from '@/lib/device/preferences';
 import { flushDrafts, keepDraft, useDrafts } from '@/lib/journal/drafts';
 import { openJournal } from '@/lib/journal/openJournal';
@@ -92,7 +92,7 @@ test('recovery carries over drafts, earlier versions and which photos have been 
   await draft({ ...diary, text: 'Sun, then' });
   await draft({ tripId: oslo.id, text: 'For the damaged trip' });
   await journalDatabase().write((sql) => markSeen(sql, ['a', 'b']));
-  const kept = async () => [drafts(), await read(readVersionRows), await read(readSeen)];
+  const kept = async () => [drafts(), await read(readableVersions), await read(readSeen)];
   const before = await kept();
   expect(before).toMatchObject([{ length: 2 }, [expect.arrayContaining(['Rain all day'])], ['a', 'b']]);
   spoil(oslo);
@@ -121,7 +121,7 @@ test('one damaged earlier version costs no other', async () => {
   for (const [index, text] of texts.slice(1).entries()) await saveWriting(target, { base: texts[index], text });
   await launchOn(await damageDatabase('unlucky'));
   await recoverJournal();
-  expect((await read(readVersionRows)).map((row) => row.at(-1))).toEqual(['First', 'Third']);
+  expect((await read(readableVersions)).map((row) => row.at(-1))).toEqual(['First', 'Third']);
 });
 
 test('one damaged trip in Recently deleted costs no other', async () => {

@@ -93,7 +93,7 @@ export function DayCard({ tripId, date, title, testID, action, actionLeads, open
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: space.lg, paddingVertical: space.xs },
+  card: { paddingHorizontal: space.lg, paddingVertical: space.sm },
   top: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -70,6 +70,29 @@ async function visitDays(app, stop, name) {
   await app.tap('Cancel');
 }
 
+async function visitVersions(app, stop) {
+  const write = () => app.id('trip-day-2027-01-22').getByLabel('Write plan').click();
+  for (const Text of [
+    'Ribeira, then across the bridge to Gaia for the cellars.\n\nDinner by the river at eight.',
+    'x',
+  ]) {
+    await write();
+    await app.fill({ Text });
+    await app.tap('Save');
+  }
+  await app.text('Plan changed').waitFor();
+  await stop('typed-over');
+  await write();
+  await app.button('Earlier versions').waitFor();
+  await stop('writer-versions');
+  await app.tap('Earlier versions');
+  await stop('versions');
+  await app.id('version-row').last().click();
+  await app.tap('Save');
+  await app.button('Undo').waitFor();
+  await app.page.clock.fastForward(8000);
+}
+
 /** Goes through every screen, sheet and dialog as a new user would, stopping at each. */
 export async function tour(app, stop) {
   await app.page.goto(app.url);
@@ -120,6 +143,7 @@ export async function tour(app, stop) {
   await stop('undo');
   await app.page.clock.fastForward(8000);
   await visitDays(app, stop, 'upcoming');
+  await visitVersions(app, stop);
   await app.tap('Back');
   await app.fill({ 'Search trips': 'maxi' });
   await app.page.getByText('With:').waitFor();

@@ -70,7 +70,7 @@ const styles = StyleSheet.create({
   },
   title: { flex: 1 },
   footer: {
-    gap: space.xs,
+    gap: space.sm,
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
     ...ruleAbove,

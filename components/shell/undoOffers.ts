@@ -17,10 +17,9 @@ function withdraw(picks: (offer: Offer) => boolean): void {
 
 export const withdrawUndoOffers = (): void => withdraw(() => true);
 
-export const withdrawPassingOffers = (): void => withdraw((offer) => offer.passing);
-
-function reportLeftAlone(names: string[]): void {
-  if (names.length > 0) notify('Undo left alone what was edited since', someOf(names));
+function reportUndone(leftAlone: string[]): void {
+  if (leftAlone.length > 0) notify('Undo left alone what was edited since', someOf(leftAlone));
+  else announce('Undone');
 }
 
 function offer(what: string, subject: string, undo: Undo, passing: boolean): void {
@@ -28,9 +27,9 @@ function offer(what: string, subject: string, undo: Undo, passing: boolean): voi
   const end = (): void => withdraw((other) => other.id === id);
   const take = (): void => {
     end();
-    undo().then(reportLeftAlone, notifyFailure('That could not be undone'));
+    undo().then(reportUndone, notifyFailure('That could not be undone'));
   };
-  withdrawPassingOffers();
+  withdraw((other) => other.passing);
   useUndoOffers.setState(({ offers }) => ({ offers: [{ id, what, subject, passing, take }, ...offers] }));
   setTimeout(end, WAITS.undo);
   announce(`${what}: ${subject}`);
@@ -39,5 +38,5 @@ function offer(what: string, subject: string, undo: Undo, passing: boolean): voi
 /** Says what was done and to what, as in "Trip deleted" and "Rome", with Undo. It stands for its full time. */
 export const offerUndo = (what: string, subject: string, undo: Undo): void => offer(what, subject, undo, false);
 
-/** The same for an everyday change such as a save. It gives way to the next offer or form, so these never pile up. */
+/** The same for an everyday change such as a save. It gives way to the next offer, and hides while a form is open. */
 export const offerPassingUndo = (what: string, subject: string, undo: Undo): void => offer(what, subject, undo, true);

@@ -36,6 +36,10 @@ export function targetOf({ kind, tripId, date }: DraftKey): TextTarget | undefin
   return kind !== 'paste' && date ? { tripId, kind, date } : undefined;
 }
 
+/** Some dates in order, together with those that have only a draft. */
+export const withDraftedDates = (dates: Day[], drafts: Draft[]): Day[] =>
+  [...new Set([...dates, ...drafts.flatMap((draft) => draft.date ?? [])])].sort();
+
 const VERSION = 3;
 
 // These check the shape alone, since unfinished work need not meet a trip's rules. A default reads older versions.

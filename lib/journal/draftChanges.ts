@@ -10,12 +10,17 @@ import { shiftDays } from '@/lib/rules/dates/day';
 import { dateAfter, type DayMove } from '@/lib/rules/days/moves';
 import { storableText } from '@/lib/rules/text/plain';
 
-/** Takes the drafts of a trip's days along with their texts, but for any that the change clears. */
-export function moveDrafts({ drafts }: Change, tripId: string, move: DayMove): void {
-  const cleared = drafts.removed.map(nameOfDraft);
-  for (const draft of draftsOf(tripId)) {
-    if ((draft.kind !== 'plan' && draft.kind !== 'diary') || !draft.date || cleared.includes(nameOfDraft(draft)))
-      continue;
+/** A trip's drafts as the change leaves them so far. */
+export function draftsAfter({ drafts }: Change, tripId: string): Draft[] {
+  const removed = drafts.removed.map(nameOfDraft);
+  return [...draftsOf(tripId).filter((draft) => !removed.includes(nameOfDraft(draft))), ...drafts.added];
+}
+
+/** Takes the drafts of a trip's days along with their texts. */
+export function moveDrafts(change: Change, tripId: string, move: DayMove): void {
+  const { drafts } = change;
+  for (const draft of draftsAfter(change, tripId)) {
+    if ((draft.kind !== 'plan' && draft.kind !== 'diary') || !draft.date) continue;
     const to = draft.to && move.kind === 'shift' ? shiftDays(draft.to, move.by) : draft.to;
     drafts.removed.push(draft);
     drafts.added.push({ ...draft, date: dateAfter(move, draft.date, draft.kind), to });

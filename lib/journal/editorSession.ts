@@ -8,6 +8,7 @@ import { findDraft, keepDraft } from '@/lib/journal/drafts';
 import { requireTrip } from '@/lib/journal/requireTrip';
 import { journalDatabase } from '@/lib/journal/store';
 import { isDay } from '@/lib/rules/dates/day';
+import { bothReworded } from '@/lib/rules/text/keepBoth';
 import {
   asUnderstood,
   blankForm,
@@ -31,6 +32,8 @@ export type EditorSession = {
   form: TripForm;
   /** The form came from a draft, so it is unsaved even before a key is pressed. */
   resumed: boolean;
+  /** The texts in which the draft and the saved trip reworded the same line, and which now hold both. */
+  doubled?: ('description' | 'notes')[];
   /** Those of the trip that was saved just before, to offer again. */
   lastCompanions?: string[];
 };
@@ -56,7 +59,11 @@ async function resume({ tripId, base, form: typed, understood }: FormDraft): Pro
   const [{ today }, { locale }] = [useClock.getState(), useRegion.getState()];
   const form = asUnderstood(typed, understood, locale, today);
   const saved = await journalDatabase().read((sql) => readTrip(sql, tripId));
-  return { tripId, resumed: true, ...(base && saved ? catchUp(base, form, saved, locale) : { base, form }) };
+  if (!base || !saved) return { tripId, base, form, resumed: true };
+  const doubled = (['description', 'notes'] as const).filter((name) =>
+    bothReworded(base[name], saved[name], form[name]),
+  );
+  return { tripId, ...catchUp(base, form, saved, locale), doubled, resumed: true };
 }
 
 const loadTrip = (id: string): Promise<Trip> => journalDatabase().read((sql) => requireTrip(sql, id));

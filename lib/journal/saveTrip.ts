@@ -2,9 +2,10 @@ import { readDays, readWrittenDates } from '@/lib/db/dayRows';
 import type { Sql } from '@/lib/db/sql';
 import { readTrip, readWholeTrips } from '@/lib/db/tripRows';
 import { timestamp } from '@/lib/device/clock';
-import type { DraftKey } from '@/lib/formats/draft';
+import { type DraftKey, withDraftedDates } from '@/lib/formats/draft';
 import { insertNewTrips } from '@/lib/journal/addTrips';
 import { type Change, commit, type Inverse, type Undo } from '@/lib/journal/commit';
+import { draftsAfter } from '@/lib/journal/draftChanges';
 import { draftsOf } from '@/lib/journal/drafts';
 import { editTrip } from '@/lib/journal/editTrip';
 import { requireTrip } from '@/lib/journal/requireTrip';
@@ -72,8 +73,10 @@ async function updateTrip(change: Change, save: Save, saved: Trip): Promise<Inve
   return editTrip(change, saved, { fields: { ...merged, updatedAt: timestamp() }, ...moved });
 }
 
-async function countDaysOutside(sql: Sql, trip: Trip | null): Promise<number> {
-  return trip ? (await readWrittenDates(sql, trip.id)).filter((date) => !covers(trip, date)).length : 0;
+async function countDaysOutside(change: Change, trip: Trip | null): Promise<number> {
+  if (!trip) return 0;
+  const dates = withDraftedDates(await readWrittenDates(change.sql, trip.id), draftsAfter(change, trip.id));
+  return dates.filter((date) => !covers(trip, date)).length;
 }
 
 /** `daysOutside` counts the written days outside the trip's dates, if the save has made them more. */
@@ -86,9 +89,9 @@ export async function saveTrip(save: Save): Promise<Saved> {
     const { sql } = change;
     if (save.draft) change.drafts.removed.push(save.draft);
     const saved = await (save.base ? requireTrip : readTrip)(sql, save.id);
-    const outsideBefore = await countDaysOutside(sql, saved);
+    const outsideBefore = await countDaysOutside(change, saved);
     const inverse = await (saved ? updateTrip(change, save, saved) : createTrip(change, save));
-    const outside = await countDaysOutside(sql, await readTrip(sql, save.id));
+    const outside = await countDaysOutside(change, await readTrip(sql, save.id));
     if (outside > outsideBefore) daysOutside = outside;
     return inverse;
   });

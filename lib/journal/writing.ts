@@ -9,7 +9,7 @@ import type { Day } from '@/lib/rules/dates/day';
 import type { TextTarget } from '@/lib/rules/days/days';
 import { sendTo } from '@/lib/rules/days/moves';
 import { toggleCheck } from '@/lib/rules/notes/boxes';
-import { keepBoth } from '@/lib/rules/text/keepBoth';
+import { bothReworded, keepBoth } from '@/lib/rules/text/keepBoth';
 import { storableText } from '@/lib/rules/text/plain';
 import type { Trip } from '@/lib/rules/trips/schema';
 
@@ -55,7 +55,8 @@ export async function saveWriting(target: TextTarget, writing: Writing, readAgai
   return undoAll([undo, await commit((change) => saveText(change, landed, late))]);
 }
 
-export type WriterSession = Writing & { trip: Trip; resumed: boolean };
+/** `doubled` is set when a draft and the saved text reworded the same line, so the text holds both. */
+export type WriterSession = Writing & { trip: Trip; resumed: boolean; doubled?: boolean };
 
 /** Opens a text or its draft. Notes open on a new line, ready to be added to. */
 export function openWriting(target: TextTarget): Promise<WriterSession> {
@@ -63,7 +64,10 @@ export function openWriting(target: TextTarget): Promise<WriterSession> {
     const trip = await requireTrip(sql, target.tripId);
     const base = await readSavedText(sql, trip, target);
     const draft = findDraft(target);
-    if (draft) return { trip, base, text: keepBoth(draft.base, base, draft.text), to: draft.to, resumed: true };
+    if (draft) {
+      const [text, doubled] = [keepBoth(draft.base, base, draft.text), bothReworded(draft.base, base, draft.text)];
+      return { trip, base, text, doubled, to: draft.to, resumed: true };
+    }
     const hasRoom = target.kind === 'note' && /[^\n]$/.test(base) && base.length < LIMITS.notes;
     return { trip, base, text: hasRoom ? `${base}\n` : base, resumed: false };
   });

@@ -96,6 +96,9 @@ test('a save that takes words away offers Undo, one that only adds does not, and
   await rewrite('06', 'plan', 'Nara by train');
   expect(screen.queryByText('Undo')).toBeNull();
   await rewrite('06', 'plan', 'Uji');
+  await write('07', 'plan');
+  expect(screen.queryByText('Undo')).toBeNull();
+  await tap('Cancel');
   await tap('Undo');
   expect(card('06').getByText('Nara by train')).toBeOnTheScreen();
   await rewrite('06', 'plan', 'Uji');
@@ -111,6 +114,7 @@ test("a draft of day 2's plan is on day 3 after a swap, and the day's card says 
   await write('06', 'plan');
   await tap('Change day');
   await tap(/^Day 2/);
+  expect(screen.getByText('From Day 3 · Wed, Jan 6 to Day 2 · Tue, Jan 5')).toBeVisible();
   await tap('Save');
   expect(card('05').queryByText(/Unsaved/)).toBeNull();
   await write('06', 'plan');
@@ -281,6 +285,17 @@ test('a save that leaves written days outside the trip says so, with no extra st
   expect(stored('SELECT end_date FROM trips')).toEqual([{ end_date: '2027-01-08' }]);
 });
 
+test('so does one that leaves only a draft outside, whose day is still listed', async () => {
+  await open();
+  await write('08', 'diary');
+  await keepAsDraft({ Text: 'Begun' });
+  await tap('Edit');
+  await fill({ 'End date': '2027-01-07' });
+  await tap('Save');
+  expect(screen.getByText(/^1 written day is outside/)).toBeVisible();
+  expect(card('08').getByText('Unsaved draft of the diary')).toBeOnTheScreen();
+});
+
 test.each([
   ['00:40', /^Today · Day 4.*Jan 7Write about yesterdayWrite plan.*Sleeping at Deer Inn.*Bed: Room 12.*Uji$/],
   ['04:00', /^Today · Day 4.*Jan 7Write planWrite diaryWrite about yesterdayPlanUji$/],
@@ -292,4 +307,17 @@ test.each([
     `2027-01-07T${time}:00-08:00`,
   );
   expect(screen.getByTestId('today-card')).toHaveTextContent(shown);
+});
+
+test.each([
+  ['Add note', 'Text'],
+  ['Edit', 'Notes'],
+])('after "%s", a draft that reworded the same line as a later save shows both, and says so', async (opener, field) => {
+  await open({ notes: 'Code 4471' }, 'Overview');
+  await tap(opener);
+  await keepAsDraft({ [field]: 'Code 9902' });
+  phone.database.run("UPDATE trips SET notes = 'Code 5555'");
+  await tap('Continue draft');
+  expect(valueOf(field)).toBe('Code 5555\nCode 9902');
+  expect(screen.getByText(/Both wordings are here/)).toBeVisible();
 });

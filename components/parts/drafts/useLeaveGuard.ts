@@ -6,7 +6,6 @@ import { Trash } from '@/components/kit/icons';
 import { discardWithUndo } from '@/components/parts/drafts/discard';
 import { guardBrowserBack } from '@/components/shell/browserBack';
 import { goBack } from '@/components/shell/navigate';
-import { withdrawPassingOffers } from '@/components/shell/undoOffers';
 import type { DraftKey } from '@/lib/formats/draft';
 import { flushDrafts } from '@/lib/journal/drafts';
 
@@ -28,7 +27,6 @@ export function useLeaveGuard({ draft, unsaved, resumed, outcome }: Work): Guard
   const finished = useRef(false);
   const finish = (): void => void (finished.current = true);
 
-  useEffect(withdrawPassingOffers, []);
   useEffect(() => guardBrowserBack({ applies: () => unsaved && !finished.current, onBack: goBack }), [unsaved]);
   usePreventRemove(unsaved, async ({ data }) => {
     if (!finished.current) {

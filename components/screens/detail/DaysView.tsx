@@ -17,7 +17,8 @@ import { dayTitle, listedDates } from '@/lib/rules/days/days';
 import type { Trip } from '@/lib/rules/trips/schema';
 import { covers } from '@/lib/rules/trips/status';
 
-const IN_VIEW = { minimumViewTime: 100, viewAreaCoveragePercentThreshold: 10 };
+/** A list that fits the screen reports its first index as scrolled to, so only a real scroll moves the strip's mark. */
+const IN_VIEW = { waitForInteraction: true, minimumViewTime: 100, viewAreaCoveragePercentThreshold: 10 };
 
 /** The whole trip to read, a card a day. It opens at `day` and the goal's line in it, or else at today or the first day. */
 export function DaysView({ trip, day, goal }: { trip: Trip; day?: Day; goal?: Goal }) {
@@ -88,6 +89,11 @@ export function DaysView({ trip, day, goal }: { trip: Trip; day?: Day; goal?: Go
     [id, startDate, endDate, dates, locale, day, seek],
   );
 
+  // One of the last days cannot reach the top, so the day that was asked for keeps the mark while it is in view.
+  const followInStrip = (inView: number[]): void => {
+    if (inView.length > 0) strip.current?.show(inView.includes(first) ? first : inView[0]);
+  };
+
   if (error) return <Notice error message={`The days could not be read. ${error}`} />;
   if (!opened || dates.length === 0) return null;
   return (
@@ -108,7 +114,7 @@ export function DaysView({ trip, day, goal }: { trip: Trip; day?: Day; goal?: Go
         onLoad={goal && (() => setDrawn(true))}
         ListHeaderComponent={<PlanTools trip={trip} />}
         viewabilityConfig={IN_VIEW}
-        onViewableItemsChanged={({ viewableItems: [top] }) => top && strip.current?.show(top.index ?? 0)}
+        onViewableItemsChanged={({ viewableItems }) => followInStrip(viewableItems.map(({ index }) => index ?? 0))}
         contentContainerStyle={{ paddingHorizontal: space.lg, paddingBottom: bottom + space.xl }}
       />
     </>

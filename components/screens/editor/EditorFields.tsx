@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { Notice } from '@/components/kit/Notice';
+import { DoubledNotice } from '@/components/parts/drafts/DoubledNotice';
 import { AddressField } from '@/components/screens/editor/AddressField';
 import { CompanionsField } from '@/components/screens/editor/CompanionsField';
 import { DateFields } from '@/components/screens/editor/DateFields';
@@ -27,6 +28,9 @@ export const EditorFields = memo(function EditorFields({ session }: { session: E
   return (
     <>
       {session.resumed && <Notice message="This is your unsaved draft." />}
+      {session.doubled?.map((name) => (
+        <DoubledNotice key={name} within={`the ${name}`} />
+      ))}
       <TitleField autoFocus={session.form.title === ''} />
       <DateFields session={session} />
       <AddressField />

@@ -1,3 +1,4 @@
+import { useSegments } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
@@ -24,10 +25,16 @@ function Note({ message, detail, raisedBy, children }: NoteProps) {
   );
 }
 
+/** These routes have buttons at their foot, as the tabs do, which a toast must not cover. */
+const FORMS = ['edit', 'write', 'paste'];
+
 /** Offers to undo stand apart from the library's one toast, which the next replaces and whose swipe steals taps. */
 export function ToastStack() {
-  const bottom = useTabBarSpace().overPlus;
-  const { offers } = useUndoOffers();
+  const [route] = useSegments();
+  const inForm = FORMS.includes(route);
+  const { overPlus, underBar } = useTabBarSpace();
+  const bottom = inForm || route === '(tabs)' ? overPlus : underBar;
+  const offers = useUndoOffers().offers.filter((offer) => !(inForm && offer.passing));
   const { failure } = useFailure();
   const [height, setHeight] = useState(0);
 
@@ -42,7 +49,8 @@ export function ToastStack() {
 
   // "success" is the library's default kind. It only slides a toast away, where screen readers would still find it.
   const config: ToastConfig = {
-    success: ({ isVisible, text1, text2 }) => isVisible && <Note message={text1} detail={text2} raisedBy={height} />,
+    success: ({ isVisible, text1, text2 }) =>
+      isVisible && <Note message={text1} detail={text2} raisedBy={bottom + height} />,
   };
   return (
     <>
@@ -55,7 +63,7 @@ export function ToastStack() {
           </Note>
         ))}
       </View>
-      <Toast config={config} position="bottom" bottomOffset={bottom} />
+      <Toast config={config} position="bottom" bottomOffset={0} />
     </>
   );
 }

@@ -3,6 +3,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import { Chip, ChipRow } from '@/components/kit/Chip';
 import { SaveButton } from '@/components/kit/SaveButton';
 import { SheetFooter, SheetFrame } from '@/components/kit/Sheet';
+import { DoubledNotice } from '@/components/parts/drafts/DoubledNotice';
 import { useLeaveGuard } from '@/components/parts/drafts/useLeaveGuard';
 import { PageInput } from '@/components/parts/text/PageInput';
 import { useTextEditing } from '@/components/parts/text/useTextEditing';
@@ -41,6 +42,11 @@ export function Writer({ target, session }: { target: TextTarget; session: Write
   const [failure, setFailure] = useState<string>();
   const isMoved = ({ to }: Writing): boolean => (to ?? target.date) !== target.date;
   const isUnsaved = (typed: Writing): boolean => resumed || typed.text !== session.text || isMoved(typed);
+  const whereOf = (typed: Writing): string => {
+    if (!target.date) return trip.title;
+    const own = dayTitle(trip, target.date, locale);
+    return typed.to && isMoved(typed) ? `From ${own} to ${dayTitle(trip, typed.to, locale)}` : own;
+  };
   const { finished, finish } = useLeaveGuard({
     draft: target,
     unsaved: isUnsaved(writing),
@@ -64,8 +70,9 @@ export function Writer({ target, session }: { target: TextTarget; session: Write
   const saveChanges = async (): Promise<void> => {
     setSaving(true);
     const undo = await saveWriting(target, latest.current, () => latest.current.text).finally(() => setSaving(false));
-    if (isMoved(latest.current)) offerPassingUndo(`${title} moved`, trip.title, undo);
-    else if (removesWords(base, latest.current.text)) offerPassingUndo(`${title} changed`, trip.title, undo);
+    if (isMoved(latest.current)) offerPassingUndo(`${title} moved`, whereOf(latest.current), undo);
+    else if (removesWords(base, latest.current.text))
+      offerPassingUndo(`${title} changed`, whereOf(latest.current), undo);
   };
   const save = async (): Promise<void> => {
     if (!finished.current && isUnsaved(latest.current)) await saveChanges();
@@ -79,7 +86,6 @@ export function Writer({ target, session }: { target: TextTarget; session: Write
     setFailure(reasonOf(error));
   };
 
-  const date = writing.to ?? target.date;
   const chooseDay = (): void => {
     if (target.kind === 'note') return;
     showOverlay((close) => (
@@ -92,7 +98,7 @@ export function Writer({ target, session }: { target: TextTarget; session: Write
       />
     ));
   };
-  const about = [date ? dayTitle(trip, date, locale) : trip.title, countNearLimit(writing.text, limit)];
+  const about = [whereOf(writing), countNearLimit(writing.text, limit)];
   return (
     <SheetFrame title={title} closeLabel="Cancel" onClose={goBack}>
       <View style={[styles.about, saving && styles.locked]}>
@@ -100,12 +106,13 @@ export function Writer({ target, session }: { target: TextTarget; session: Write
           {about.filter(Boolean).join(' · ')}
         </Text>
         <ChipRow>
-          {date && <Chip label="Change day" onPress={chooseDay} />}
+          {target.date && <Chip label="Change day" onPress={chooseDay} />}
           <EarlierVersions target={target} saved={base} typed={writing.text} onChoose={(text) => change({ text })} />
         </ChipRow>
       </View>
       <PageInput {...editing.input} readOnly={saving} placeholder={placeholder} />
       <SheetFooter error={overLimit(writing.text, limit) ?? failure}>
+        {session.doubled && writing.text === session.text && <DoubledNotice within="this text" />}
         <View style={styles.tools}>
           {editing.buttons}
           <SaveButton saving={saving} onPress={() => once(save).catch(showFailure)} style={styles.save} />

@@ -98,3 +98,15 @@ test('the date reader is given work in proportion to the text, however its lines
   expect([most > 0, most < 8]).toEqual([true, true]);
   read.mockRestore();
 });
+
+test.each([
+  ['Day 2\nFlight home', 1],
+  ['\nDay 2: Flight home', 1],
+  ['Mar 11\nFlight home', 1],
+  ['Ideas\nDay 2: Flight home', 0],
+])('%j holds %i day', (text, count) => {
+  const trip = { startDate: '2027-03-10', endDate: '2027-03-14' };
+  expect(splitPlan(text, { trip, locale: 'en-US', today: '2027-01-06' }).days).toEqual(
+    Array(count).fill({ date: '2027-03-11', text: 'Flight home' }),
+  );
+});

@@ -27,10 +27,14 @@ function dayLinesOf(lines: string[], { trip, locale, today }: Options): (DayLine
   const read = lines
     .map((line) => readDayLine(line, { locale, today, yearFor }))
     .map((line) => (line?.weak && line.date && isFar(line.date) ? null : line));
+  const opening = read[lines.findIndex((line) => line.trim())];
   const counts = STYLES.map((style) => {
     const alike = read.filter((line) => line?.style === style);
     if (style === 'heading' && alike.length >= 2) return Infinity;
-    return style === 'bare' && alike.length === 1 ? 0 : new Set(alike.map((line) => line?.number ?? line?.date)).size;
+    // A lone bare line is more often prose, unless the text opens with it as "Day 6" or as nothing but a date.
+    const isProse =
+      style === 'bare' && alike.length === 1 && !(alike[0] === opening && (opening?.number || !opening?.rest));
+    return isProse ? 0 : new Set(alike.map((line) => line?.number ?? line?.date)).size;
   });
   const style = STYLES[counts.indexOf(Math.max(...counts))];
   return read.map((line) => (line?.style === style ? line : null));

@@ -16,6 +16,8 @@ function wordingOf(line: string): string {
   return box ? `${line.slice(0, box.start)}☐${line.slice(box.end)}` : line;
 }
 
+const linesOf = (text: string): string[] => (text ? text.split('\n') : []);
+
 const isDone = (line: string): boolean => boxIn(line)?.done ?? false;
 
 function editsOf(base: string[], edited: string[]): LineEdit[] {
@@ -62,7 +64,7 @@ function bothAdded(first: string[], second: string[]): string[] {
  */
 export function keepBoth(base: string, saved: string, mine: string): string {
   if (saved === base || saved === mine) return mine;
-  const [baseLines, savedLines, myLines] = [base, saved, mine].map((text) => (text ? text.split('\n') : []));
+  const [baseLines, savedLines, myLines] = [base, saved, mine].map(linesOf);
   const [theirs, ours] = [editsOf(baseLines, savedLines), editsOf(baseLines, myLines)];
   carryTicks(baseLines, theirs, ours);
   carryTicks(baseLines, ours, theirs);
@@ -74,4 +76,15 @@ export function keepBoth(base: string, saved: string, mine: string): string {
       return [...lines, our.kept === baseLines[index] ? their.kept : our.kept];
     })
     .join('\n');
+}
+
+/** Whether two edits replaced the same line with different ones, so that joining them leaves both for the user to check. */
+export function bothReworded(base: string, saved: string, mine: string): boolean {
+  if (saved === base) return false;
+  const [theirs, ours] = [saved, mine].map((text) => editsOf(linesOf(base), linesOf(text)));
+  const addsMore = (edits: LineEdit[], other: string): boolean =>
+    edits.some(({ added }) => added.some((line) => !other.includes(line)));
+  const isContested = (_: string, index: number): boolean =>
+    theirs[index].kept === undefined && ours[index].kept === undefined;
+  return linesOf(base).some(isContested) && addsMore(theirs, mine) && addsMore(ours, saved);
 }

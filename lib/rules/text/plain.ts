@@ -15,15 +15,17 @@ function fitsIn(text: string, limit: number): boolean {
   return text.length <= limit || (text.length <= limit * 2 && countCharacters(text) <= limit);
 }
 
+const grouped = (count: number): string => String(count).replace(/\B(?=(\d{3})+$)/g, ',');
+
 /** "1 night", "1,200 nights". */
 export function counted(count: number, noun: string, plural = `${noun}s`): string {
-  return `${String(count).replace(/\B(?=(\d{3})+$)/g, ',')} ${count === 1 ? noun : plural}`;
+  return `${grouped(count)} ${count === 1 ? noun : plural}`;
 }
 
 /** The error for text over a limit, or undefined when it fits. */
 export function overLimit(text: string, limit: number): string | undefined {
   if (fitsIn(text, limit)) return undefined;
-  return `Use at most ${counted(limit, 'character')} (${countCharacters(text) - limit} too many)`;
+  return `Use at most ${counted(limit, 'character')} (${grouped(countCharacters(text) - limit)} too many)`;
 }
 
 /** "8200 / 10000", once a limit is near. */

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
-import { removesWords } from '@/lib/rules/text/differences';
-import { keepBoth } from '@/lib/rules/text/keepBoth';
+import { removesWords, whereItDiffers } from '@/lib/rules/text/differences';
+import { bothReworded, keepBoth } from '@/lib/rules/text/keepBoth';
 
 const lines = (text) => text.replaceAll(' / ', '\n');
 
@@ -20,6 +20,15 @@ test.each([
 ])('%j, saved as %j and drafted as %j, becomes %j', (...texts) => {
   const [base, saved, mine, joined] = texts.map(lines);
   expect(keepBoth(base, saved, mine)).toBe(joined);
+});
+
+test.each([
+  ['Code 1 / Taxi', 'Code 2 / Taxi', 'Code 3 / Taxi', true],
+  ['Code 1 / Taxi', 'Code 2 / Taxi', 'Code 2 / Taxi / Bus', false],
+  ['Code 1 / Taxi', 'Code 2 / Taxi', 'Code 1 / Tram', false],
+  ['Code 1 / Taxi', 'Taxi', 'Code 3 / Taxi', false],
+])('in %j, saved as %j and drafted as %j, both reworded a line: %s', (base, saved, mine, both) => {
+  expect(bothReworded(...[base, saved, mine].map(lines))).toBe(both);
 });
 
 const someLines = fc.array(fc.constantFrom(...'abcdefgh', ''));
@@ -71,4 +80,12 @@ test.each([
   ['first second', 'second first', true],
 ])('going from %j to %j removes words: %s', (before, after, removes) => {
   expect(removesWords(before, after)).toBe(removes);
+});
+
+test('a long version is shown from just before it differs', () => {
+  const opening = 'The same long morning. '.repeat(40);
+  expect(whereItDiffers(`${opening}Then rain.`, `${opening}Then sun.`)).toBe(
+    '…morning. The same long morning. Then rain.',
+  );
+  expect(whereItDiffers('Rain\n\nSun', 'Snow')).toBe('Rain\nSun');
 });

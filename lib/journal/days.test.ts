@@ -103,7 +103,8 @@ test('a tick changes as many rows in a long diary as in a short one', async () =
 });
 
 test('the 2,001st written day is refused', async () => {
-  await open(writtenDays(2000));
+  await open(writtenDays(1999));
+  await saveWriting({ tripId, kind: 'diary', date: on(-2) }, { base: '', text: 'The last' });
   await expect(saveWriting({ tripId, kind: 'diary', date: on(-1) }, { base: '', text: 'More' })).rejects.toThrow(
     'at most 2,000 written days',
   );

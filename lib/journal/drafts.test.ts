@@ -19,6 +19,7 @@ import {
   postpone,
   stored,
   textOf,
+  theTrip,
   tripId,
   write,
 } from '@/test/journal';
@@ -172,7 +173,7 @@ test('a discarded draft comes back, unless a newer one has taken its place', asy
   expect(await afterRestart()).toEqual([]);
   expect([await undo(), await afterRestart()]).toEqual([[], ['note First']]);
   const again = await discardDraft(notes);
-  await discardDraft(notes);
+  expect(await (await discardDraft(notes))()).toEqual([]);
   await draft(notes, 'Second');
   expect([await again(), await afterRestart()]).toEqual([['A newer draft'], ['note Second']]);
 });
@@ -226,4 +227,20 @@ test('the text of an unreadable draft is offered once, and its row stays until t
   await openJournal();
   await afterRestart();
   expect(drafts()).toMatchObject(recovered);
+});
+
+test.each([
+  ['the notes', notes, undefined, notes],
+  ['a plan', plan(1), undefined, plan(1)],
+  ['a plan that is swapped', plan(1), day(2), plan(2)],
+])('a key that arrives while %s is saved is saved too, and one Undo takes back both', async (_, target, to, landed) => {
+  await openTrip({ days: { 2: { plan: 'Walk' } } });
+  const before = await theTrip();
+  const undo = await saveWriting(target, { base: '', text: 'Nar', to }, () => 'Nara');
+  expect([await textOf(landed), await undo(), await theTrip()]).toEqual(['Nara', [], before]);
+});
+
+test('moving the start of a trip that has written days asks what becomes of them', async () => {
+  await openTrip({ days: { 2: { plan: 'Walk' } } });
+  await expect(edit({ startDate: day(0) })).rejects.toMatchObject({ shift: -1 });
 });

@@ -25,10 +25,12 @@ export function useTripGroups(
   const { data, error } = useQuery({
     ...mentioningQuery(readings.map(({ words }) => words)),
     enabled: searched,
+    // An empty search has this answer, so the next one does not begin with what an earlier one found.
+    initialData: searched ? undefined : null,
     // The last keystroke's answer stands for the few frames until the next, so that the list does not flicker.
     placeholderData: keepPreviousData,
   });
-  const mentioned = (searched && data) || undefined;
+  const mentioned = data ?? undefined;
   const grouped = useMemo(() => groupTrips(trips, today, readings, mentioned), [trips, today, readings, mentioned]);
   return { ...grouped, settled: complete && (!searched || mentioned !== undefined), error: reasonIn(error) };
 }

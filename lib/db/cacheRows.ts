@@ -1,12 +1,13 @@
 // Summaries and search words. Both are made from the trips, and can be made again at any time.
 import { insertRows, orUpdate, selectJson, type Sql } from '@/lib/db/sql';
 import type { Day } from '@/lib/rules/dates/day';
+import type { RoutedTrip } from '@/lib/rules/stops/route';
 import { fold } from '@/lib/rules/text/fold';
-import type { TripDay, WholeTrip } from '@/lib/rules/trips/schema';
+import type { Trip, WholeTrip } from '@/lib/rules/trips/schema';
 import { daySources, mentionSources, summarize, type TripSummary } from '@/lib/rules/trips/summary';
 
-/** Raise this when `cacheOf` would give anything else for the same trips. The next launch rebuilds the cache. */
-export const CACHE_VERSION = 4;
+/** Raise this when anything else would be cached for the same trips. The next launch rebuilds the cache. */
+export const CACHE_VERSION = 5;
 export const CACHE_TABLES = ['trip_summaries', 'trip_words'];
 
 /** A trip's own words have a row with no date, and each written day has another. */
@@ -16,34 +17,25 @@ function storeWords(sql: Sql, rows: string[][]): Promise<void> {
 
 const folded = (sources: [label: string, text: string][]): string => sources.map(([, text]) => fold(text)).join('\n');
 
-function dayWordRows(tripId: string, days: TripDay[]): string[][] {
-  return days.map((day) => [tripId, day.date, folded(daySources(day))]);
-}
-
-type Cached = { summaries: TripSummary[]; summaryRows: string[][]; wordRows: string[][] };
-
-export function cacheOf(trips: WholeTrip[]): Cached {
+/** Caches what belongs to whole trips, which have no summary stored yet. Returns their summaries. */
+export async function cacheTrips(sql: Sql, trips: (Trip & RoutedTrip)[]): Promise<TripSummary[]> {
   const summaries = trips.map(summarize);
-  const ownWords = trips.map((trip, index) => [
+  const summaryRows = summaries.map((trip) => [trip.endDate, trip.startDate, trip.id, JSON.stringify(trip)]);
+  await insertRows(sql, 'trip_summaries', 'end_date, start_date, trip_id, summary', summaryRows);
+  const wordRows = trips.map((trip, index) => [
     trip.id,
     '',
     `${summaries[index].key}\n${folded(mentionSources(trip))}`,
   ]);
-  return {
-    summaries,
-    summaryRows: summaries.map((trip) => [trip.endDate, trip.startDate, trip.id, JSON.stringify(trip)]),
-    wordRows: [...ownWords, ...trips.flatMap(({ id, days }) => dayWordRows(id, days))],
-  };
-}
-
-/** For trips that have no summary stored. */
-export async function storeCache(sql: Sql, { summaryRows, wordRows }: Cached): Promise<void> {
-  await insertRows(sql, 'trip_summaries', 'end_date, start_date, trip_id, summary', summaryRows);
   await storeWords(sql, wordRows);
+  return summaries;
 }
 
-export function cacheDays(sql: Sql, tripId: string, days: TripDay[]): Promise<void> {
-  return storeWords(sql, dayWordRows(tripId, days));
+export function cacheDays(sql: Sql, trips: Pick<WholeTrip, 'id' | 'days'>[]): Promise<void> {
+  return storeWords(
+    sql,
+    trips.flatMap(({ id, days }) => days.map((day) => [id, day.date, folded(daySources(day))])),
+  );
 }
 
 const LATEST_FIRST = 'ORDER BY end_date DESC, start_date DESC, trip_id DESC';

@@ -2,7 +2,8 @@ import { cacheDays } from '@/lib/db/cacheRows';
 import { GIVEN, insertRows, selectJson, type Sql } from '@/lib/db/sql';
 import type { Day } from '@/lib/rules/dates/day';
 import { blankDay, isWritten } from '@/lib/rules/days/days';
-import type { Place, TripDay, WholeTrip } from '@/lib/rules/trips/schema';
+import type { RoutedTrip } from '@/lib/rules/stops/route';
+import type { TripDay, WholeTrip } from '@/lib/rules/trips/schema';
 
 const DAY = `json_object('date', date, 'plan', plan, 'diary', diary, 'stops', json(stops))`;
 
@@ -22,14 +23,13 @@ export async function readDaysOn(sql: Sql, tripId: string, dates: Day[]): Promis
   return dates.map((date) => written.get(date) ?? blankDay(date));
 }
 
-/** Where the night that begins on a date is spent: at the last overnight stop from the trip's start to that date. */
-export function readBed(sql: Sql, tripId: string, date: Day): Promise<Place | null> {
+/** The stops of each day that has some. An index finds these without reading the texts of other days. */
+export function readStopDays(sql: Sql, tripId: string): Promise<RoutedTrip['days']> {
+  const day = `json_object('date', date, 'stops', json(stops))`;
   return selectJson(
     sql,
-    `SELECT stop.value -> 'place' FROM trips JOIN trip_days ON trip_id = trips.id, json_each(stops) AS stop
-    WHERE trips.id = ? AND date BETWEEN start_date AND ? AND stop.value ->> 'overnight' ORDER BY date DESC LIMIT 1`,
+    `SELECT json_group_array(${day} ORDER BY date) FROM trip_days WHERE trip_id = ? AND stops != '[]'`,
     tripId,
-    date,
   );
 }
 
@@ -37,11 +37,12 @@ export function readWrittenDates(sql: Sql, tripId: string): Promise<Day[]> {
   return selectJson(sql, 'SELECT json_group_array(date ORDER BY date) FROM trip_days WHERE trip_id = ?', tripId);
 }
 
-export function insertDays(sql: Sql, trips: Pick<WholeTrip, 'id' | 'days'>[]): Promise<void> {
+export async function insertDays(sql: Sql, trips: Pick<WholeTrip, 'id' | 'days'>[]): Promise<void> {
   const rows = trips.flatMap(({ id, days }) =>
     days.map(({ date, plan, diary, stops }) => [id, date, plan, diary, JSON.stringify(stops)]),
   );
-  return insertRows(sql, 'trip_days', 'trip_id, date, plan, diary, stops', rows);
+  await insertRows(sql, 'trip_days', 'trip_id, date, plan, diary, stops', rows);
+  await cacheDays(sql, trips);
 }
 
 /** Rewrites some days of a trip and no others. A blank day has no row. */
@@ -49,7 +50,5 @@ export async function writeDays(sql: Sql, tripId: string, days: TripDay[]): Prom
   const dates = JSON.stringify(days.map((day) => day.date));
   for (const table of ['trip_days', 'trip_words'])
     await sql.runAsync(`DELETE FROM ${table} WHERE ${AMONG}`, [tripId, dates]);
-  const written = days.filter(isWritten);
-  await insertDays(sql, [{ id: tripId, days: written }]);
-  await cacheDays(sql, tripId, written);
+  await insertDays(sql, [{ id: tripId, days: days.filter(isWritten) }]);
 }

@@ -36,5 +36,5 @@ test('CACHE_VERSION has risen if what is cached has changed', async () => {
   const digest = createHash('sha1')
     .update(JSON.stringify(cacheIn(raw)))
     .digest('hex');
-  expect(`${CACHE_VERSION} ${digest}`).toBe('4 8cee1b3984fea774bb83e0abfed449109df235af');
+  expect(`${CACHE_VERSION} ${digest}`).toBe('5 256d8d787d6a7ad1728b370721d3ac19133b7b33');
 });

@@ -1,4 +1,4 @@
-import { CACHE_TABLES, CACHE_VERSION, cacheOf, storeCache } from '@/lib/db/cacheRows';
+import { CACHE_TABLES, CACHE_VERSION, cacheDays, cacheTrips } from '@/lib/db/cacheRows';
 import { selectJson, type Sql, transaction } from '@/lib/db/sql';
 import { readTripPage } from '@/lib/db/tripRows';
 import type { Progress } from '@/lib/rules/queue';
@@ -27,7 +27,8 @@ export async function rebuildCache(sql: Sql, onProgress?: Progress): Promise<voi
     const { trips, last } = await readTripPage(sql, after, PAGE);
     after = trips.length < PAGE ? null : last;
     await transaction(sql, async () => {
-      await storeCache(sql, cacheOf(trips));
+      await cacheTrips(sql, trips);
+      await cacheDays(sql, trips);
       await sql.runAsync('UPDATE cache_state SET rebuilt_to = ?', [after]);
     });
   }

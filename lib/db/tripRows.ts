@@ -1,5 +1,5 @@
-import { CACHE_TABLES, cacheOf, storeCache } from '@/lib/db/cacheRows';
-import { insertDays, SELECT_DAYS } from '@/lib/db/dayRows';
+import { CACHE_TABLES, cacheTrips } from '@/lib/db/cacheRows';
+import { insertDays, readStopDays, SELECT_DAYS } from '@/lib/db/dayRows';
 import { type Cell, GIVEN, insertRows, orUpdate, selectJson, type Sql } from '@/lib/db/sql';
 import { inBatches, type Progress } from '@/lib/rules/queue';
 import type { Trip, WholeTrip } from '@/lib/rules/trips/schema';
@@ -76,21 +76,24 @@ function linkRows({ id, updatedAt, photos }: Trip): (Cell | undefined)[][] {
   });
 }
 
+/** All but the days and the cache. */
+async function insertOwnRows(sql: Sql, trips: Trip[]): Promise<void> {
+  await insertRows(sql, 'trips', `id, ${TRIP_COLUMNS}`, trips.map(tripRow), orUpdate(TRIP_COLUMNS));
+  await insertRows(sql, 'places', PLACE_COLUMNS, trips.flatMap(placeRows));
+  const links = trips.flatMap(linkRows);
+  await insertRows(sql, 'photo_links', `trip_id, asset_id, added_at, ${LINK_COLUMNS}`, links, orUpdate(LINK_COLUMNS));
+}
+
 const BATCH = 200;
 
-/** Writes trips that have no place, summary or days stored yet, and returns their summaries. */
+/** Adds trips that the journal lacks, and returns their summaries. */
 export async function insertTrips(sql: Sql, trips: WholeTrip[], onProgress?: Progress): Promise<TripSummary[]> {
   const summaries: TripSummary[] = [];
   for (const [batch, start] of inBatches(trips, BATCH)) {
     onProgress?.(start / trips.length);
-    await insertRows(sql, 'trips', `id, ${TRIP_COLUMNS}`, batch.map(tripRow), orUpdate(TRIP_COLUMNS));
-    await insertRows(sql, 'places', PLACE_COLUMNS, batch.flatMap(placeRows));
-    const links = batch.flatMap(linkRows);
-    await insertRows(sql, 'photo_links', `trip_id, asset_id, added_at, ${LINK_COLUMNS}`, links, orUpdate(LINK_COLUMNS));
+    await insertOwnRows(sql, batch);
     await insertDays(sql, batch);
-    const cached = cacheOf(batch);
-    await storeCache(sql, cached);
-    summaries.push(...cached.summaries);
+    summaries.push(...(await cacheTrips(sql, batch)));
   }
   return summaries;
 }
@@ -107,7 +110,8 @@ export async function writeTrip(sql: Sql, trip: Trip): Promise<TripSummary> {
     trip.id,
     JSON.stringify(trip.photos.map((photo) => photo.assetId)),
   ]);
-  return (await insertTrips(sql, [{ ...trip, days: [] }]))[0];
+  await insertOwnRows(sql, [trip]);
+  return (await cacheTrips(sql, [{ ...trip, days: await readStopDays(sql, trip.id) }]))[0];
 }
 
 export async function touchTrip(sql: Sql, { id, updatedAt }: Trip): Promise<void> {

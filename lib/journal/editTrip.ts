@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import { LIMITS, TOO_MANY_DAYS } from '@/constants/limits';
 import { readDaysOn, readWrittenDates, writeDays } from '@/lib/db/dayRows';
 import { touchTrip, writeTrip } from '@/lib/db/tripRows';
@@ -37,10 +38,16 @@ async function apply(change: Change, trip: Trip, { fields, days = [], move }: Tr
 
   change.kind = 'edit';
   change.written += Math.max(0, sizeOf(after) - sizeOf(before));
-  change.rows.set(trip.id, fields ? await writeTrip(sql, after.trip) : void (await touchTrip(sql, after.trip)));
   if (days.length > 0) {
     await writeDays(sql, trip.id, days);
     if ((await readWrittenDates(sql, trip.id)).length > LIMITS.days) throw new Error(TOO_MANY_DAYS);
+  }
+  // A trip's row in the list shows its fields and its stops, and none of its days' texts.
+  if (fields || days.some((day, index) => !isEqual(day.stops, before.days[index].stops))) {
+    change.rows.set(trip.id, await writeTrip(sql, after.trip));
+  } else {
+    change.rows.set(trip.id, undefined);
+    await touchTrip(sql, after.trip);
   }
   if (move) moveDrafts(change, trip.id, move);
   return { before, after, filings: await keepReplacedTexts(sql, before, after, move) };

@@ -1,6 +1,6 @@
 // What screens read from SQLite. Each is one turn at the database, so it sees a commit whole or not at all.
 import { queryOptions } from '@tanstack/react-query';
-import { readBed, readDaysOn, readWrittenDates } from '@/lib/db/dayRows';
+import { readDaysOn, readStopDays, readWrittenDates } from '@/lib/db/dayRows';
 import { listDeleted } from '@/lib/db/deletedRows';
 import type { Work } from '@/lib/db/sql';
 import { readTrip } from '@/lib/db/tripRows';
@@ -31,8 +31,7 @@ export function daysQuery(id: string, date: Day, length: number) {
   return { ...query, gcTime: DAYS_HELD };
 }
 
-export const bedQuery = (id: string, night: Day) =>
-  reading([...KEYS.trip(id), 'bed', night], (sql) => readBed(sql, id, night));
+export const stopDaysQuery = (id: string) => reading([...KEYS.trip(id), 'stops'], (sql) => readStopDays(sql, id));
 
 export const versionsQuery = (target: TextTarget) =>
   reading([...KEYS.trip(target.tripId), 'versions', target.kind, target.date], (sql) =>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { Button } from '@/components/kit/Button';
 import { confirmDiscard } from '@/components/kit/dialogs';
@@ -18,16 +18,20 @@ import type { Place } from '@/lib/rules/trips/schema';
 type Props = {
   first: AddressWork;
   /** Told of every change, for the draft. */
-  onWork: (work: AddressWork) => void;
+  onWork?: (work: AddressWork) => void;
   onFinish: (chosen?: Place) => void;
+  /** The trip whose stop this is. Its own places, and then those of other trips, come before the results. */
+  stopOf?: string;
+  /** Shown above the results, and above manual entry. */
+  children?: ReactNode;
 };
 
 /** Address Search and manual entry, each one tap from the other. */
-export function AddressSheet({ first, onWork, onFinish }: Props) {
+export function AddressSheet({ first, onWork, onFinish, stopOf, children }: Props) {
   const [work, setWork] = useState(first);
   const change = (next: AddressWork): void => {
     setWork(next);
-    onWork(next);
+    onWork?.(next);
   };
   const close = async (): Promise<void> => {
     if (!hasTypedWords(work) || (await confirmDiscard('Discard this address?'))) onFinish();
@@ -37,7 +41,10 @@ export function AddressSheet({ first, onWork, onFinish }: Props) {
     <Sheet title="Where is it?" onClose={close}>
       <FormScroll contentContainerStyle={styles.content}>
         {work.step === 'manual' ? (
-          <ManualAddress work={work} onWork={change} onChoose={onFinish} />
+          <>
+            {children}
+            <ManualAddress work={work} onWork={change} onChoose={onFinish} />
+          </>
         ) : (
           <>
             <SearchBox
@@ -48,8 +55,10 @@ export function AddressSheet({ first, onWork, onFinish }: Props) {
             />
             <Button icon={Pencil} label="Enter address manually" onPress={() => change(toManualEntry(work))} />
             {work.step === 'pin' && <Text style={type.caption}>Pick a place for the pin. What you typed stays.</Text>}
+            {children}
+            {stopOf && <OwnPlaces work={work} firstFrom={stopOf} onChoose={onFinish} />}
             <PlaceResults query={work.query} onChoose={(found) => onFinish(chosenPlace(work, found))} />
-            <OwnPlaces work={work} onChoose={onFinish} />
+            {!stopOf && <OwnPlaces work={work} onChoose={onFinish} />}
             <Text style={type.hint}>{`Coordinates or a maps link work offline too. ${geocoder.about}`}</Text>
           </>
         )}

@@ -28,7 +28,7 @@ function OwnPlace({ tripId, work, onChoose }: Props & { tripId: string }) {
 }
 
 /** Places from the user's own trips, which need no network. Each row shows all that it will fill in. */
-export function OwnPlaces(props: Props) {
+export function OwnPlaces(props: Props & { firstFrom?: string }) {
   const journal = useJournal(({ trips }) => trips);
   const trips = suggestPlaces(journal, props.work.query);
   if (trips.length === 0) return null;

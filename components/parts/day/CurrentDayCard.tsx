@@ -40,7 +40,7 @@ export function CurrentDayCard({ trip }: { trip: Trip }) {
       testID="today-card"
       action={catchUp}
       actionLeads={isLateEvening}
-      opening={isLateEvening && <LastNight tripId={trip.id} day={yesterday} />}
+      opening={isLateEvening && <LastNight trip={trip} day={yesterday} />}
     >
       {tomorrow !== '' && (
         <Text numberOfLines={2} style={[type.caption, styles.tomorrow]}>{`Tomorrow: ${tomorrow}`}</Text>

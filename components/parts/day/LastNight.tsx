@@ -1,15 +1,16 @@
-import { useQuery } from '@tanstack/react-query';
 import { StyleSheet, Text, View } from 'react-native';
 import { WrittenText } from '@/components/parts/text/WrittenText';
 import { space } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
-import { bedQuery } from '@/lib/journal/queries';
+import { useRoute } from '@/hooks/useRoute';
 import { fullAddress } from '@/lib/rules/places/address';
-import type { TripDay } from '@/lib/rules/trips/schema';
+import { bedOn } from '@/lib/rules/stops/route';
+import type { Trip, TripDay } from '@/lib/rules/trips/schema';
 
 /** Someone who is still out after midnight needs yesterday's bed, which is its overnight stop or a line of its plan. */
-export function LastNight({ tripId, day: { date, plan } }: { tripId: string; day: TripDay }) {
-  const bed = useQuery(bedQuery(tripId, date)).data;
+export function LastNight({ trip, day: { date, plan } }: { trip: Trip; day: TripDay }) {
+  const route = useRoute(trip);
+  const bed = route?.days.length ? bedOn(route, date) : null;
   if (!bed && !plan) return null;
   return (
     <View style={styles.part}>
@@ -19,7 +20,7 @@ export function LastNight({ tripId, day: { date, plan } }: { tripId: string; day
           {`Sleeping at ${fullAddress(bed)}`}
         </Text>
       )}
-      {plan !== '' && <WrittenText tripId={tripId} kind="plan" date={date} text={plan} />}
+      {plan !== '' && <WrittenText tripId={trip.id} kind="plan" date={date} text={plan} />}
     </View>
   );
 }

@@ -4,20 +4,19 @@ import { Platform, Text, View } from 'react-native';
 import { Chip } from '@/components/kit/Chip';
 import { NavigationIcon } from '@/components/kit/icons';
 import { Section } from '@/components/kit/Section';
-import { PinMap } from '@/components/parts/map/PinMap';
+import { TripMap } from '@/components/parts/map/TripMap';
 import { notifyFailure } from '@/components/shell/notify';
 import { type } from '@/constants/typeScale';
-import { useClock } from '@/lib/device/clock';
-import { pinsOf } from '@/lib/rules/map/layout';
+import { useRoute } from '@/hooks/useRoute';
 import { addressExtras } from '@/lib/rules/places/address';
 import { mapsLink } from '@/lib/rules/places/mapsLink';
 import type { Place, Trip } from '@/lib/rules/trips/schema';
 import { summarize } from '@/lib/rules/trips/summary';
 
 function SmallMap({ trip }: { trip: Trip }) {
-  const today = useClock((clock) => clock.today);
-  const pins = useMemo(() => pinsOf([summarize(trip)], today), [trip, today]);
-  return <PinMap pins={pins} />;
+  const route = useRoute(trip);
+  const summary = useMemo(() => route && summarize(route), [route]);
+  return summary && <TripMap trip={summary} />;
 }
 
 function MapsChip({ label, lat, lon }: { label: string; lat: number; lon: number }) {

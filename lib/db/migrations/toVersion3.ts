@@ -5,6 +5,7 @@ const TABLES = `
   ALTER TABLE trips ADD idea INTEGER NOT NULL DEFAULT 0;
   ALTER TABLE trips ADD rough INTEGER NOT NULL DEFAULT 0;
   ALTER TABLE trip_days ADD stops TEXT NOT NULL DEFAULT '[]';
+  CREATE INDEX days_with_stops ON trip_days (trip_id, date) WHERE stops != '[]';
   ALTER TABLE photo_links ADD date TEXT;
   ALTER TABLE photo_links ADD name TEXT;
 

@@ -1,40 +1,58 @@
-import { dayNumber, yearOf } from '@/lib/rules/dates/day';
+import { type Day, dayNumber, yearOf } from '@/lib/rules/dates/day';
 import { checklistProgress } from '@/lib/rules/notes/boxes';
 import { plainWords } from '@/lib/rules/notes/plainWords';
-import { addressExtras, shortAddress } from '@/lib/rules/places/address';
+import { addressExtras, fullAddress, shortAddress } from '@/lib/rules/places/address';
 import { countryNamesOf } from '@/lib/rules/places/countries';
+import { type RoutedTrip, stopsOf } from '@/lib/rules/stops/route';
 import { fold } from '@/lib/rules/text/fold';
 import type { Place, Trip, TripDay } from '@/lib/rules/trips/schema';
 import { nightsOf, type Span } from '@/lib/rules/trips/status';
 
+/** What lists, totals and the map need of a place. `where` is empty only for a trip that has no address. */
+export type PlaceSummary = { where: string; country: string | null; lat: number | null; lon: number | null };
+
+export type StopSummary = PlaceSummary & { date: Day; overnight?: true };
+
 /** What lists, the calendar, the map and suggestions need of a trip. Only these are held in memory. */
 export type TripSummary = Span &
+  PlaceSummary &
   Pick<Trip, 'id' | 'title' | 'rating' | 'companions' | 'budget' | 'currency'> & {
     nights: number;
     /** The start, in days since 1970. */
     firstNight: number;
-    where: string;
-    country: string | null;
-    lat: number | null;
-    lon: number | null;
+    /** The stops within the trip's dates, in order. Like the two marks below, it is left out where there is none. */
+    stops?: StopSummary[];
+    idea?: true;
+    rough?: true;
     cover: string | null;
     photos: number;
     done: number;
     total: number;
-    /** The folded title, then the folded address after a line break. */
+    /** The title, any stops and the address, folded, each on a line of its own. */
     key: string;
   };
 
 const otherNames = (place: Place): string[] => countryNamesOf(place).filter((name) => name !== place.country);
 
-export function searchKey({ title, place }: Trip): string {
-  return fold(`${title}\n${place ? [place.label, ...addressExtras(place), ...otherNames(place)].join(' ') : ''}`);
+const wordsOf = (place: Place): string => [place.label, ...addressExtras(place), ...otherNames(place)].join(' ');
+
+export function searchKey({ title, place }: Trip, stops: Place[] = []): string {
+  return fold([title, ...new Set(stops.map(wordsOf)), place ? wordsOf(place) : ''].join('\n'));
+}
+
+function summarizePlace(place: Place | null): PlaceSummary {
+  return {
+    country: (place && countryNamesOf(place)[0]) ?? null,
+    where: place ? shortAddress(place) : '',
+    lat: place?.lat ?? null,
+    lon: place?.lon ?? null,
+  };
 }
 
 /** The database caches summaries, so a change here needs a new CACHE_VERSION. */
-export function summarize(trip: Trip): TripSummary {
+export function summarize(trip: Trip & RoutedTrip): TripSummary {
   const { id, title, startDate, endDate, rating, companions, budget, currency, place } = trip;
-
+  const stops = stopsOf(trip);
   return {
     id,
     title,
@@ -46,18 +64,32 @@ export function summarize(trip: Trip): TripSummary {
     currency,
     nights: nightsOf(trip),
     firstNight: dayNumber(startDate),
-    country: (place && countryNamesOf(place)[0]) ?? null,
-    where: place ? shortAddress(place) : '',
-    lat: place?.lat ?? null,
-    lon: place?.lon ?? null,
+    ...summarizePlace(place),
+    ...(stops.length > 0 && {
+      stops: stops.map((stop) => ({
+        ...summarizePlace(stop.place),
+        date: stop.date,
+        ...(stop.overnight && { overnight: true }),
+      })),
+    }),
+    ...(trip.idea && { idea: true }),
+    ...(trip.rough && { rough: true }),
     cover: trip.photos[0]?.assetId ?? null,
     photos: trip.photos.length,
     ...checklistProgress(trip.notes),
-    key: searchKey(trip),
+    key: searchKey(
+      trip,
+      stops.map((stop) => stop.place),
+    ),
   };
 }
 
-export type SourceLabel = 'With' | 'Description' | 'Notes' | 'Year' | 'Plan' | 'Diary';
+/** The countries of a trip's address and stops, in the order of its route. */
+export function countriesOf(trip: TripSummary): string[] {
+  return [...new Set([trip, ...(trip.stops ?? [])].flatMap(({ country }) => country ?? []))];
+}
+
+export type SourceLabel = 'With' | 'Description' | 'Notes' | 'Year' | 'Stops' | 'Plan' | 'Diary';
 export type TextSource = [label: SourceLabel, text: string];
 
 /** The fields behind "Also mentioned in", each with its label. */
@@ -72,8 +104,9 @@ export function mentionSources(trip: Trip): TextSource[] {
   ];
 }
 
-export function daySources({ plan, diary }: TripDay): TextSource[] {
+export function daySources({ plan, diary, stops }: TripDay): TextSource[] {
   return [
+    ['Stops', stops.map(({ place }) => fullAddress(place)).join('\n')],
     ['Plan', plainWords(plan)],
     ['Diary', plainWords(diary)],
   ];

@@ -32,6 +32,7 @@ export const LIMITS = {
 } as const;
 
 export const TOO_MANY_PHOTOS = `A trip holds at most ${LIMITS.photos} photos`;
+export const TOO_MANY_STOPS = `A day holds at most ${LIMITS.stops} stops`;
 export const TOO_MANY_DAYS = 'A trip holds at most 2,000 written days';
 
 /** Waits, in milliseconds. */

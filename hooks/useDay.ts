@@ -6,6 +6,9 @@ import { queryClient } from '@/lib/journal/queryClient';
 import { type Day, shiftDays } from '@/lib/rules/dates/day';
 import type { TripDay } from '@/lib/rules/trips/schema';
 
+/** In a list of days, how many on either side are read along with one that comes into view. */
+export const READ_AHEAD = 12;
+
 /** The queries that hold a date and every day within `reach` of it, the date's own first. */
 export function daysAround(tripId: string, date: Day, reach: number): ReturnType<typeof daysQuery>[] {
   const offsets = reach > 0 ? [0, -reach, reach] : [0];

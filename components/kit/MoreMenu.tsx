@@ -10,15 +10,23 @@ import { type } from '@/constants/typeScale';
 
 export type MenuAction = { label: string; icon: LucideIcon; danger?: boolean; run: () => void };
 
-/** The overflow menu, which keeps a trip's actions in reach above notes of any length. */
-export function MoreMenu({ actions, onClose }: { actions: MenuAction[]; onClose: () => void }) {
-  const { top } = useSafeAreaInsets();
+type Props = {
+  actions: MenuAction[];
+  /** What the actions are for, if that is a part of the page. The menu then rises at the foot, under this heading. */
+  about?: string;
+  onClose: () => void;
+};
+
+/** An overflow menu. That of a whole page hangs under its button, at the top right. */
+export function MoreMenu({ actions, about, onClose }: Props) {
+  const { top, bottom } = useSafeAreaInsets();
+  const place = about ? [styles.wide, { marginBottom: bottom + space.lg }] : { marginTop: top + size.touch + space.md };
   const choose = (action: MenuAction): void => {
     onClose();
     action.run();
   };
   return (
-    <Overlay label="More actions" onClose={onClose}>
+    <Overlay label={about ?? 'More actions'} onClose={onClose}>
       <Pressable
         role="button"
         aria-label="Close menu"
@@ -28,19 +36,26 @@ export function MoreMenu({ actions, onClose }: { actions: MenuAction[]; onClose:
         }}
         style={[StyleSheet.absoluteFill, styles.veil]}
       />
-      <View style={styles.column}>
-        <View role="menu" style={[styles.menu, { marginTop: top + size.touch + space.md }]}>
-          <RuledRows>
-            {actions.map((action) => {
-              const ink = action.danger ? color.danger : color.text;
-              return (
-                <Tappable key={action.label} role="menuitem" onPress={() => choose(action)} style={styles.item}>
-                  <action.icon size={18} color={ink} />
-                  <Text style={[type.strong, { color: ink }]}>{action.label}</Text>
-                </Tappable>
-              );
-            })}
-          </RuledRows>
+      <View style={[styles.column, Boolean(about) && styles.atFoot]}>
+        <View style={[styles.menu, place]}>
+          {about && (
+            <Text role="heading" style={[type.label, styles.about]}>
+              {about}
+            </Text>
+          )}
+          <View role="menu">
+            <RuledRows>
+              {actions.map((action) => {
+                const ink = action.danger ? color.danger : color.text;
+                return (
+                  <Tappable key={action.label} role="menuitem" onPress={() => choose(action)} style={styles.item}>
+                    <action.icon size={18} color={ink} />
+                    <Text style={[type.strong, styles.label, { color: ink }]}>{action.label}</Text>
+                  </Tappable>
+                );
+              })}
+            </RuledRows>
+          </View>
         </View>
       </View>
     </Overlay>
@@ -51,6 +66,10 @@ const styles = StyleSheet.create({
   veil: { backgroundColor: color.veil },
   column: { ...centredColumn, alignItems: 'flex-end', pointerEvents: 'box-none' },
   menu: { ...cardSurface, minWidth: 190, marginRight: space.lg },
+  atFoot: { flex: 1, justifyContent: 'flex-end' },
+  wide: { alignSelf: 'stretch', marginLeft: space.lg },
+  about: { padding: space.lg, paddingBottom: space.xs },
+  label: { flexShrink: 1 },
   item: {
     minHeight: size.input,
     flexDirection: 'row',

@@ -1,7 +1,12 @@
 // One import each: the package's index would add every icon to the bundle.
 export type { LucideIcon } from 'lucide-react-native';
+export { default as ArrowDown } from 'lucide-react-native/icons/arrow-down';
+export { default as ArrowUp } from 'lucide-react-native/icons/arrow-up';
+export { default as Bed } from 'lucide-react-native/icons/bed';
 export { default as BookOpen } from 'lucide-react-native/icons/book-open';
 export { default as CalendarDays } from 'lucide-react-native/icons/calendar-days';
+export { default as CalendarMinus } from 'lucide-react-native/icons/calendar-minus';
+export { default as CalendarPlus } from 'lucide-react-native/icons/calendar-plus';
 export { default as Check } from 'lucide-react-native/icons/check';
 export { default as ChevronDown } from 'lucide-react-native/icons/chevron-down';
 export { default as ChevronLeft } from 'lucide-react-native/icons/chevron-left';

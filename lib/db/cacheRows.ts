@@ -1,9 +1,9 @@
 // Summaries and search words. Both are made from the trips, and can be made again at any time.
 import { insertRows, orUpdate, selectJson, type Sql } from '@/lib/db/sql';
 import type { Day } from '@/lib/rules/dates/day';
-import type { RoutedTrip } from '@/lib/rules/stops/route';
+import type { ShownTrip } from '@/lib/rules/stops/route';
 import { fold } from '@/lib/rules/text/fold';
-import type { Trip, WholeTrip } from '@/lib/rules/trips/schema';
+import type { WholeTrip } from '@/lib/rules/trips/schema';
 import { daySources, mentionSources, summarize, type TripSummary } from '@/lib/rules/trips/summary';
 
 /** Raise this when anything else would be cached for the same trips. The next launch rebuilds the cache. */
@@ -18,7 +18,7 @@ function storeWords(sql: Sql, rows: string[][]): Promise<void> {
 const folded = (sources: [label: string, text: string][]): string => sources.map(([, text]) => fold(text)).join('\n');
 
 /** Caches what belongs to whole trips, which have no summary stored yet. Returns their summaries. */
-export async function cacheTrips(sql: Sql, trips: (Trip & RoutedTrip)[]): Promise<TripSummary[]> {
+export async function cacheTrips(sql: Sql, trips: ShownTrip[]): Promise<TripSummary[]> {
   const summaries = trips.map(summarize);
   const summaryRows = summaries.map((trip) => [trip.endDate, trip.startDate, trip.id, JSON.stringify(trip)]);
   await insertRows(sql, 'trip_summaries', 'end_date, start_date, trip_id, summary', summaryRows);

@@ -33,6 +33,10 @@ export function readStopDays(sql: Sql, tripId: string): Promise<RoutedTrip['days
   );
 }
 
+export function readLastDiaryDate(sql: Sql, tripId: string): Promise<Day | null> {
+  return selectJson(sql, `SELECT json_quote(max(date)) FROM trip_days WHERE trip_id = ? AND diary != ''`, tripId);
+}
+
 export function readWrittenDates(sql: Sql, tripId: string): Promise<Day[]> {
   return selectJson(sql, 'SELECT json_group_array(date ORDER BY date) FROM trip_days WHERE trip_id = ?', tripId);
 }

@@ -20,6 +20,8 @@ export type Preferences = {
   /** The numbers of the damaged journal files that have been set aside. */
   damagedFiles: number[];
   mapTiles: boolean;
+  /** The latest trips in which "Sleeping here" was left on. */
+  addingBeds: string[];
 };
 
 /** Whatever could send something off the device starts off. */
@@ -35,6 +37,7 @@ const DEFAULTS: Preferences = {
   backupTrouble: null,
   damagedFiles: [],
   mapTiles: false,
+  addingBeds: [],
 };
 
 export const usePreferences = create<Preferences & { ready: boolean }>(() => ({ ...DEFAULTS, ready: false }));

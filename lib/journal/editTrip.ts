@@ -6,10 +6,11 @@ import { type Filing, refileVersions } from '@/lib/db/versionRows';
 import { timestamp } from '@/lib/device/clock';
 import { useRegion } from '@/lib/device/region';
 import type { Change, Inverse } from '@/lib/journal/commit';
-import { moveDrafts } from '@/lib/journal/draftChanges';
+import { type DayDraft, dayDrafts, movedDrafts, replaceDayDrafts } from '@/lib/journal/draftChanges';
 import { requireTrip } from '@/lib/journal/requireTrip';
 import { storable } from '@/lib/journal/storable';
 import { keepReplacedTexts } from '@/lib/journal/versions';
+import type { Day } from '@/lib/rules/dates/day';
 import { type DayMove, reversed } from '@/lib/rules/days/moves';
 import { someOf } from '@/lib/rules/text/plain';
 import { revert, type TripState } from '@/lib/rules/trips/revert';
@@ -25,8 +26,8 @@ export type TripEdit = {
   indivisible?: boolean;
 };
 
-/** `filings` are where the earlier versions that moved had been. */
-type Applied = { before: TripState; after: TripState; filings: Filing[] };
+/** `filings` and `drafts` are where the earlier versions and the drafts of the trip's days had been. */
+type Applied = { before: TripState; after: TripState; filings: Filing[]; drafts: DayDraft[] };
 
 const sizeOf = (state: TripState): number => JSON.stringify(state).length;
 
@@ -49,18 +50,34 @@ async function apply(change: Change, trip: Trip, { fields, days = [], move }: Tr
     change.rows.set(trip.id, undefined);
     await touchTrip(sql, after.trip);
   }
-  if (move) moveDrafts(change, trip.id, move);
-  return { before, after, filings: await keepReplacedTexts(sql, before, after, move) };
+  return {
+    before,
+    after,
+    drafts: dayDrafts(change, trip.id),
+    filings: await keepReplacedTexts(sql, before, after, move),
+  };
 }
 
-async function takeBack(change: Change, edit: TripEdit, { before, after, filings }: Applied): Promise<string[]> {
+/** Drafts that were joined can be parted again only while none has been touched. */
+function takeDraftsBack(change: Change, tripId: string, before: DayDraft[], move: DayMove): void {
+  const [now, asLeft, back] = [dayDrafts(change, tripId), movedDrafts(before, move), reversed(move)];
+  const untouched = now.length === asLeft.length && now.every((draft) => asLeft.some((other) => isEqual(draft, other)));
+  if (back) replaceDayDrafts(change, tripId, untouched ? before : movedDrafts(now, back));
+}
+
+async function takeBack(
+  change: Change,
+  edit: TripEdit,
+  { before, after, filings, drafts }: Applied,
+): Promise<string[]> {
   const { sql } = change;
   const trip = await requireTrip(sql, after.trip.id);
   const dates = after.days.map((day) => day.date);
   const now = { trip, days: await readDaysOn(sql, trip.id, dates) };
   const { fields, days, editedSince } = revert(before, after, now, useRegion.getState().locale);
-  if (edit.move?.kind === 'shift' && (await readWrittenDates(sql, trip.id)).some((date) => !dates.includes(date)))
-    editedSince.push('Days');
+  const from = edit.move?.kind === 'shift' ? (edit.move.from ?? '') : undefined;
+  const isWrittenSince = (date: Day): boolean => from !== undefined && date >= from && !dates.includes(date);
+  if ((await readWrittenDates(sql, trip.id)).some(isWrittenSince)) editedSince.push('Days');
   if (editedSince.length > 0 && (edit.indivisible || edit.move))
     throw new Error(`Edited since: ${someOf(editedSince)}`);
 
@@ -68,11 +85,13 @@ async function takeBack(change: Change, edit: TripEdit, { before, after, filings
   const stamp = untouched && { updatedAt: before.trip.updatedAt };
   await apply(change, trip, { fields: { ...fields, ...stamp }, days, move: reversed(edit.move) });
   await refileVersions(sql, filings);
+  if (edit.move) takeDraftsBack(change, trip.id, drafts, edit.move);
   return editedSince;
 }
 
 /** Every edit of a trip that is in the journal. Text that it replaces is kept as an earlier version. */
 export async function editTrip(change: Change, trip: Trip, edit: TripEdit): Promise<Inverse> {
   const applied = await apply(change, trip, edit);
+  if (edit.move) replaceDayDrafts(change, trip.id, movedDrafts(applied.drafts, edit.move));
   return (undoing) => takeBack(undoing, edit, applied);
 }

@@ -10,12 +10,17 @@ import { KEYS } from '@/lib/journal/queryClient';
 import { journalDatabase } from '@/lib/journal/store';
 import { type Day, dayNumber, shiftDays } from '@/lib/rules/dates/day';
 import type { TextTarget } from '@/lib/rules/days/days';
+import type { ShownTrip } from '@/lib/rules/stops/route';
 
 const reading = <T>(queryKey: unknown[], work: Work<T>) =>
   queryOptions({ queryKey, queryFn: () => journalDatabase().read(work) });
 
-/** Null if there is no such trip. */
-export const tripQuery = (id: string) => reading([...KEYS.trip(id), 'fields'], (sql) => readTrip(sql, id));
+/** A trip with its stops and none of its days' texts, or null if there is no such trip. */
+export const tripQuery = (id: string) =>
+  reading([...KEYS.trip(id), 'fields'], async (sql): Promise<ShownTrip | null> => {
+    const [trip, days] = await Promise.all([readTrip(sql, id), readStopDays(sql, id)]);
+    return trip && { ...trip, days };
+  });
 
 export const writtenDatesQuery = (id: string) =>
   reading([...KEYS.trip(id), 'dates'], (sql) => readWrittenDates(sql, id));
@@ -30,8 +35,6 @@ export function daysQuery(id: string, date: Day, length: number) {
   const query = reading([...KEYS.trip(id), 'days', first, length], (sql) => readDaysOn(sql, id, datesInRun()));
   return { ...query, gcTime: DAYS_HELD };
 }
-
-export const stopDaysQuery = (id: string) => reading([...KEYS.trip(id), 'stops'], (sql) => readStopDays(sql, id));
 
 export const versionsQuery = (target: TextTarget) =>
   reading([...KEYS.trip(target.tripId), 'versions', target.kind, target.date], (sql) =>

@@ -7,7 +7,9 @@ import { flushDrafts, nameOfDraft } from '@/lib/journal/drafts';
 import { deletedQuery } from '@/lib/journal/queries';
 import { rateTrip } from '@/lib/journal/rateTrip';
 import { deleteTrip, putBack } from '@/lib/journal/recentlyDeleted';
+import { loadDayChoices, resizeTrip } from '@/lib/journal/resizeTrip';
 import { saveTrip } from '@/lib/journal/saveTrip';
+import { addStop } from '@/lib/journal/stops';
 import { useJournal } from '@/lib/journal/store';
 import { tickLine } from '@/lib/journal/writing';
 import {
@@ -38,6 +40,14 @@ const paste = (texts, choices, rest) =>
 const plans = (...numbers) => Promise.all(numbers.map((number) => textOf(plan(number))));
 const titles = async () => (await allTrips()).map((trip) => trip.title);
 
+/** Uses the first day that allows it. Where none does, there is nothing to undo. */
+async function resizeFirst(how) {
+  for (let number = -9; number < 12; number++) {
+    if ((await loadDayChoices(tripId, day(number)))[how]) return resizeTrip(tripId, day(number), how);
+  }
+  return async () => [];
+}
+
 const CHANGES = {
   write: ({ target, text }) => write(target, text),
   send: ({ target, text, number }) => write(target, text, number),
@@ -60,6 +70,9 @@ const CHANGES = {
   },
   discard: () => discardDraft(drafts()[0] ?? notes),
   delete: () => deleteTrip(tripId),
+  addStop: ({ number }) => addStop(tripId, day(number), { place: aPlace('Hut'), overnight: number < 3 }),
+  insertDay: () => resizeFirst('insert'),
+  removeDay: () => resizeFirst('remove'),
 };
 
 const anyChange = fc.record({

@@ -297,8 +297,8 @@ test('so does one that leaves only a draft outside, whose day is still listed', 
 });
 
 test.each([
-  ['00:40', /^Today · Day 4.*Jan 7Write about yesterdayWrite plan.*Sleeping at Deer Inn.*Bed: Room 12.*Uji$/],
-  ['04:00', /^Today · Day 4.*Jan 7Write planWrite diaryWrite about yesterdayPlanUji$/],
+  ['00:40', /^Today · Day 4.*Jan 7Write about yesterdayWrite plan.*Deer InnLast night.*Bed: Room 12.*Uji$/],
+  ['04:00', /^Today · Day 4.*Jan 7Write planWrite diaryWrite about yesterdayDeer InnTonightPlanUji$/],
 ])("at %s Today shows last night's bed only while it is still that night", async (time, shown) => {
   const stops = [{ place: aPlace('Deer Inn'), overnight: true }];
   await open(

@@ -6,16 +6,18 @@ import { useTrip } from '@/hooks/useTrip';
 import { useJournal } from '@/lib/journal/store';
 import { fullAddress } from '@/lib/rules/places/address';
 import { type AddressWork, chosenPlace } from '@/lib/rules/places/addressWork';
+import { stopsOf } from '@/lib/rules/stops/route';
 import type { Place } from '@/lib/rules/trips/schema';
-import { suggestPlaces } from '@/lib/rules/trips/suggestions';
+import { type OwnPlaceAt, suggestPlaces } from '@/lib/rules/trips/suggestions';
 
 type Props = { work: AddressWork; onChoose: (place: Place) => void };
 
-function OwnPlace({ tripId, work, onChoose }: Props & { tripId: string }) {
+function OwnPlace({ tripId, stop, work, onChoose }: Props & OwnPlaceAt) {
   const { trip, error } = useTrip(tripId);
   if (error) return <Notice error message={error} />;
-  if (!trip?.place) return null;
-  const place = chosenPlace(work, trip.place);
+  const own = trip && (stop === undefined ? trip.place : stopsOf(trip)[stop]?.place);
+  if (!own) return null;
+  const place = chosenPlace(work, own);
   return (
     <OptionRow
       testID="own-place"
@@ -28,14 +30,14 @@ function OwnPlace({ tripId, work, onChoose }: Props & { tripId: string }) {
 }
 
 /** Places from the user's own trips, which need no network. Each row shows all that it will fill in. */
-export function OwnPlaces(props: Props & { firstFrom?: string }) {
+export function OwnPlaces({ firstFrom, ...props }: Props & { firstFrom?: string }) {
   const journal = useJournal(({ trips }) => trips);
-  const trips = suggestPlaces(journal, props.work.query);
-  if (trips.length === 0) return null;
+  const places = suggestPlaces(journal, props.work.query, firstFrom);
+  if (places.length === 0) return null;
   return (
     <Section flush ruled title="From your trips">
-      {trips.map(({ id }) => (
-        <OwnPlace key={id} tripId={id} {...props} />
+      {places.map((at) => (
+        <OwnPlace key={`${at.tripId} ${at.stop}`} {...at} {...props} />
       ))}
     </Section>
   );

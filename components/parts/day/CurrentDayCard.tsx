@@ -3,7 +3,8 @@ import { Chip, ChipRow } from '@/components/kit/Chip';
 import { NotebookPen } from '@/components/kit/icons';
 import { ruleAbove } from '@/components/kit/RuledRows';
 import { DayCard } from '@/components/parts/day/DayCard';
-import { LastNight } from '@/components/parts/day/LastNight';
+import { DayText } from '@/components/parts/day/DayText';
+import { BedOfNight } from '@/components/parts/stops/BedOfNight';
 import { openWriter } from '@/components/shell/navigate';
 import { space } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
@@ -13,14 +14,15 @@ import { useRegion } from '@/lib/device/region';
 import { shiftDays } from '@/lib/rules/dates/day';
 import { dayTitle } from '@/lib/rules/days/days';
 import { firstLine } from '@/lib/rules/notes/plainWords';
-import type { Trip } from '@/lib/rules/trips/schema';
+import { type ShownTrip, stopsOf } from '@/lib/rules/stops/route';
 import { covers } from '@/lib/rules/trips/status';
 
 /** What leads an ongoing trip. On the day after the trip, only the way back to its last day is left of it. */
-export function CurrentDayCard({ trip }: { trip: Trip }) {
+export function CurrentDayCard({ trip }: { trip: ShownTrip }) {
   const { today, smallHours } = useClock();
   const { locale } = useRegion();
   const yesterday = useDay(trip.id, shiftDays(today, -1));
+  const hasOwnBed = stopsOf(trip).some((stop) => stop.overnight && stop.date === today);
   const tomorrow = firstLine(useDay(trip.id, shiftDays(today, 1))?.plan ?? '');
   const catchUp = yesterday && covers(trip, yesterday.date) && (smallHours || !yesterday.diary) && (
     <Chip
@@ -31,6 +33,7 @@ export function CurrentDayCard({ trip }: { trip: Trip }) {
     />
   );
   if (!covers(trip, today)) return catchUp && <ChipRow>{catchUp}</ChipRow>;
+  // Someone who is still out after midnight needs yesterday's bed, which is a stop or a line of its plan.
   const isLateEvening = smallHours && yesterday && covers(trip, yesterday.date);
   return (
     <DayCard
@@ -40,7 +43,15 @@ export function CurrentDayCard({ trip }: { trip: Trip }) {
       testID="today-card"
       action={catchUp}
       actionLeads={isLateEvening}
-      opening={isLateEvening && <LastNight trip={trip} day={yesterday} />}
+      opening={
+        isLateEvening && (
+          <>
+            <BedOfNight trip={trip} date={yesterday.date} label="Last night" />
+            <DayText tripId={trip.id} day={yesterday} kind="plan" label="Yesterday's plan" />
+          </>
+        )
+      }
+      afterStops={!hasOwnBed && <BedOfNight trip={trip} date={today} label="Tonight" />}
     >
       {tomorrow !== '' && (
         <Text numberOfLines={2} style={[type.caption, styles.tomorrow]}>{`Tomorrow: ${tomorrow}`}</Text>

@@ -20,8 +20,8 @@ import { type ExportForm, exportJournalAs, exportTripAs } from '@/lib/transfer/e
 
 const FORMS: { form: ExportForm; label: string; hint: string; icon: LucideIcon }[] = [
   { form: 'html', label: 'Readable page', hint: 'Facts, notes and days, to read or print', icon: BookOpen },
-  { form: 'csv', label: 'Spreadsheet', hint: 'A row a trip, without its days', icon: TableIcon },
-  { form: 'ics', label: 'Calendar file', hint: 'Title, dates, place and description only', icon: CalendarDays },
+  { form: 'csv', label: 'Spreadsheet', hint: 'A row a trip, without plans or diary', icon: TableIcon },
+  { form: 'ics', label: 'Calendar file', hint: 'Title, dates, places and description only', icon: CalendarDays },
   { form: 'txt', label: 'Plain text', hint: 'To send to a companion', icon: FileText },
 ];
 

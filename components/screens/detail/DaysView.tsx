@@ -3,12 +3,13 @@ import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } fro
 import { StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Notice } from '@/components/kit/Notice';
-import { DayCard, READ_AHEAD } from '@/components/parts/day/DayCard';
+import { DayCard } from '@/components/parts/day/DayCard';
 import { type Goal, measureScroll, type SeekIn } from '@/components/parts/text/seeking';
 import { DateStrip, type DateStripRef } from '@/components/screens/detail/DateStrip';
 import { PlanTools } from '@/components/screens/detail/PlanTools';
 import { space } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
+import { READ_AHEAD } from '@/hooks/useDay';
 import { useOpenedDays } from '@/hooks/useOpenedDays';
 import { useClock } from '@/lib/device/clock';
 import { useRegion } from '@/lib/device/region';

@@ -19,6 +19,7 @@ import { useTrip } from '@/hooks/useTrip';
 import { useClock } from '@/lib/device/clock';
 import { deleteTrip } from '@/lib/journal/recentlyDeleted';
 import { type Day, isDay } from '@/lib/rules/dates/day';
+import type { ShownTrip } from '@/lib/rules/stops/route';
 import { queryWords } from '@/lib/rules/text/fold';
 import type { Trip } from '@/lib/rules/trips/schema';
 import { covers } from '@/lib/rules/trips/status';
@@ -32,7 +33,7 @@ async function confirmDelete({ id, title }: Trip): Promise<void> {
   offerUndo('Trip deleted', title, await deleteTrip(id));
 }
 
-function TripPage({ trip, day, find = '', label = '' }: { trip: Trip; day?: Day } & Partial<FindRequest>) {
+function TripPage({ trip, day, find = '', label = '' }: { trip: ShownTrip; day?: Day } & Partial<FindRequest>) {
   const marked = useMemo(() => queryWords(String(find)), [find]);
   // The page goes to the word once, and is then the reader's to scroll.
   const [arrived, setArrived] = useState(false);

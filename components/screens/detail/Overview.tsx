@@ -19,14 +19,14 @@ import { type } from '@/constants/typeScale';
 import { useClock } from '@/lib/device/clock';
 import { shiftDays } from '@/lib/rules/dates/day';
 import { checklistProgress } from '@/lib/rules/notes/boxes';
-import type { Trip } from '@/lib/rules/trips/schema';
+import type { ShownTrip } from '@/lib/rules/stops/route';
 import { covers } from '@/lib/rules/trips/status';
 
 const TITLE_END = 64;
 /** Today's card loads late, and must not push a found line out of view. Browsers keep the place by themselves. */
 const KEEP_PLACE = { minIndexForVisible: 0 };
 
-type Props = { trip: Trip; goal?: Goal; onScrolled: (pastTitle: boolean) => void };
+type Props = { trip: ShownTrip; goal?: Goal; onScrolled: (pastTitle: boolean) => void };
 
 /** All that belongs to the whole trip. */
 export function Overview({ trip, goal, onScrolled }: Props) {
@@ -65,7 +65,7 @@ export function Overview({ trip, goal, onScrolled }: Props) {
           />
         </Section>
       )}
-      {trip.place && <PlaceCard trip={trip} place={trip.place} />}
+      <PlaceCard trip={trip} />
       {trip.photos.length > 0 && <PhotoGrid trip={trip} />}
       <Section
         title={total > 0 ? `Notes · ${done} of ${total} done` : 'Notes'}

@@ -3,11 +3,11 @@ import { StyleSheet, Text, View } from 'react-native';
 import { Chip, ChipRow } from '@/components/kit/Chip';
 import { SaveButton } from '@/components/kit/SaveButton';
 import { SheetFooter, SheetFrame } from '@/components/kit/Sheet';
+import { DayChooser } from '@/components/parts/day/DayChooser';
 import { DoubledNotice } from '@/components/parts/drafts/DoubledNotice';
 import { useLeaveGuard } from '@/components/parts/drafts/useLeaveGuard';
 import { PageInput } from '@/components/parts/text/PageInput';
 import { useTextEditing } from '@/components/parts/text/useTextEditing';
-import { DayChooser } from '@/components/screens/writer/DayChooser';
 import { EarlierVersions } from '@/components/screens/writer/EarlierVersions';
 import { goBack } from '@/components/shell/navigate';
 import { showOverlay } from '@/components/shell/overlays';
@@ -21,6 +21,7 @@ import { useRegion } from '@/lib/device/region';
 import { dropDraft, keepDraft } from '@/lib/journal/drafts';
 import { saveWriting, type WriterSession, type Writing } from '@/lib/journal/writing';
 import { dayTitle, type TextTarget } from '@/lib/rules/days/days';
+import { firstLine } from '@/lib/rules/notes/plainWords';
 import { removesWords } from '@/lib/rules/text/differences';
 import { countNearLimit, overLimit } from '@/lib/rules/text/plain';
 import { reasonOf } from '@/lib/rules/text/reason';
@@ -29,6 +30,11 @@ const KINDS = {
   note: { title: 'Notes', limit: LIMITS.notes, placeholder: 'Bookings, packing, things to remember' },
   plan: { title: 'Plan', limit: LIMITS.dayText, placeholder: 'Where to go, and when' },
   diary: { title: 'Diary', limit: LIMITS.dayText, placeholder: 'How was the day?' },
+};
+
+const MOVE_OUTCOMES = {
+  plan: "When you save, this plan and that day's swap places, with their stops.",
+  diary: "When you save, this is added after that day's diary.",
 };
 
 /** The one place to write a plan, a diary or the notes. What is typed is kept as a draft until it is saved. */
@@ -91,7 +97,8 @@ export function Writer({ target, session }: { target: TextTarget; session: Write
     showOverlay((close) => (
       <DayChooser
         trip={trip}
-        part={target.kind}
+        outcome={MOVE_OUTCOMES[target.kind]}
+        describe={(day) => firstLine(day[target.kind])}
         chosen={writing.to ?? target.date}
         onChoose={(to) => change({ to })}
         onClose={close}

@@ -67,6 +67,12 @@ function placeOf(event: Component) {
   return parts.label || label ? { ...(parts.label ? parts : placeAt(label)), ...pin } : null;
 }
 
+/** Without the route that this app's export adds to it. */
+function descriptionOf(event: Component): string {
+  const [text, route] = [textIn(event, 'description'), textIn(event, propertyFor('route'))];
+  return route && text.endsWith(route) ? text.slice(0, -route.length).replace(/\n\n$/, '') : text;
+}
+
 function lineOf(event: Component, timing: Timing): string {
   const what = [textIn(event, 'summary'), locationOf(event), !timing.short && counted(nightsOf(timing) + 1, 'day')];
   return `- ${timing.time ?? ''} ${what.filter(Boolean).join(' · ')}`.replace(/\s+/g, ' ');
@@ -110,7 +116,7 @@ export function* readCalendar(text: string, zone: string | undefined): Steps<Cal
       startDate,
       endDate,
       place,
-      [own ? 'description' : 'notes']: textIn(event, 'description'),
+      [own ? 'description' : 'notes']: descriptionOf(event),
     });
     const trip =
       typeof fields === 'string' ? void refuse(event, fields) : { fields, identity: identityOf(fields), leftOut };

@@ -1,5 +1,5 @@
 import { type DateContext, leadingDate, type LeadingDate } from '@/lib/formats/plan/leadingDate';
-import type { Day } from '@/lib/rules/dates/day';
+import { type Day, daysBetween } from '@/lib/rules/dates/day';
 import { dateWordKind, orderOfParts } from '@/lib/rules/dates/vocabulary';
 import { boxIn } from '@/lib/rules/notes/boxes';
 import { rowAsLine } from '@/lib/rules/notes/cells';
@@ -13,6 +13,8 @@ export type DayLine = {
   date?: Day;
   /** Nothing but two bare numbers makes this a day line. */
   weak: boolean;
+  /** How many more days the line covers, if it is a span such as "Days 4-6". */
+  lasts?: number;
   /** What the line leaves as its day's first. */
   rest: string;
 };
@@ -21,6 +23,9 @@ const DAY_NUMBER = /^(?:days?|tage?|jours?|d[ií]as?|giorn[oi]|dag)[ #]{0,2}(\d{
 const LEAD = /^(?:\d\ufe0f?\u20e3|[^\p{L}\p{N}])*/u;
 const SEPARATORS = /^[\s*_.,:;|·•/—–：，｜-]*/;
 const TO_NUMBER = /^(?:[-–~&+]| ?(?:to|and|&) )\d{1,4}(?!:?\d)/;
+/** After a plural, a dash between spaces joins two numbers too. After "Day 4" it more often leads to a distance. */
+const SPACED_SPAN = /^(days \d{1,4}) ([-–]) (?=\d{1,4}(?!:?\d))/i;
+const LISTED = /^\.? ?(?:[&+]|and\b)/;
 const TO = /^\.? ?(?:[-–—~→&]|to\b|and\b|bis\b) ?/;
 /** A number that counts list items, headings or table rows. */
 const COUNTER = /^(?:\s*\d{1,3}[.)]\s|#{1,6} \d{1,3}[.)]\s|\s*\|[ *]*\d{1,3}[ *]*\|)/;
@@ -77,7 +82,7 @@ function firstOfRange(text: string, context: DateContext): LeadingDate | null {
 }
 
 function readAfter(lead: string, line: string, context: DateContext): DayLine | null {
-  const text = line.slice(lead.length);
+  const text = line.slice(lead.length).replace(SPACED_SPAN, '$1$2');
   const numbered = leadingNumber(text);
   const range = numbered ? null : firstOfRange(text, context);
   const dated = numbered ? null : (range ?? leadingDate(text, context));
@@ -86,7 +91,13 @@ function readAfter(lead: string, line: string, context: DateContext): DayLine | 
 
   const after = text.slice(first.length);
   const second = TO.test(after) ? after.replace(TO, '') : '';
-  const isSpan = range || TO_NUMBER.test(after) || (numbered ? leadingNumber(second) : leadingDate(second, context));
+  const lastNumber = range ? /[-–] ?(\d+)/.exec(text)?.[1] : TO_NUMBER.exec(after)?.[0].replace(/\D/g, '');
+  const [toNumber, toDate] = numbered ? [leadingNumber(second), null] : [null, leadingDate(second, context)];
+  const isSpan = lastNumber || toNumber || toDate;
+  const lasts =
+    dated && toDate
+      ? daysBetween(dated.date, toDate.date)
+      : Number(lastNumber ?? toNumber?.number) - (numbered?.number ?? Number(dated?.date.slice(8)));
   const weekday = (from: string) => {
     const [word] = /^\p{L}+/u.exec(from) ?? [];
     return word && dateWordKind(word, context.locale) === 'weekday' ? word : null;
@@ -103,6 +114,8 @@ function readAfter(lead: string, line: string, context: DateContext): DayLine | 
     number: number?.number,
     date: date?.date,
     weak: !number && Boolean(date?.weak),
+    // "Days 4 and 7" does not cover the days between.
+    lasts: lasts === 1 || (lasts > 1 && !LISTED.test(after)) ? lasts : undefined,
     rest: isSpan ? (style === 'table' ? rowAsLine(line) : line) : tidied(lead, words, style),
   };
 }

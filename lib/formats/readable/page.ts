@@ -1,12 +1,13 @@
 import { color } from '@/constants/theme';
 import { factsOf } from '@/lib/formats/readable/facts';
+import { stopInWords } from '@/lib/formats/readable/route';
 import { formatSpan } from '@/lib/rules/dates/format';
 import { dayTitle } from '@/lib/rules/days/days';
 import { textBlocks, type WrittenBlock } from '@/lib/rules/notes/blocks';
 import { markdown } from '@/lib/rules/notes/markdown';
 import { spansOfLines, type TextSpan } from '@/lib/rules/notes/spans';
 import type { Steps } from '@/lib/rules/queue';
-import type { WholeTrip } from '@/lib/rules/trips/schema';
+import type { Stop, WholeTrip } from '@/lib/rules/trips/schema';
 
 const { escapeHtml } = markdown.utils;
 
@@ -17,6 +18,7 @@ const STYLE = `
   h5 { font-size: 1em }
   dl { display: grid; grid-template-columns: max-content 1fr; gap: .2em 1em; align-items: baseline }
   dd { margin: 0 }
+  article ol { margin: .3em 0 }
   p { margin: .3em 0; white-space: pre-wrap }
   a { color: inherit }
   blockquote { margin: 0; padding-left: .8em; border-left: 3px solid ${color.outline} }
@@ -61,11 +63,16 @@ function textHtml(heading: string, text: string): string {
   return text && tag('h4', heading) + blocks.join('\n');
 }
 
+function stopsHtml(stops: Stop[]): string {
+  const items = stops.map((stop) => tag('li', escapeHtml(stopInWords(stop))));
+  return stops.length > 0 ? tag('h4', 'Stops') + tag('ol', items.join('')) : '';
+}
+
 function tripHtml(trip: WholeTrip, locale: string, heading: string): string {
   const facts = factsOf(trip, locale).map(([name, value]) => tag('dt', name) + tag('dd', escapeHtml(value)));
   const days = trip.days.map(
-    ({ date, plan, diary }) =>
-      tag('h3', dayTitle(trip, date, locale)) + textHtml('Plan', plan) + textHtml('Diary', diary),
+    ({ date, plan, diary, stops }) =>
+      tag('h3', dayTitle(trip, date, locale)) + stopsHtml(stops) + textHtml('Plan', plan) + textHtml('Diary', diary),
   );
   const parts = [
     tag(heading, escapeHtml(trip.title)),

@@ -1,5 +1,6 @@
 import { leadingDate } from '@/lib/formats/plan/leadingDate';
 import { factsOf } from '@/lib/formats/readable/facts';
+import { stopInWords } from '@/lib/formats/readable/route';
 import { type Day, daysBetween } from '@/lib/rules/dates/day';
 import { firstFrom } from '@/lib/rules/dates/yearRules';
 import { typedDay } from '@/lib/rules/trips/formDates';
@@ -19,9 +20,14 @@ function headingDate(date: Day, locale: string): string {
 /** One trip as a message to a companion, which "Paste a plan" splits into the same days. */
 export function writePlainText(trip: WholeTrip, locale: string): string[] {
   const facts = factsOf({ ...trip, photos: [] }, locale).map(([name, value]) => `${name}: ${value}`);
-  const days = trip.days.map(({ date, plan, diary }) => {
+  const days = trip.days.map(({ date, plan, diary, stops }) => {
     const number = covers(trip, date) ? `Day ${daysBetween(trip.startDate, date) + 1} · ` : '';
-    return [`# ${number}${headingDate(date, locale)}`, belowDay(plan), diary && `## Diary\n${belowDay(diary)}`]
+    return [
+      `# ${number}${headingDate(date, locale)}`,
+      ...stops.map((stop) => `Stop: ${stopInWords(stop)}`),
+      belowDay(plan),
+      diary && `## Diary\n${belowDay(diary)}`,
+    ]
       .filter(Boolean)
       .join('\n');
   });

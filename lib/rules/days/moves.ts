@@ -4,20 +4,21 @@ import { untickAll } from '@/lib/rules/notes/boxes';
 import type { TripDay, WholeTrip } from '@/lib/rules/trips/schema';
 import { covers, type Span } from '@/lib/rules/trips/status';
 
-/** How texts change days: all of them shift, two plans swap, or one diary joins another. */
-export type DayMove = { kind: 'shift'; by: number } | { kind: 'swap' | 'join'; from: Day; to: Day };
+/** How texts change days: they shift, all or those `from` a date on, two plans swap, or one diary joins another. */
+export type DayMove = { kind: 'shift'; by: number; from?: Day } | { kind: 'swap' | 'join'; from: Day; to: Day };
 
 /** The day that a text is on after a move. */
 export function dateAfter(move: DayMove | undefined, date: Day, part: DayPart): Day {
-  if (move?.kind === 'shift') return shiftDays(date, move.by);
+  if (move?.kind === 'shift') return date >= (move.from ?? '') ? shiftDays(date, move.by) : date;
   if (move?.kind === 'join' && part === 'diary' && date === move.from) return move.to;
   if (move?.kind !== 'swap' || part !== 'plan') return date;
   return date === move.from ? move.to : date === move.to ? move.from : date;
 }
 
-/** The move that takes one back. A join has none, since two days went to one. */
+/** The move that takes one back. Where two days went to one, it leaves what is on that day. */
 export function reversed(move: DayMove | undefined): DayMove | undefined {
-  if (move?.kind === 'shift') return { kind: 'shift', by: -move.by };
+  if (move?.kind === 'shift')
+    return { ...move, by: -move.by, from: move.from && shiftDays(move.from, Math.max(0, move.by)) };
   return move?.kind === 'swap' ? move : undefined;
 }
 
@@ -27,10 +28,16 @@ export type MovedDays = { days: TripDay[]; move: DayMove };
 const later = (days: TripDay[], by: number): TripDay[] =>
   days.map((day) => ({ ...day, date: shiftDays(day.date, by) }));
 
-/** Puts days later or earlier, and blanks the dates that they leave. */
-export function shiftAll(days: TripDay[], by: number): MovedDays {
-  const written = [...days.map(({ date }) => blankDay(date)), ...later(days, by)];
-  return { days: [...new Map(written.map((day) => [day.date, day])).values()], move: { kind: 'shift', by } };
+/** Of days that share a date, the one that is listed last. */
+export const latestOfEach = (days: TripDay[]): TripDay[] => [...new Map(days.map((day) => [day.date, day])).values()];
+
+/** Puts days later or earlier, and blanks the dates that they leave. Given a date, it moves only the days `from` that on. */
+export function shiftAll(days: TripDay[], by: number, from?: Day): MovedDays {
+  const moving = days.filter(({ date }) => date >= (from ?? ''));
+  return {
+    days: latestOfEach([...moving.map(({ date }) => blankDay(date)), ...later(moving, by)]),
+    move: { kind: 'shift', by, from },
+  };
 }
 
 /** Sends a text to another day. A plan swaps with that day's, stops and all, and a diary follows that day's. */

@@ -1,9 +1,12 @@
 import { type Day, daysBetween } from '@/lib/rules/dates/day';
-import type { Place, Stop, TripDay, TripFields } from '@/lib/rules/trips/schema';
+import type { Place, Stop, Trip, TripDay, TripFields } from '@/lib/rules/trips/schema';
 import { covers, type Span } from '@/lib/rules/trips/status';
 
 /** A trip with at least those of its days that have stops, in order. */
 export type RoutedTrip = Span & Pick<TripFields, 'place'> & { days: Pick<TripDay, 'date' | 'stops'>[] };
+
+/** All that a trip's page needs before any of its days is in view. */
+export type ShownTrip = Trip & RoutedTrip;
 
 export type DatedStop = Stop & { date: Day };
 

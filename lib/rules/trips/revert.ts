@@ -43,8 +43,8 @@ export function revert(before: TripState, after: TripState, now: TripState, loca
     else editedSince.push(label);
   }
 
-  // Once the start has moved, a date may hold another day's text, even in the very same words.
-  const inPlace = now.trip.startDate === after.trip.startDate;
+  // Once the trip has moved or has gained or lost a day, a date may hold another day's text, even in the very same words.
+  const inPlace = DATE_FIELDS.every((name) => agreeOn(name, now.trip, after.trip));
   const days = now.days.map((day, index) => {
     const [was, became] = [before.days[index], after.days[index]];
     const changed = PARTS.filter((part) => !isEqual(was[part], became[part]));

@@ -1,5 +1,5 @@
 import { z } from 'zod/v3';
-import { LIMITS, TOO_MANY_DAYS } from '@/constants/limits';
+import { LIMITS, TOO_MANY_DAYS, TOO_MANY_STOPS } from '@/constants/limits';
 import { isDay } from '@/lib/rules/dates/day';
 import { isWritten } from '@/lib/rules/days/days';
 import { BUDGET_TOO_LARGE, NEGATIVE_BUDGET, TOO_MANY_DECIMALS } from '@/lib/rules/money/amount';
@@ -76,7 +76,7 @@ const dayText = z.preprocess((value) => value ?? '', text(LIMITS.dayText));
 const stopRules = z.object({ place: placeRules, overnight: flag.nullish().transform(Boolean) });
 const dayStops = z
   .array(stopRules)
-  .max(LIMITS.stops, `A day holds at most ${LIMITS.stops} stops`)
+  .max(LIMITS.stops, TOO_MANY_STOPS)
   .refine((stops) => stops.filter((stop) => stop.overnight).length <= 1, 'Only one stop of a day can be overnight')
   .nullish()
   .transform((stops) => stops ?? []);

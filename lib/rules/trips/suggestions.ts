@@ -34,12 +34,27 @@ export function suggestCurrencies(journal: TripSummary[]): string[] {
   return latestDistinct(journal, 4, ({ currency }) => (currency ? [[currency, currency]] : []));
 }
 
-/** One recent trip for each address that fits what is typed. */
-export function suggestPlaces(journal: TripSummary[], typed: string): TripSummary[] {
+/** A trip's address, or with a number one of its stops. */
+export type OwnPlaceAt = { tripId: string; stop?: number };
+
+function placesOf(trip: TripSummary, words: string[]): [identity: string, at: OwnPlaceAt][] {
+  if (!hasAllWords(trip.key, words)) return [];
+  const lines = trip.key.split('\n');
+  const stopLines = lines.slice(-1 - (trip.stops?.length ?? 0), -1);
+  const places = [
+    ...(trip.stops ?? [])
+      .map(({ lat }, stop) => ({ text: stopLines[stop], lat, at: { tripId: trip.id, stop } }))
+      .reverse(),
+    { text: lines[lines.length - 1], lat: trip.lat, at: { tripId: trip.id } },
+  ];
+  return places.flatMap(({ text, lat, at }) =>
+    text && hasAllWords(text, words) ? [[`${text} ${lat}`, at] as [string, OwnPlaceAt]] : [],
+  );
+}
+
+/** A few addresses and stops that fit what is typed, each once: those of one trip first, and then the most recent. */
+export function suggestPlaces(journal: TripSummary[], typed: string, firstFrom?: string): OwnPlaceAt[] {
   const words = queryWords(typed);
-  return latestDistinct(journal, 4, (trip) => {
-    if (!trip.where || !hasAllWords(trip.key, words)) return [];
-    const address = trip.key.slice(trip.key.lastIndexOf('\n') + 1);
-    return hasAllWords(address, words) ? [[`${address} ${trip.lat}`, trip]] : [];
-  });
+  const first = journal.filter((trip) => trip.id === firstFrom);
+  return latestDistinct([...first, ...journal], 4, (trip) => placesOf(trip, words));
 }

@@ -3,7 +3,7 @@ import { checklistProgress } from '@/lib/rules/notes/boxes';
 import { plainWords } from '@/lib/rules/notes/plainWords';
 import { addressExtras, fullAddress, shortAddress } from '@/lib/rules/places/address';
 import { countryNamesOf } from '@/lib/rules/places/countries';
-import { type RoutedTrip, stopsOf } from '@/lib/rules/stops/route';
+import { type ShownTrip, stopsOf } from '@/lib/rules/stops/route';
 import { fold } from '@/lib/rules/text/fold';
 import type { Place, Trip, TripDay } from '@/lib/rules/trips/schema';
 import { nightsOf, type Span } from '@/lib/rules/trips/status';
@@ -34,10 +34,11 @@ export type TripSummary = Span &
 
 const otherNames = (place: Place): string[] => countryNamesOf(place).filter((name) => name !== place.country);
 
-const wordsOf = (place: Place): string => [place.label, ...addressExtras(place), ...otherNames(place)].join(' ');
+const wordsOf = (place: Place): string =>
+  [place.label, ...addressExtras(place), ...otherNames(place)].join(' ').replaceAll('\n', ' ');
 
 export function searchKey({ title, place }: Trip, stops: Place[] = []): string {
-  return fold([title, ...new Set(stops.map(wordsOf)), place ? wordsOf(place) : ''].join('\n'));
+  return fold([title, ...stops.map(wordsOf), place ? wordsOf(place) : ''].join('\n'));
 }
 
 function summarizePlace(place: Place | null): PlaceSummary {
@@ -50,7 +51,7 @@ function summarizePlace(place: Place | null): PlaceSummary {
 }
 
 /** The database caches summaries, so a change here needs a new CACHE_VERSION. */
-export function summarize(trip: Trip & RoutedTrip): TripSummary {
+export function summarize(trip: ShownTrip): TripSummary {
   const { id, title, startDate, endDate, rating, companions, budget, currency, place } = trip;
   const stops = stopsOf(trip);
   return {

@@ -4,29 +4,34 @@ import { Check } from '@/components/kit/icons';
 import { ruleAbove } from '@/components/kit/RuledRows';
 import { Sheet } from '@/components/kit/Sheet';
 import { Tappable } from '@/components/kit/Tappable';
-import { READ_AHEAD } from '@/components/parts/day/DayCard';
 import { color, size, space } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
-import { useDay } from '@/hooks/useDay';
+import { READ_AHEAD, useDay } from '@/hooks/useDay';
 import { useRegion } from '@/lib/device/region';
 import type { Day } from '@/lib/rules/dates/day';
-import { datesOf, type DayPart, dayTitle } from '@/lib/rules/days/days';
-import { firstLine } from '@/lib/rules/notes/plainWords';
-import type { Trip } from '@/lib/rules/trips/schema';
+import { datesOf, dayTitle } from '@/lib/rules/days/days';
+import type { Trip, TripDay } from '@/lib/rules/trips/schema';
 
-type Props = { trip: Trip; part: DayPart; chosen: Day; onChoose: (date: Day) => void; onClose: () => void };
+/** What tells a day's row apart from the others, under its title. */
+type Describe = (day: TripDay) => string;
 
-const OUTCOMES = {
-  plan: "When you save, this plan and that day's swap places.",
-  diary: "When you save, this is added after that day's diary.",
+type Props = {
+  trip: Trip;
+  outcome: string;
+  describe: Describe;
+  chosen: Day;
+  onChoose: (date: Day) => void;
+  onClose: () => void;
 };
+
 const SHOWN_BEFORE = 3;
 
-type RowProps = { trip: Trip; part: DayPart; date: Day; chosen: boolean; onPress: () => void };
+type RowProps = { trip: Trip; describe: Describe; date: Day; chosen: boolean; onPress: () => void };
 
-function DayRow({ trip, part, date, chosen, onPress }: RowProps) {
+function DayRow({ trip, describe, date, chosen, onPress }: RowProps) {
   const locale = useRegion((region) => region.locale);
-  const line = firstLine(useDay(trip.id, date, READ_AHEAD)?.[part] ?? '');
+  const day = useDay(trip.id, date, READ_AHEAD);
+  const line = day ? describe(day) : '';
   return (
     <Tappable aria-current={chosen} onPress={onPress} style={styles.row}>
       <View style={styles.words}>
@@ -44,7 +49,7 @@ function DayRow({ trip, part, date, chosen, onPress }: RowProps) {
   );
 }
 
-export function DayChooser({ trip, part, chosen, onChoose, onClose }: Props) {
+export function DayChooser({ trip, outcome, describe, chosen, onChoose, onClose }: Props) {
   const dates = datesOf(trip, chosen);
   const choose = (date: Day): void => {
     onChoose(date);
@@ -52,14 +57,14 @@ export function DayChooser({ trip, part, chosen, onChoose, onClose }: Props) {
   };
   return (
     <Sheet title="Which day?" onClose={onClose}>
-      <Text style={[type.caption, styles.outcome]}>{OUTCOMES[part]}</Text>
+      <Text style={[type.caption, styles.outcome]}>{outcome}</Text>
       <EvenList
         data={dates}
         keyExtractor={String}
         itemLength={size.row}
         opensAt={dates.indexOf(chosen) - SHOWN_BEFORE}
         renderItem={({ item: date }) => (
-          <DayRow trip={trip} part={part} date={date} chosen={date === chosen} onPress={() => choose(date)} />
+          <DayRow trip={trip} describe={describe} date={date} chosen={date === chosen} onPress={() => choose(date)} />
         )}
       />
     </Sheet>

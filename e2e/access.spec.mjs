@@ -1,5 +1,6 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test } from './fixtures.mjs';
+import { roadTour } from './roadTour.mjs';
 import { tour } from './tour.mjs';
 
 /** A phone's large-text setting scales text and nothing else, which no browser setting does. */
@@ -58,24 +59,25 @@ for (const [width, height, large] of [
   test.describe(size, () => {
     test.use({ viewport: { width, height } });
 
-    test('every screen fits and passes axe', async ({ openBrowser }) => {
-      test.setTimeout(240_000);
-      const app = await openBrowser();
-      await tour(app, async (name) => {
-        if (large) await app.page.evaluate(doubleText);
-        await app.page.waitForTimeout(400);
-        await app.page.screenshot({ path: `test-results/screens/${size}/${name}.png` });
-        expect.soft(await app.page.evaluate(misfits), name).toEqual([]);
-        if (large) return;
-        const { violations } = await new AxeBuilder({ page: app.page }).setLegacyMode().analyze();
-        const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-        expect
-          .soft(
-            serious.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 160)}`),
-            name,
-          )
-          .toEqual([]);
+    for (const [name, visit] of Object.entries({ 'every screen': tour, 'a road trip': roadTour }))
+      test(`${name} fits and passes axe`, async ({ openBrowser }) => {
+        test.setTimeout(240_000);
+        const app = await openBrowser();
+        await visit(app, async (name) => {
+          if (large) await app.page.evaluate(doubleText);
+          await app.page.waitForTimeout(400);
+          await app.page.screenshot({ path: `test-results/screens/${size}/${name}.png` });
+          expect.soft(await app.page.evaluate(misfits), name).toEqual([]);
+          if (large) return;
+          const { violations } = await new AxeBuilder({ page: app.page }).setLegacyMode().analyze();
+          const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
+          expect
+            .soft(
+              serious.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 160)}`),
+              name,
+            )
+            .toEqual([]);
+        });
       });
-    });
   });
 }

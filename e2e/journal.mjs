@@ -49,6 +49,14 @@ export class Journal {
     await this.id('place-result').first().click();
   }
 
+  /** Three taps and the typing. */
+  async addStop(date, query, action = 'Add stop') {
+    await this.id(`trip-day-${date}`).getByLabel('Day actions').click();
+    await this.tap(action, 'menuitem');
+    await this.fill({ 'Search address': query });
+    await this.id('place-result').first().click();
+  }
+
   /** `file` is a path, or the text of a file. */
   async chooseBackup(file) {
     await this.openTab('Settings');
@@ -70,9 +78,9 @@ export class Journal {
   }
 
   /** Restores trips, of which only the title and first day need be given. */
-  load(trips) {
+  load(trips, schemaVersion = 1) {
     const whole = trips.map((trip, index) => ({ id: `trip-${index}`, endDate: trip.startDate, ...trip }));
-    return this.restore(JSON.stringify({ schemaVersion: 1, trips: whole }));
+    return this.restore(JSON.stringify({ schemaVersion, trips: whole }));
   }
 
   async exportFile() {

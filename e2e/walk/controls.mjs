@@ -34,7 +34,8 @@ export function chooseControl(roll) {
  * is stopped, since a screen can change between aiming and tapping. A new control that saves belongs in this list.
  */
 export function disarmSaving() {
-  const names = /^(Save.*|Add to trip|Add pins|Import|Replace|Add missing trips|Delete|Put back|Erase|Undo|\d stars?)$/;
+  const names =
+    /^(Save.*|Add (to trip|pins|missing trips|stop|a bed)|Insert a day|Remove this day|Import|Replace|Delete|Put back|Erase|Undo|\d stars?)$/;
   const stop = (event) => {
     const node = event.target.closest('[role], button');
     if (node && (node.role === 'checkbox' || names.test(node.ariaLabel ?? node.textContent))) event.stopPropagation();

@@ -4,6 +4,7 @@ import { continueADraft, discardADraft, draftAForm, draftAText } from './drafts.
 import { addTrip, editTrip, keepTheirDates, moveDays, planAgain } from './editor.mjs';
 import { addMissingTrips, importSpreadsheet, restoreAnExport } from './files.mjs';
 import { potter } from './pottering.mjs';
+import { insertADay, removeADay } from './resizing.mjs';
 import { deleteATrip, putBack, rate } from './wholeTrips.mjs';
 import { bringBackAVersion, joinDiaries, pasteAPlan, swapPlans, tickABox, typeOver, write } from './writing.mjs';
 
@@ -20,6 +21,8 @@ export const ERRANDS = [
   swapPlans,
   joinDiaries,
   pasteAPlan,
+  insertADay,
+  removeADay,
   draftAText,
   draftAForm,
   continueADraft,

@@ -195,7 +195,8 @@ export async function tour(app, stop) {
   await app.openTab('Map');
   await app.id('map-pin').first().waitFor();
   await stop('map');
-  await app.id('map-pin').first().click();
+  // A group zooms until its pins part.
+  while ((await app.id('map-card').count()) === 0) await app.id('map-pin').first().click();
   await stop('map-card');
   await app.openTab('Settings');
   await stop('settings');

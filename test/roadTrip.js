@@ -1,12 +1,26 @@
+// Invented road trips and their towns, as a backup file holds them.
 import { aPlace, aTrip } from './trips';
 
-const town = (city, country, countryCode, lat, lon) =>
-  aPlace(`${city}, ${country}`, { city, country, countryCode, lat, lon });
+export const aTown = (city, country, lat, lon) => aPlace(`${city}, ${country}`, { city, country, lat, lon });
 
-export const SALZBURG = town('Salzburg', 'Austria', 'AT', 47.8, 13.04);
-export const HALLSTATT = town('Hallstatt', 'Austria', 'AT', 47.56, 13.65);
-export const BLED = town('Bled', 'Slovenia', 'SI', 46.37, 14.11);
-export const ROVINJ = town('Rovinj', 'Croatia', 'HR', 45.08, 13.64);
+export const SALZBURG = aTown('Salzburg', 'Austria', 47.8, 13.04);
+export const HALLSTATT = aTown('Hallstatt', 'Austria', 47.56, 13.65);
+export const BLED = aTown('Bled', 'Slovenia', 46.37, 14.11);
+export const TRIESTE = aTown('Trieste', 'Italy', 45.65, 13.78);
+export const ROVINJ = aTown('Rovinj', 'Croatia', 45.08, 13.64);
+
+/** A day for each place, from 2 July 2026 on. */
+export const daysAt = (places) =>
+  places.map((place, index) => ({ date: `2026-07-0${index + 2}`, stops: [{ place, overnight: false }] }));
+
+/** A memory that comes back to one town, and has no beds. */
+export const ROAD_TRIP = {
+  title: 'To the sea',
+  startDate: '2026-07-01',
+  endDate: '2026-07-12',
+  place: SALZBURG,
+  days: daysAt([BLED, BLED, TRIESTE, ROVINJ, BLED]),
+};
 
 /** Twelve days through three countries. Today in the screens' tests, 6 January, is the fifth. */
 export const aRoadTrip = (fields) =>

@@ -1,5 +1,5 @@
 // Records everything that touches Mapbox, from the loading of this module on.
-import { useEffect, useImperativeHandle, useState } from 'react';
+import { Children, cloneElement, useEffect, useImperativeHandle, useState } from 'react';
 import { View } from 'react-native';
 import { phone } from '../phone';
 
@@ -24,6 +24,15 @@ export function Camera({ ref, ...props }) {
   return <View testID="mapbox-camera" center={center} {...props} />;
 }
 
-export const ShapeSource = (props) => <View testID="mapbox-source" {...props} />;
-export const CircleLayer = () => null;
+/** As the library does, a source gives its id to the layers inside it. */
+export function ShapeSource({ children, ...props }) {
+  return (
+    <View testID="mapbox-source" {...props}>
+      {Children.map(children, (layer) => layer && cloneElement(layer, { sourceID: props.id }))}
+    </View>
+  );
+}
+
+export const CircleLayer = ({ style, ...props }) => <View testID="mapbox-circles" paint={style} {...props} />;
+export const LineLayer = ({ style, ...props }) => <View testID="mapbox-line" paint={style} {...props} />;
 export const StyleURL = { Light: 'light' };

@@ -93,11 +93,12 @@ describe("a pin's card lists the trips that are there now", () => {
     expect(button(title, 'heading')).toBeVisible();
     await tap('Back');
   };
-  const openCard = async (others = []) => {
-    await launch({ trips: [...trips, aTrip({ title: 'Far', startDate: '2026-05-01', place: LIMA }), ...others] });
+  const openCard = async () => {
+    await launch({ trips: [...trips, aTrip({ title: 'Far', startDate: '2026-05-01', place: LIMA })] });
     await openTab('Map');
     sizeMap();
     await tap(/trips near Oslo/);
+    if (screen.queryByText('Zoom out')) await tap(/trips near Oslo/);
   };
   const openRow = (index) => press(screen.getAllByTestId('map-card')[index]);
 
@@ -117,16 +118,17 @@ describe("a pin's card lists the trips that are there now", () => {
     expect(onCard()).toEqual(['Next', 'Past', 'Far']);
   });
 
-  test('after the map closes in, and parts pins that shared a spot', async () => {
-    await openCard([
-      aTrip({ title: 'Near', startDate: '2026-06-01', place: aPlace('Bergen', { lat: 60.4, lon: 5.3 }) }),
-    ]);
-    expect(onCard()).toEqual(['Next', 'Past', 'Near']);
-    await openTab('Trips');
+  test('after the map widens, and joins pins that were apart', async () => {
+    const near = aTrip({ title: 'Near', startDate: '2026-06-01', place: aPlace('Bergen', { lat: 60.4, lon: 5.3 }) });
+    await launch({ trips: [...trips, near, aTrip({ title: 'Far', startDate: '2026-05-01', place: LIMA })] });
     await openTrip('Far');
     await deleteOpenTrip();
     await openTab('Map');
+    sizeMap();
+    await tap('2 trips near Oslo');
     expect(onCard()).toEqual(['Next', 'Past']);
+    await tap('Undo');
+    expect(onCard()).toEqual(['Next', 'Past', 'Near']);
   });
 
   test('and closes for good with the last of them', async () => {

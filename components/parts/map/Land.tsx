@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 import land from '@/constants/land.json';
 import { color } from '@/constants/theme';
-import type { Projection } from '@/lib/rules/map/layout';
+import type { Projection } from '@/lib/rules/map/view';
 
 /** The outlines are in tenths of a degree. */
 const TURN = 3600;

@@ -13,7 +13,7 @@ function Surface({ offline, ...map }: MapProps & { offline: boolean }) {
   const [failed, setFailed] = useState(false);
   const fail = useCallback(() => setFailed(true), []);
   return (
-    <View style={[styles.frame, map.onPick ? styles.full : styles.small]}>
+    <View style={[styles.frame, map.onPick ? styles.full : styles.small, map.route && styles.route]}>
       {(offline || (agreed && failed)) && (
         <Text role="alert" style={[type.meta, styles.banner]}>
           {offline ? 'Map tiles unavailable offline' : 'Map tiles could not be loaded'}
@@ -34,5 +34,6 @@ const styles = StyleSheet.create({
   frame: { ...cardSurface, overflow: 'hidden' },
   full: { flex: 1, minHeight: 120 },
   small: { height: 150, borderRadius: corner.md },
+  route: { height: 300 },
   banner: { padding: space.sm, textAlign: 'center', color: color.onDark, backgroundColor: color.night },
 });

@@ -1,19 +1,27 @@
+import { useMemo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { Tappable } from '@/components/kit/Tappable';
 import { color, corner, size, statusTones } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
 import { usePalette } from '@/hooks/usePalette';
-import { LABEL, type Pin, PIN_SIDE, type Spot } from '@/lib/rules/map/layout';
-import { counted } from '@/lib/rules/text/plain';
+import { LABEL, LABEL_SIDES, type LabelSide, PIN_SIDE } from '@/lib/rules/map/labels';
+import type { Spot } from '@/lib/rules/map/layout';
+import { spotWords } from '@/lib/rules/map/words';
 
-type Props = { spot: Spot; labelled: boolean; marked: boolean; onPick?: (tripIds: string[]) => void };
+/** `side` is where its label goes, if there is room for one. */
+type Props = { spot: Spot; side?: LabelSide; marked: boolean; onPress?: () => void };
 
-function placeName(pins: Pin[]): string {
-  const places = new Set(pins.map((pin) => pin.trip.where));
-  return places.size > 1 ? `${places.size} places` : pins[0].trip.where.split(',')[0];
-}
+const ALIGNED = { below: 'center', right: 'left', left: 'right' } as const;
 
-export function SpotPin({ spot: { x, y, lead, pins }, labelled, marked, onPick }: Props) {
+const labelOn = (side: LabelSide) => ({
+  top: (size.touch - LABEL.height) / 2 + LABEL_SIDES[side].y,
+  left: (size.touch - LABEL.width) / 2 + LABEL_SIDES[side].x,
+  textAlign: ALIGNED[side],
+});
+
+export function SpotPin({ spot, side, marked, onPress }: Props) {
+  const { x, y, lead } = spot;
+  const words = useMemo(() => spotWords(spot), [spot]);
   const { fill, ink } = statusTones(usePalette())[lead.status];
   const place = [styles.target, marked && styles.marked, { left: x - size.touch / 2, top: y - size.touch / 2 }];
   const face = (
@@ -21,33 +29,25 @@ export function SpotPin({ spot: { x, y, lead, pins }, labelled, marked, onPick }
       {marked && <View style={styles.ring} />}
       <View style={[styles.pin, { backgroundColor: fill }]}>
         <Text allowFontScaling={false} style={[type.tag, { color: ink }]}>
-          {pins.length > 99 ? '99+' : pins.length > 1 ? pins.length : '●'}
+          {words.face}
         </Text>
       </View>
-      {labelled && !marked && (
-        <Text allowFontScaling={false} numberOfLines={1} style={[type.hint, styles.name]}>
-          {placeName(pins)}
+      {side && !marked && (
+        <Text allowFontScaling={false} numberOfLines={1} style={[type.hint, styles.name, labelOn(side)]}>
+          {words.label}
         </Text>
       )}
     </>
   );
-  if (!onPick) {
+  if (!onPress) {
     return (
       <View testID="detail-pin" style={place}>
         {face}
       </View>
     );
   }
-  const name =
-    pins.length > 1 ? `${counted(pins.length, 'trip')} near ${lead.trip.where}` : `${lead.trip.title}, ${lead.status}`;
   return (
-    <Tappable
-      testID="map-pin"
-      aria-label={name}
-      aria-expanded={marked}
-      onPress={() => onPick(pins.map((pin) => pin.trip.id))}
-      style={place}
-    >
+    <Tappable testID="map-pin" aria-label={words.name} aria-expanded={marked} onPress={onPress} style={place}>
       {face}
     </Tappable>
   );
@@ -82,12 +82,9 @@ const styles = StyleSheet.create({
   },
   name: {
     position: 'absolute',
-    top: (size.touch - LABEL.height) / 2 + LABEL.drop,
-    left: (size.touch - LABEL.width) / 2,
     width: LABEL.width,
     maxWidth: LABEL.width,
     color: color.text,
-    textAlign: 'center',
     pointerEvents: 'none',
   },
 });

@@ -3,12 +3,14 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { type MapProps, PlainMap } from '@/components/parts/map/PlainMap';
+import { ROUTE_WIDTH } from '@/components/parts/map/RouteLine';
 import { WAITS } from '@/constants/limits';
 import { PAGE_ENTER } from '@/constants/motion';
 import { color, statusTones } from '@/constants/theme';
 import { usePalette } from '@/hooks/usePalette';
 import { loadMapbox } from '@/lib/device/mapbox';
-import { boxAround, PROMINENCE } from '@/lib/rules/map/layout';
+import { pointKey, PROMINENCE } from '@/lib/rules/map/pins';
+import { boxAround, lonNear } from '@/lib/rules/map/view';
 
 const MARGIN = { paddingTop: 48, paddingRight: 48, paddingBottom: 48, paddingLeft: 48 };
 /** Half the least span shown, in degrees, so that one pin shows a city and not a doorstep. */
@@ -18,8 +20,9 @@ const LEAST = 0.03;
  * Pins over Mapbox tiles, with its logo and attribution. The real style is tried first so that cached tiles show
  * offline. Android reports no loading errors, so a style that does not arrive in time counts as failed.
  */
-export function TileMap({ pins, chosen, onPick, onFail }: MapProps & { onFail: () => void }) {
-  const tones = statusTones(usePalette());
+export function TileMap({ pins, route, chosen, onPick, onFail }: MapProps & { onFail: () => void }) {
+  const palette = usePalette();
+  const tones = statusTones(palette);
   const { data: mapbox } = useQuery({ queryKey: ['mapbox'], queryFn: loadMapbox, structuralSharing: false });
   const [styled, setStyled] = useState(false);
   useEffect(() => {
@@ -28,28 +31,34 @@ export function TileMap({ pins, chosen, onPick, onFail }: MapProps & { onFail: (
     return () => clearTimeout(timer);
   }, [styled, onFail]);
 
-  const { shape, bounds } = useMemo(() => {
-    const { west, east, south, north } = boxAround(pins);
-    const features = pins.map(({ trip, lat, lon, status }) => ({
+  const { shape, line, bounds } = useMemo(() => {
+    const box = boxAround(pins);
+    const { west, east, south, north } = box;
+    const features = pins.map((pin) => ({
       type: 'Feature' as const,
-      geometry: { type: 'Point' as const, coordinates: [lon, lat] },
-      properties: { id: trip.id, status, prominence: PROMINENCE[status] },
+      geometry: { type: 'Point' as const, coordinates: [pin.lon, pin.lat] },
+      properties: { point: pointKey(pin), status: pin.status, prominence: PROMINENCE[pin.status] },
     }));
     return {
       shape: { type: 'FeatureCollection' as const, features },
+      // Mapbox draws a line across the date line only if its longitudes run on past 180.
+      line: route && {
+        type: 'LineString' as const,
+        coordinates: route.map(({ lat, lon }) => [lonNear(box, lon), lat]),
+      },
       bounds: { sw: [west - LEAST, Math.max(-85, south - LEAST)], ne: [east + LEAST, Math.min(85, north + LEAST)] },
     };
-  }, [pins]);
+  }, [pins, route]);
 
   // The card takes room from the foot of the map, where the pin may have been.
   const camera = useRef<CameraRef>(null);
   useEffect(() => {
     if (chosen) camera.current?.moveTo([chosen.lon, chosen.lat], PAGE_ENTER.ms);
   }, [chosen]);
-  const isChosen = ['==', ['get', 'id'], chosen?.trip.id ?? ''] as const;
+  const isChosen = ['==', ['get', 'point'], chosen ? pointKey(chosen) : ''] as const;
 
-  if (!mapbox) return <PlainMap pins={pins} chosen={chosen} onPick={onPick} />;
-  const { MapView, Camera, ShapeSource, CircleLayer, StyleURL } = mapbox;
+  if (!mapbox) return <PlainMap pins={pins} route={route} chosen={chosen} onPick={onPick} />;
+  const { MapView, Camera, ShapeSource, CircleLayer, LineLayer, StyleURL } = mapbox;
   return (
     <MapView
       styleURL={StyleURL.Light}
@@ -69,7 +78,7 @@ export function TileMap({ pins, chosen, onPick, onFail }: MapProps & { onFail: (
       <ShapeSource
         id="trips"
         shape={shape}
-        onPress={({ features }) => onPick?.(features.map((feature) => feature.properties?.id))}
+        onPress={({ features }) => onPick?.(features.map((feature) => feature.properties?.point))}
       >
         <CircleLayer
           id="trip-pins"
@@ -90,6 +99,15 @@ export function TileMap({ pins, chosen, onPick, onFail }: MapProps & { onFail: (
           }}
         />
       </ShapeSource>
+      {line && (
+        <ShapeSource id="route" shape={line}>
+          <LineLayer
+            id="route-line"
+            belowLayerID="trip-pins"
+            style={{ lineColor: palette.strong, lineWidth: ROUTE_WIDTH, lineJoin: 'round' }}
+          />
+        </ShapeSource>
+      )}
     </MapView>
   );
 }

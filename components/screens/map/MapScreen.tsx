@@ -1,15 +1,13 @@
 import { useCallback, useMemo, useState } from 'react';
-import { ScrollView, StyleSheet, Text, View } from 'react-native';
+import { ScrollView, StyleSheet, Text } from 'react-native';
 import { Button } from '@/components/kit/Button';
 import { Chip, ChipRow } from '@/components/kit/Chip';
 import { EmptyCard } from '@/components/kit/EmptyCard';
-import { MapPin, X } from '@/components/kit/icons';
+import { MapPin } from '@/components/kit/icons';
 import { TabPage } from '@/components/kit/Page';
-import { RoundButton } from '@/components/kit/RoundButton';
-import { Card } from '@/components/kit/Section';
 import { PinMap } from '@/components/parts/map/PinMap';
 import { NO_TILES, WHAT_MAPBOX_GETS } from '@/components/parts/map/tileWords';
-import { FewTrips } from '@/components/parts/trip/FewTrips';
+import { PinCard } from '@/components/screens/map/PinCard';
 import { space } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
 import { useTabBarSpace } from '@/hooks/useTabBarSpace';
@@ -18,8 +16,7 @@ import { useClock } from '@/lib/device/clock';
 import { tilesOffered } from '@/lib/device/mapbox';
 import { setPreference, usePreferences } from '@/lib/device/preferences';
 import { useJournal } from '@/lib/journal/store';
-import { pinsOf, pointKey } from '@/lib/rules/map/layout';
-import { counted } from '@/lib/rules/text/plain';
+import { pinsOf, pointKey } from '@/lib/rules/map/pins';
 
 const FILTERS = [
   { label: 'All', status: null },
@@ -52,15 +49,12 @@ export function MapScreen() {
   const [points, setPoints] = useState(NOWHERE);
   const all = useMemo(() => pinsOf(trips, today), [trips, today]);
   const pins = useMemo(() => (filter.status ? all.filter((pin) => pin.status === filter.status) : all), [all, filter]);
-  const picked = points.size > 0 ? pins.filter((pin) => points.has(pointKey(pin))) : [];
-  if (points.size > 0 && picked.length === 0) setPoints(NOWHERE);
-  const pick = useCallback(
-    (tripIds: string[]): void => {
-      const ids = new Set(tripIds);
-      setPoints(new Set(pins.filter((pin) => ids.has(pin.trip.id)).map(pointKey)));
-    },
-    [pins],
+  const picked = useMemo(
+    () => (points.size > 0 ? pins.filter((pin) => points.has(pointKey(pin))) : []),
+    [pins, points],
   );
+  if (points.size > 0 && picked.length === 0) setPoints(NOWHERE);
+  const pick = useCallback((keys: string[]) => setPoints(new Set(keys)), []);
 
   return (
     <TabPage title="Map">
@@ -71,50 +65,41 @@ export function MapScreen() {
         {all.length === 0 && complete && <EmptyCard icon={MapPin} title="Add an address to a trip to see it here." />}
         {all.length > 0 && (
           <>
-            <ChipRow choiceOf="Trips shown">
-              {FILTERS.map((choice) => (
-                <Chip
-                  key={choice.label}
-                  choice
-                  label={choice.label}
-                  filled={choice === filter}
-                  onPress={() => {
-                    setFilter(choice);
-                    setPoints(NOWHERE);
-                  }}
-                />
-              ))}
-            </ChipRow>
+            <ScrollView
+              horizontal
+              alwaysBounceHorizontal={false}
+              showsHorizontalScrollIndicator={false}
+              style={styles.filters}
+              contentContainerStyle={styles.gutter}
+            >
+              <ChipRow choiceOf="Trips shown">
+                {FILTERS.map((choice) => (
+                  <Chip
+                    key={choice.label}
+                    choice
+                    label={choice.label}
+                    filled={choice === filter}
+                    onPress={() => {
+                      setFilter(choice);
+                      setPoints(NOWHERE);
+                    }}
+                  />
+                ))}
+              </ChipRow>
+            </ScrollView>
             <PinMap pins={pins} chosen={picked[0]} onPick={pick} />
             {pins.length === 0 && <Text style={type.caption}>No trip with a pin fits this filter.</Text>}
             {picked.length === 0 && <TileOffer />}
           </>
         )}
       </ScrollView>
-      {picked.length > 0 && (
-        <Card flush style={[styles.card, { marginBottom: overBar }]}>
-          <View style={styles.cardHeader}>
-            <Text accessibilityLiveRegion="polite" style={type.label}>{`${counted(picked.length, 'trip')} here`}</Text>
-            <RoundButton bare label="Close card" icon={X} onPress={() => setPoints(NOWHERE)} />
-          </View>
-          <ScrollView key={picked[0].trip.id}>
-            <FewTrips trips={picked.map((pin) => pin.trip)} testID="map-card" />
-          </ScrollView>
-        </Card>
-      )}
+      {picked.length > 0 && <PinCard pins={picked} points={points} onClose={() => setPoints(NOWHERE)} />}
     </TabPage>
   );
 }
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: space.sm, paddingHorizontal: space.lg },
-  card: { marginHorizontal: space.lg, maxHeight: '32%' },
-  cardHeader: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    paddingLeft: space.lg,
-    marginBottom: -space.sm,
-    zIndex: 1,
-  },
+  filters: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg },
+  gutter: { paddingHorizontal: space.lg },
 });

@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
-import { boxAround, placeSpots } from '@/lib/rules/map/layout';
+import { placeSpots } from '@/lib/rules/map/layout';
+import { boxAround } from '@/lib/rules/map/view';
 
 const degrees = (most) => fc.double({ min: -most, max: most, noNaN: true });
 

@@ -1,9 +1,12 @@
 const { getDefaultConfig } = require('expo/metro-config');
+const { ensurePlaces } = require('./scripts/ensurePlaces');
+
+ensurePlaces();
 
 const config = getDefaultConfig(__dirname);
 
-// expo-sqlite's browser build is WebAssembly.
-config.resolver.assetExts.push('wasm');
+// expo-sqlite's browser build is WebAssembly, and the town list is text.
+config.resolver.assetExts.push('wasm', 'txt');
 
 // A module runs when it is first used, so that launch does not pay for the editor, the map or the carousel.
 config.transformer.getTransformOptions = async () => ({

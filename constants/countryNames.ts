@@ -25,3 +25,34 @@ export const OTHER_COUNTRY_NAMES: Record<string, string[] | undefined> = {
   VA: ['Vatican', 'Holy See'],
   VN: ['Viet Nam'],
 };
+
+/** Formal, former and romanized names, which tell a country but are never shown or searched. Model-written. */
+export const FURTHER_COUNTRY_NAMES: Record<string, string[] | undefined> = {
+  BN: ['Brunei Darussalam'],
+  CD: ['Zaire', 'Congo (Kinshasa)', 'Democratic Republic of Congo'],
+  CG: ['Republic of Congo'],
+  CN: ['Zhongguo', 'Mainland China'],
+  CZ: ['Česká republika'],
+  GB: ['United Kingdom of Great Britain and Northern Ireland'],
+  GE: ['Sakartvelo', 'Republic of Georgia'],
+  GR: ['Hellas', 'Ellada'],
+  IN: ['Bharat'],
+  JP: ['Nippon', 'Nihon'],
+  KP: ["Democratic People's Republic of Korea", 'DPRK'],
+  KR: ['Hanguk'],
+  LA: ["Lao People's Democratic Republic", 'Lao PDR'],
+  LK: ['Ceylon'],
+  PS: ['Palestinian Authority', 'West Bank', 'Gaza Strip'],
+  RS: ['Srbija'],
+  RU: ['Rossiya'],
+  SK: ['Slovak Republic'],
+  SY: ['Syrian Arab Republic'],
+  TW: ['Republic of China', 'Taiwan, Province of China'],
+  VA: ['Vatican City State'],
+};
+
+/** Parts of a country that people give in its place. */
+export const COUNTRY_PARTS: Record<string, string[] | undefined> = {
+  ES: ['Canary Islands'],
+  GB: ['England', 'Scotland', 'Wales', 'Northern Ireland', 'Cymru'],
+};

@@ -24,15 +24,19 @@ test('three taps tell where 2014 went, and for how many nights', async ({ app })
 });
 
 test('the list of towns loads for a search and no sooner, with the best and largest first', async ({ app }) => {
-  expect(await app.page.evaluate(() => performance.getEntriesByName(`${origin}/towns.json`))).toEqual([]);
+  expect(
+    await app.page.evaluate(() =>
+      performance.getEntriesByType('resource').filter(({ name }) => /towns|borders/.test(name)),
+    ),
+  ).toEqual([]);
   await app.tap('Add trip');
   await app.tap('Address');
   for (const [query, first] of Object.entries({
     ljubljana: 'Ljubljana, Slovenia',
     paris: 'Paris, France',
-    'paris tx': 'Paris, TX, United States',
+    'paris tx': 'Paris, Texas, United States',
     porto: 'Porto, Portugal',
-    'new york': 'New York City, NY, United States',
+    'new york': 'New York City, New York, United States',
     'sao pau': 'São Paulo, Brazil',
     uk: 'United Kingdom',
     slovenia: 'Slovenia',

@@ -17,5 +17,5 @@ export function usePlaceSearch(query: string): { state: SearchState; allow: () =
     if (await geocoder.permission?.request().catch(() => false)) search.type(query);
     else setRefused(true);
   };
-  return { state: refused && state.kind === 'needsPermission' ? { kind: 'unavailable' } : state, allow };
+  return { state: refused && state.kind === 'needsPermission' ? { ...state, kind: 'unavailable' } : state, allow };
 }

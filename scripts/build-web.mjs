@@ -21,12 +21,11 @@ const inFolders = FOLDERS.flatMap((folder) =>
 );
 const hash = createHash('sha256');
 for (const file of [...FILES, ...inFolders.sort()]) {
-  if (statSync(file).isFile() && !/\.test\.|towns\.json/.test(file)) hash.update(file).update(readFileSync(file));
+  if (statSync(file).isFile() && !/\.test\.|^assets.places/.test(file)) hash.update(file).update(readFileSync(file));
 }
 const sources = hash.digest('hex');
 
 if (!process.argv.includes('--if-stale') || !existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== sources) {
-  await import('./make-towns.mjs');
   runExpo(['export', '--platform', 'web']);
   await makeServiceWorker('dist');
   writeFileSync(STAMP, sources);

@@ -7,14 +7,13 @@ import { generateSW } from 'workbox-build';
 export async function makeServiceWorker(folder) {
   const { warnings } = await generateSW({
     globDirectory: folder,
-    globPatterns: ['**/*.{html,js,css,wasm,ttf,png,ico,webmanifest}'],
+    globPatterns: ['**/*.{html,js,css,wasm,ttf,png,ico,txt,webmanifest}'],
     // Expo puts fonts and SQLite under assets/node_modules, which the default would leave out.
     globIgnores: [],
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\./,
     maximumFileSizeToCacheInBytes: 10e6,
     directoryIndex: null,
     runtimeCaching: [
-      { urlPattern: /towns\.json$/, handler: 'StaleWhileRevalidate' },
       {
         urlPattern: ({ request }) => request.mode === 'navigate',
         handler: 'NetworkOnly',

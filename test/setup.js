@@ -1,6 +1,10 @@
 import * as fc from 'fast-check';
+import { ensurePlaces } from '../scripts/ensurePlaces';
 import { resetPhone } from './phone';
 
+ensurePlaces();
+for (const name of ['towns', 'borders']) jest.doMock(`@/assets/places/${name}.txt`, () => `assets/places/${name}.txt`);
+jest.mock('expo-asset', () => require('./fakes/assets'));
 jest.mock('expo-sqlite', () => require('./fakes/sqlite'));
 jest.mock('expo-file-system', () => require('./fakes/fileSystem'));
 jest.mock('expo-file-system/legacy', () => require('./fakes/fileSystem').legacy);

@@ -1,6 +1,8 @@
 // The part of expo-file-system that the app uses. As on Android, the URIs in a cloud provider's folder say nothing of
 // file names, and File.create refuses them.
+import { readFileSync } from 'node:fs';
 import { phone } from '../phone';
+import { BUNDLE } from './assets';
 import { nativeError } from './nativeError';
 
 const join = (parts) => parts.map((part) => (part.uri ?? part).replace(/\/$/, '')).join('/');
@@ -30,6 +32,10 @@ export class File {
   write(text, { append } = {}) {
     const file = phone.files.get(this.uri);
     file.text = (append ? file.text : '') + text;
+  }
+  async text() {
+    if (!this.uri.startsWith(BUNDLE)) return phone.files.get(this.uri).text;
+    return readFileSync(this.uri.slice(BUNDLE.length), 'utf8');
   }
   async arrayBuffer() {
     return Uint8Array.from(Buffer.from(phone.files.get(this.uri).text)).buffer;

@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { fill, launch, openTrip, press, stored, tap, valueOf, wait } from '@/test/app';
 import { setOnline } from '@/test/fakes/system';
 import { phone } from '@/test/phone';
+import { onIPhone } from '@/test/platform';
 import { aPlace, aTrip } from '@/test/trips';
 
 const FOUND = aPlace('1 Rua Augusta, Lisbon, Portugal', {
@@ -99,5 +100,80 @@ test('search tries again when the network returns, and an own place shows all th
   );
   act(() => setOnline(true));
   await wait(300);
+  expect(screen.queryByText(/Search unavailable/)).toBeNull();
   expect(screen.getByTestId('place-result')).toBeVisible();
+});
+
+async function search(query, place = null) {
+  await launch({ trips: [aTrip({ title: 'Holiday', place })] });
+  await openTrip('Holiday');
+  await tap('Edit');
+  await tap('Address');
+  await fill({ 'Search address': query });
+  await wait(300);
+}
+
+const pickFirst = () => press(screen.getAllByTestId('place-result')[0]);
+
+test.each([
+  ['the phone is offline', () => (phone.online = false)],
+  ['the geocoder fails', () => (phone.geocoder.error = 'Rate limit exceeded')],
+])('when %s, the message stands and towns are offered below it', async (_, arrange) => {
+  arrange();
+  await search('Hallstatt');
+  expect(screen.getByText('Search unavailable — enter address manually')).toBeVisible();
+  await pickFirst();
+  const place = await savedPlace();
+  expect(place).toMatchObject({ label: 'Hallstatt, Austria', country_code: 'AT' });
+  expect(Number(place.lat)).toBeCloseTo(47.56, 1);
+});
+
+(onIPhone ? test.skip : test)('towns are offered before and after location access is refused', async () => {
+  phone.geocoder.permitted = false;
+  await search('Rovinj');
+  expect(screen.getAllByTestId('place-result')[0]).toHaveTextContent('Rovinj, Croatia');
+  await tap('Allow address search');
+  expect(screen.getByText(/Search unavailable/)).toBeVisible();
+  expect(screen.getAllByTestId('place-result')[0]).toHaveTextContent('Rovinj, Croatia');
+});
+
+test.each([
+  [null, '45.5283, 13.5683'],
+  [aPlace('Apartma Ana'), 'Apartma Ana'],
+  [FOUND, '45.5283, 13.5683'],
+])('coordinates pasted over %j get a town and a country', async (before, label) => {
+  await search('45.5283, 13.5683', before);
+  await pickFirst();
+  expect(await savedPlace()).toMatchObject({
+    label,
+    city: 'Piran',
+    country: 'Slovenia',
+    country_code: 'SI',
+    lat: '45.5283',
+  });
+  expect(phone.geocoder.sent).toEqual([]);
+});
+
+test('a changed city and country leave the label', async () => {
+  await enterManually(FOUND);
+  await fill({ City: 'Madrid', Country: 'Spain' });
+  expect(valueOf('Place or address')).toBe('1 Rua Augusta, Madrid, Spain');
+  await tap('Use this address');
+  expect(await savedPlace()).toMatchObject({ label: '1 Rua Augusta, Madrid, Spain', country: 'Spain', lat: null });
+});
+
+test('a pin in another country is asked about, and the country shown is the country counted', async () => {
+  Object.assign(phone.geocoder, {
+    hits: [{ latitude: 13.7, longitude: 123.5 }],
+    address: { city: 'Goa', country: 'Philippines', isoCountryCode: 'PH' },
+  });
+  await enterManually(aPlace('Goa, India', { country: 'India' }));
+  await tap('Find on map');
+  await wait(300);
+  await pickFirst();
+  expect(screen.getByText(/The address says India.*Philippines/)).toBeVisible();
+  await tap('Keep looking');
+  await pickFirst();
+  await tap('Use this pin');
+  expect(await savedPlace()).toMatchObject({ label: 'Goa, Philippines', country: 'Philippines', country_code: 'PH' });
 });

@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { Button } from '@/components/kit/Button';
-import { confirmDiscard } from '@/components/kit/dialogs';
-import { Pencil } from '@/components/kit/icons';
+import { ask, confirmDiscard } from '@/components/kit/dialogs';
+import { MapPin, Pencil } from '@/components/kit/icons';
 import { FormScroll } from '@/components/kit/keyboard';
 import { SearchBox } from '@/components/kit/SearchBox';
 import { Sheet } from '@/components/kit/Sheet';
@@ -12,7 +12,13 @@ import { PlaceResults } from '@/components/parts/address/PlaceResults';
 import { space } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
 import { geocoder } from '@/lib/device/places/geocoder';
-import { type AddressWork, chosenPlace, hasTypedWords, toManualEntry } from '@/lib/rules/places/addressWork';
+import {
+  type AddressWork,
+  chosenPlace,
+  countryClash,
+  hasTypedWords,
+  toManualEntry,
+} from '@/lib/rules/places/addressWork';
 import type { Place } from '@/lib/rules/trips/schema';
 
 type Props = {
@@ -26,6 +32,16 @@ type Props = {
   children?: ReactNode;
 };
 
+async function confirmCountry(typed: string, found: string): Promise<boolean> {
+  const answer = await ask({
+    icon: MapPin,
+    title: 'This pin is in another country',
+    message: `The address says ${typed}. With this pin it will say ${found}, and count there.`,
+    choices: [{ label: 'Use this pin', kind: 'primary' }, { label: 'Keep looking' }],
+  });
+  return answer === 'Use this pin';
+}
+
 /** Address Search and manual entry, each one tap from the other. */
 export function AddressSheet({ first, onWork, onFinish, stopOf, children }: Props) {
   const [work, setWork] = useState(first);
@@ -36,6 +52,11 @@ export function AddressSheet({ first, onWork, onFinish, stopOf, children }: Prop
   const close = async (): Promise<void> => {
     if (!hasTypedWords(work) || (await confirmDiscard('Discard this address?'))) onFinish();
   };
+  const finish = async (found: Place, chosen: Place): Promise<void> => {
+    const clash = countryClash(work, found);
+    if (!clash || (await confirmCountry(...clash))) onFinish(chosen);
+  };
+  const finishOwn = (place: Place): Promise<void> => finish(place, place);
 
   return (
     <Sheet title="Where is it?" onClose={close}>
@@ -56,9 +77,9 @@ export function AddressSheet({ first, onWork, onFinish, stopOf, children }: Prop
             <Button icon={Pencil} label="Enter address manually" onPress={() => change(toManualEntry(work))} />
             {work.step === 'pin' && <Text style={type.caption}>Pick a place for the pin. What you typed stays.</Text>}
             {children}
-            {stopOf && <OwnPlaces work={work} firstFrom={stopOf} onChoose={onFinish} />}
-            <PlaceResults query={work.query} onChoose={(found) => onFinish(chosenPlace(work, found))} />
-            {!stopOf && <OwnPlaces work={work} onChoose={onFinish} />}
+            {stopOf && <OwnPlaces work={work} firstFrom={stopOf} onChoose={finishOwn} />}
+            <PlaceResults query={work.query} onChoose={(found) => finish(found, chosenPlace(work, found))} />
+            {!stopOf && <OwnPlaces work={work} onChoose={finishOwn} />}
             <Text style={type.hint}>{`Coordinates or a maps link work offline too. ${geocoder.about}`}</Text>
           </>
         )}

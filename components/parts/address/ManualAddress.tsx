@@ -10,6 +10,7 @@ import {
   type AddressWork,
   hasMoved,
   retype,
+  shownPart,
   toPinSearch,
   typedPlace,
   withoutPin,
@@ -51,7 +52,7 @@ export function ManualAddress({ work, onWork, onChoose }: Props) {
           <Field key={part} label={label} error={message}>
             <Input
               label={label}
-              value={work.typed[part]}
+              value={shownPart(work, part)}
               onChangeText={(text) => onWork(retype(work, part, text))}
               invalid={Boolean(message)}
               autoFocus={part === 'label'}

@@ -16,7 +16,7 @@ const androidPermission = {
 
 /** The system's geocoder. Nothing here reads the device's position. */
 export const geocoder: Geocoder = {
-  about: `The words that you search for, and the coordinates found, are looked up by ${Platform.OS === 'ios' ? 'Apple' : "your phone's address service"}. Nothing else from your trip is sent.`,
+  about: `The words that you search for, and the coordinates found, are looked up by ${Platform.OS === 'ios' ? 'Apple' : "your phone's address service"}. Nothing else from your trip is sent. Offline, towns are from GeoNames (CC BY 4.0).`,
   permission: Platform.OS === 'android' ? androidPermission : undefined,
   async search(query) {
     const results: PlaceResult[] = [];

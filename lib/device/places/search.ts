@@ -1,5 +1,6 @@
 import { getNetworkStateAsync } from 'expo-network';
 import { WAITS } from '@/constants/limits';
+import { findSpot, findTowns } from '@/lib/device/places/gazetteer';
 import type { Geocoder } from '@/lib/device/places/types';
 import { withTimeLimit } from '@/lib/device/timeLimit';
 import { readCoordinates } from '@/lib/rules/places/coordinates';
@@ -7,7 +8,9 @@ import type { PlaceResult } from '@/lib/rules/places/describe';
 import { createQueue } from '@/lib/rules/queue';
 
 export type SearchState =
-  | { kind: 'idle' | 'searching' | 'unavailable' | 'needsPermission' }
+  | { kind: 'idle' | 'searching' }
+  /** `towns` are from the app's own list, and are left out until that has answered, or if it cannot be read. */
+  | { kind: 'unavailable' | 'needsPermission'; towns?: PlaceResult[] }
   | { kind: 'refused'; reason: string }
   | { kind: 'found'; results: PlaceResult[] };
 
@@ -42,13 +45,20 @@ export function createPlaceSearch(geocoder: Geocoder, report: (state: SearchStat
     const [turn, query] = [latest, typed.trim()];
     if (query.length < SHORTEST) return report({ kind: 'idle' });
     const pin = readCoordinates(query);
-    if (pin)
-      return report(pin.value ? { kind: 'found', results: [pin.value] } : { kind: 'refused', reason: pin.error });
+    if (pin && !pin.value) return report({ kind: 'refused', reason: pin.error });
     report({ kind: 'searching' });
+    const reportIfLatest = (state: SearchState): void => void (turn === latest && report(state));
+    if (pin) {
+      // Coordinates are still a pin without their name.
+      const named = findSpot(pin.value).catch(() => pin.value);
+      return void named.then((spot) => reportIfLatest({ kind: 'found', results: [spot] }));
+    }
     const send = async (): Promise<void> => {
       if (turn !== latest) return;
       const state = await lookUp(query).catch((): SearchState => ({ kind: 'unavailable' }));
-      if (turn === latest) report(state);
+      reportIfLatest(state);
+      if (state.kind === 'unavailable' || state.kind === 'needsPermission')
+        reportIfLatest({ ...state, towns: await findTowns(query).catch(() => undefined) });
     };
     timer = setTimeout(() => enqueue(send), WAITS.addressPause);
   }

@@ -1,4 +1,8 @@
 import { type AddressWords, fullAddress } from '@/lib/rules/places/address';
+import { readCoordinates } from '@/lib/rules/places/coordinates';
+import { countryAtEnd, countryNamesOf } from '@/lib/rules/places/countries';
+import { kmBetween, NEARBY_KM } from '@/lib/rules/places/distance';
+import { relabel } from '@/lib/rules/places/relabel';
 import { fold } from '@/lib/rules/text/fold';
 import type { Place } from '@/lib/rules/trips/schema';
 
@@ -53,24 +57,59 @@ export function hasMoved({ typed, from }: AddressWork): boolean {
   );
 }
 
+/** The typed parts, without what they still say of a city or country that has been changed. */
+function movedParts(work: AddressWork): AddressWork['typed'] {
+  const { typed, from } = work;
+  if (!from || !hasMoved(work)) return typed;
+  const changed = (part: 'city' | 'country'): boolean => Boolean(from[part]) && typed[part].trim() !== from[part];
+  const leftBehind = typed.region === from.region && (changed('country') || from.region === from.city);
+  const region = leftBehind ? '' : typed.region;
+  const now = { city: typed.city.trim(), region: region.trim(), country: typed.country.trim() };
+  return { ...typed, region, label: relabel(typed.label, from.street, from, now) };
+}
+
+/** What a field of manual entry shows. A label follows the city and country until it is typed in. */
+export function shownPart(work: AddressWork, part: AddressPart): string {
+  return work.typed[part] === work.from?.[part] ? movedParts(work)[part] : work.typed[part];
+}
+
 /** What manual entry gives. Any one part is an address. */
 export function typedPlace(work: AddressWork): Place {
-  const part = (name: AddressPart): string | null => work.typed[name].trim() || null;
+  const typed = movedParts(work);
+  const part = (name: AddressPart): string | null => typed[name].trim() || null;
   const parts = { street: part('street'), city: part('city'), region: part('region'), country: part('country') };
   const { countryCode = null, lat = null, lon = null, source = 'manual' } = (!hasMoved(work) && work.from) || {};
   return { label: part('label') ?? fullAddress({ label: '', ...parts }), ...parts, countryCode, lat, lon, source };
 }
 
-/** What choosing a found place gives. In a search for a pin, it only fills in what was left blank. */
+/** Coordinates have no words of their own, so those of an address stay, unless its pin was somewhere else. */
+function keepsWords(work: AddressWork, found: Place): boolean {
+  const { label, lat, lon } = typedPlace(work);
+  if (!label || readCoordinates(label)?.value) return false;
+  if (work.step === 'pin') return true;
+  const pasted = readCoordinates(work.query.trim())?.value;
+  if (!pasted || pasted.lat !== found.lat) return false;
+  return lat === null || lon === null || kmBetween({ lat, lon }, pasted) <= NEARBY_KM;
+}
+
+/** The typed address's country and that of its new pin, if they differ. */
+export function countryClash(work: AddressWork, found: Place): [typed: string, found: string] | null {
+  const [[typed], [other]] = [countryNamesOf(typedPlace(work)), countryNamesOf(found)];
+  return typed && other && typed !== other && keepsWords(work, found) ? [typed, other] : null;
+}
+
+/** What choosing a found place gives. A pin for typed words only fills in what was left blank, and brings its country. */
 export function chosenPlace(work: AddressWork, found: Place): Place {
-  if (work.step !== 'pin') return found;
+  if (!keepsWords(work, found)) return found;
   const { label, street, city, region, country, countryCode } = typedPlace(work);
-  if (!label) return found;
+  const kept = { ...found, label, street, city: city ?? found.city };
+  if (countryClash(work, found)) {
+    const was = { city, region, country: country ?? countryAtEnd(label) };
+    const now = { city, region: null, country: found.country ?? countryNamesOf(found)[0] };
+    return { ...kept, country: now.country, label: relabel(label, street, was, now) };
+  }
   return {
-    ...found,
-    label,
-    street,
-    city: city ?? found.city,
+    ...kept,
     region: region ?? found.region,
     country: country ?? found.country,
     countryCode: found.countryCode ?? countryCode,

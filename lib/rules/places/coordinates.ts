@@ -8,8 +8,8 @@ const NUMBER = String.raw`([-+]?\d{1,3}(?:\.\d+)?)`;
 const IN_LINKS = [
   `!3d${NUMBER}!4d${NUMBER}`,
   `mlat=${NUMBER}&mlon=${NUMBER}`,
-  `[?&](?:ll|q|query|coordinate|destination|daddr)=(?:loc:)?${NUMBER}, ?${NUMBER}`,
-  `(?:/(?:place|search)/|@|^geo:(?!0,0\\?))${NUMBER}, ?${NUMBER}`,
+  `[?&](?:ll|q|query|coordinate|destination|daddr)=(?:loc:)?${NUMBER},[ +]?${NUMBER}`,
+  `(?:/(?:place|search)/|@|^geo:(?!0,0\\?))${NUMBER},[ +]?${NUMBER}`,
   `#map=\\d+/${NUMBER}/${NUMBER}`,
 ].map((pattern) => new RegExp(pattern, 'i'));
 
@@ -37,6 +37,7 @@ export function readCoordinates(typed: string): Reading<PlaceResult> | null {
   const text = plainDigits(typed)
     .replaceAll('−', '-')
     .replace(/%2C/gi, ',')
+    .replace(/%2B/gi, '+')
     .replaceAll('%20', ' ')
     .replace(/^\((.*)\)$/, '$1');
   const isLink = LINK.test(text);

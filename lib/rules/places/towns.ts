@@ -1,57 +1,53 @@
 import { LIMITS } from '@/constants/limits';
-import { namesOfCountry } from '@/lib/rules/places/countries';
 import type { PlaceResult } from '@/lib/rules/places/describe';
-import { remembered } from '@/lib/rules/remembered';
-import { fold } from '@/lib/rules/text/fold';
+import { spelling } from '@/lib/rules/places/spelling';
+import { describeTown, liesIn, type Town, type TownList, townsCalled } from '@/lib/rules/places/townList';
 
-/** A town, or with no name a country. */
-export type Town = [name: string, region: string, countryCode: string, lat: number, lon: number];
+/** Each reading of a query is a pass over the list, so a long one is read only this far. */
+const [LONGEST_NAME, MOST_PARTS] = [5, 4];
 
-/** Each word has a space before it, so that a match begins at a word. */
-const spaced = (text: string): string =>
-  ` ${fold(text)
-    .replace(/[\s,./()"-]+/g, ' ')
-    .replace(/\bsaint\b/g, 'st')
-    .trim()}`;
+/** Where an address is not whole without its state. */
+const WITH_STATES = ['US', 'CA', 'AU'];
 
-const countryWords = remembered((code) => namesOfCountry(code).map(spaced));
-
-function resultOf([name, region, countryCode, lat, lon]: Town): PlaceResult {
-  const [country = countryCode] = namesOfCountry(countryCode);
-  return {
-    label: [name, region, country].filter(Boolean).join(', '),
-    street: null,
-    city: name || null,
-    region: region || null,
-    country,
-    countryCode,
-    lat,
-    lon,
-  };
+/** A whole name beats the start of one, which beats a name with its region or country, and then a later word. */
+function* matches(list: TownList, typed: string): Generator<Town> {
+  const words = typed.split(' ');
+  yield* townsCalled(list, typed);
+  yield* list(`\n|${typed}`);
+  for (let count = Math.min(words.length - 1, LONGEST_NAME); count > 0; count--)
+    yield* townsCalled(list, words.slice(0, count).join(' ')).filter((town) => liesIn(town, words.slice(count)));
+  yield* list(`|${typed}`);
+  for (const town of list(` ${typed}`)) if (!town.byOtherName) yield town;
 }
 
-/** Searches towns, given largest first. A whole name beats the start of one, which beats a match further in. */
-export function createTownSearch(towns: Town[]): (query: string) => PlaceResult[] {
-  const indexed = towns.map((town) => {
-    const [name, region, code] = town;
-    const names = name ? [spaced(name)] : countryWords(code);
-    return { town, names, all: `${names[0]} ${region.toLowerCase()}${countryWords(code).join('')}` };
-  });
-  return (query) => {
-    const typed = spaced(query);
-    const words = typed.split(/(?= )/);
-    const rankOf = (names: string[]): number =>
-      [
-        (name: string) => name === typed || name === `${typed} city`,
-        (name: string) => name.startsWith(typed),
-        (name: string) => typed.startsWith(`${name} `),
-        (name: string) => name.includes(words[0]),
-        () => true,
-      ].findIndex((fits) => names.some(fits));
-    const ranks: Town[][] = [];
-    for (const { town, names, all } of indexed) {
-      if (words.every((word) => all.includes(word))) (ranks[rankOf(names)] ??= []).push(town);
-    }
-    return ranks.flat().slice(0, LIMITS.placeResults).map(resultOf);
-  };
+function firstFew(towns: Iterable<Town>): Town[] {
+  const few = new Map<string, Town>();
+  for (const town of towns) {
+    const key = `${town.name} ${town.region} ${town.countryCode}`;
+    if (!few.has(key) && few.set(key, town).size === LIMITS.placeResults) break;
+  }
+  return [...few.values()];
+}
+
+/** A region is named only where it is usual, or tells a town from a likelier one of the same name. */
+function described(town: Town, index: number, all: Town[]): PlaceResult {
+  const first = all.findIndex(({ name, countryCode }) => name === town.name && countryCode === town.countryCode);
+  const needsRegion = !town.name || first < index || WITH_STATES.includes(town.countryCode);
+  return describeTown(needsRegion ? town : { ...town, region: '' });
+}
+
+/** Searches towns, regions and countries. Leading parts that name none, such as a street, are passed over. */
+export function searchTowns(list: TownList, query: string): PlaceResult[] {
+  const parts = query.split(',').slice(-MOST_PARTS);
+  for (let first = 0; first < parts.length; first++) {
+    const typed = spelling(
+      parts
+        .slice(first)
+        .join(' ')
+        .replace(/\b\d+\b/g, ''),
+    );
+    const found = typed ? firstFew(matches(list, typed)) : [];
+    if (found.length > 0) return found.map(described);
+  }
+  return [];
 }

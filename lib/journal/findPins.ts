@@ -9,6 +9,7 @@ import { type Match, matchAddress } from '@/lib/rules/places/matchAddress';
 import { lacksPins, type PinOffer } from '@/lib/rules/places/pins';
 import type { TownList } from '@/lib/rules/places/townList';
 import { inBatches, type Progress, type Steps } from '@/lib/rules/queue';
+import { remembered } from '@/lib/rules/remembered';
 import { stopsOf } from '@/lib/rules/stops/route';
 import type { Place } from '@/lib/rules/trips/schema';
 
@@ -44,8 +45,10 @@ async function readAddresses(onProgress: Progress): Promise<Address[]> {
 }
 
 function* matchAll(list: TownList, addresses: Address[]): Steps<(Match | null)[]> {
+  // Addresses share towns and regions, and each look-up is a pass over the whole list.
+  const towns = remembered((text) => [...list(text)]);
   const matches: (Match | null)[] = [];
-  for (const { place } of addresses) yield matches.push(matchAddress(list, place)) / addresses.length;
+  for (const { place } of addresses) yield matches.push(matchAddress(towns, place)) / addresses.length;
   return matches;
 }
 

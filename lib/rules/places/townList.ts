@@ -18,7 +18,7 @@ export type Town = {
 export type Hit = Town & { byOtherName: boolean };
 
 /** The towns whose line holds a text, largest first. */
-export type TownList = (text: string) => Generator<Hit>;
+export type TownList = (text: string) => Iterable<Hit>;
 
 const LINE = /^\|([^|]*)\|(?:.*\|)?(.*)@(\S+) (\S+) (.)(.+)$/;
 

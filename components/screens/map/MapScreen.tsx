@@ -7,6 +7,7 @@ import { MapPin } from '@/components/kit/icons';
 import { TabPage } from '@/components/kit/Page';
 import { PinMap } from '@/components/parts/map/PinMap';
 import { NO_TILES, WHAT_MAPBOX_GETS } from '@/components/parts/map/tileWords';
+import { FindPinsOffer } from '@/components/screens/map/FindPins';
 import { PinCard } from '@/components/screens/map/PinCard';
 import { space } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
@@ -63,6 +64,7 @@ export function MapScreen() {
         contentContainerStyle={[styles.content, { paddingBottom: picked.length > 0 ? space.sm : overBar }]}
       >
         {all.length === 0 && complete && <EmptyCard icon={MapPin} title="Add an address to a trip to see it here." />}
+        {picked.length === 0 && <FindPinsOffer />}
         {all.length > 0 && (
           <>
             <ScrollView

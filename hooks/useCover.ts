@@ -1,20 +1,29 @@
-import { useQuery } from '@tanstack/react-query';
-import { useFindPhotos } from '@/hooks/useFindPhotos';
-import { usePhoto } from '@/hooks/usePhoto';
+import { useEffect, useState } from 'react';
+import { photoLibrary } from '@/lib/device/photos/library';
 import { usePhotoState } from '@/lib/device/photos/state';
-import { firstShownPhoto } from '@/lib/journal/photoLinks';
+import { findPhotos, firstShownPhoto } from '@/lib/journal/photoLinks';
 
-/** The URI of the first of a trip's photos that resolves. Its other links are read only if the `first` does not. */
-export function useCover(tripId: string, first: string, count: number): string | null | undefined {
-  const uri = usePhoto(first);
+async function findCover(tripId: string, first: string, count: number, signal: AbortSignal): Promise<string | null> {
+  const uri = await photoLibrary.resolve(first).catch(() => null);
+  if (uri !== null || signal.aborted) return uri;
+  findPhotos(tripId);
+  return count > 1 ? firstShownPhoto(tripId, signal).catch(() => null) : null;
+}
+
+/**
+ * The URI of the first of a trip's photos that resolves. Its other links are read only if the `first` does not. It is
+ * an effect and not a query, since each search key gives every row another trip, and a query is dear to set up.
+ */
+export function useCover(tripId: string, first: string, count: number): string | undefined {
   const round = usePhotoState((state) => state.round);
-  const lacking = uri === null ? `${tripId} ${first} ${count}` : '';
-  useFindPhotos(tripId, lacking);
-  const { data } = useQuery({
-    queryKey: ['cover', lacking, round],
-    queryFn: ({ signal }) => firstShownPhoto(tripId, signal),
-    enabled: lacking !== '' && count > 1,
-    placeholderData: (last: string | null | undefined, query) => (query?.queryKey[1] === lacking ? last : undefined),
-  });
-  return data ?? uri;
+  const [found, setFound] = useState<{ tripId: string; first: string; uri: string }>();
+  useEffect(() => {
+    const wanted = new AbortController();
+    void findCover(tripId, first, count, wanted.signal).then((uri) => {
+      if (!wanted.signal.aborted) setFound(uri ? { tripId, first, uri } : undefined);
+    });
+    return () => wanted.abort();
+  }, [tripId, first, count, round]);
+  // The photo stays while it is checked again, but a recycled row must not show that of the trip it held before.
+  return found?.tripId === tripId && found.first === first ? found.uri : undefined;
 }

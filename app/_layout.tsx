@@ -39,6 +39,7 @@ export default function RootLayout() {
                 <Stack.Screen name="paste" options={SHEET} />
                 <Stack.Screen name="restore" />
                 <Stack.Screen name="deleted" />
+                <Stack.Screen name="countries" />
               </Stack.Protected>
               <Stack.Protected guard={!onboarded}>
                 <Stack.Screen name="onboarding" />

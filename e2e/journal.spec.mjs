@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { AxeBuilder } from '@axe-core/playwright';
 import { outsideData } from '../test/outside.js';
 import { expect, test } from './fixtures.mjs';
 import { Journal } from './journal.mjs';
@@ -255,4 +256,27 @@ test('onboarding swipes or steps, with Start on every card', async ({ openBrowse
   await app.page.reload();
   await app.button('Next').dblclick({ delay: 50 });
   await expect(app.page.getByText('backup is off until you turn it on')).toBeInViewport({ ratio: 1 });
+});
+
+test('Countries counts a road trip, passes axe, and leads to the trip and back', async ({ app }) => {
+  const bed = (date, label) => ({ date, plan: '', diary: '', stops: [{ place: { label }, overnight: true }] });
+  const days = [bed('2026-06-07', 'Bled, Slovenia'), bed('2026-06-12', 'Rovinj, Croatia')];
+  const place = { label: 'Salzburg, Austria' };
+  const trip = { id: 'road', title: 'Alps to the sea', startDate: '2026-06-05', endDate: '2026-06-16', place, days };
+  await app.restore(JSON.stringify({ schemaVersion: 3, trips: [trip] }));
+  await app.tap('Countries');
+  await expect(app.id('country-row')).toHaveText([
+    /^Slovenia6 days · 5 nights/,
+    /^Croatia5 days · 4 nights/,
+    /^Austria3 days · 2 nights/,
+  ]);
+  const { violations } = await new AxeBuilder({ page: app.page }).setLegacyMode().analyze();
+  expect(violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')).toEqual([]);
+  await app.id('country-row').nth(1).click();
+  await expect(app.button('Croatia', 'heading')).toBeVisible();
+  await app.text('Alps to the sea').click();
+  await app.id('status-badge').waitFor();
+  await app.tap('Back');
+  await app.tap('Back');
+  await expect(app.id('country-row').first()).toBeVisible();
 });

@@ -4,7 +4,7 @@ import { useTrips } from '@/hooks/useTrips';
 import { useClock } from '@/lib/device/clock';
 import { mentioningQuery } from '@/lib/journal/mentions';
 import { useJournal } from '@/lib/journal/store';
-import { applyFilter, type TripFilter } from '@/lib/rules/search/filter';
+import { applyFilter, scopeOf, type TripFilter } from '@/lib/rules/search/filter';
 import type { QueryReading } from '@/lib/rules/search/query';
 import { groupTrips } from '@/lib/rules/search/sections';
 import { reasonIn } from '@/lib/rules/text/reason';
@@ -31,6 +31,9 @@ export function useTripGroups(
     placeholderData: keepPreviousData,
   });
   const mentioned = data ?? undefined;
-  const grouped = useMemo(() => groupTrips(trips, today, readings, mentioned), [trips, today, readings, mentioned]);
+  const grouped = useMemo(
+    () => groupTrips(trips, today, readings, mentioned, scopeOf(journal, filter)),
+    [trips, today, readings, mentioned, journal, filter],
+  );
   return { ...grouped, settled: complete && (!searched || mentioned !== undefined), error: reasonIn(error) };
 }

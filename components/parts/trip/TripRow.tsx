@@ -15,7 +15,7 @@ import { formatSpan } from '@/lib/rules/dates/format';
 import { firstLine } from '@/lib/rules/notes/plainWords';
 import { counted } from '@/lib/rules/text/plain';
 import { nightsInWords, standingOn, statusOn } from '@/lib/rules/trips/status';
-import type { TripSummary } from '@/lib/rules/trips/summary';
+import { countriesOf, type TripSummary } from '@/lib/rules/trips/summary';
 
 type Props = {
   trip: TripSummary;
@@ -30,6 +30,13 @@ type Props = {
 
 /** From this scale of text on, a line wraps and is not cut. */
 const LARGE_TEXT = 1.2;
+
+/** A trip with stops names its countries, unless its address already names the only one. */
+function whereOf(trip: TripSummary): string {
+  if (!trip.stops) return trip.where;
+  const countries = countriesOf(trip).join(', ');
+  return trip.where.includes(countries) ? trip.where : countries;
+}
 
 function PlanLine({ tripId, date }: { tripId: string; date: Day }) {
   const { strong } = usePalette();
@@ -50,7 +57,7 @@ export const TripRow = memo(function TripRow({ trip, planOn, onOpen, testID = 't
   const status = statusOn(today, trip);
   const past = status === 'memory';
   const lines = Dimensions.get('window').fontScale > LARGE_TEXT ? 3 : 1;
-  const third = [trip.where, !past && standingOn(today, trip)].filter(Boolean).join(' · ');
+  const third = [whereOf(trip), !past && standingOn(today, trip)].filter(Boolean).join(' · ');
   return (
     <Tappable testID={testID} onPress={onOpen ?? (() => openTrip(trip.id))} style={styles.row}>
       <TripTile trip={trip} past={past} />

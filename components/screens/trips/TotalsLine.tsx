@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { Chip, ChipRow } from '@/components/kit/Chip';
 import { X } from '@/components/kit/icons';
@@ -9,20 +8,21 @@ import { useRegion } from '@/lib/device/region';
 import { clearFilters } from '@/lib/journal/tripSearch';
 import { formatAmount } from '@/lib/rules/money/amount';
 import type { TripFilter } from '@/lib/rules/search/filter';
-import { totalsOf } from '@/lib/rules/search/totals';
 import { counted } from '@/lib/rules/text/plain';
-import type { TripSummary } from '@/lib/rules/trips/summary';
+import type { Count } from '@/lib/rules/totals/count';
 
 /** The filter that is on, and the sum of what a search or a filter shows. */
-export function TotalsLine({ shown, filter }: { shown: TripSummary[]; filter: TripFilter }) {
+export function TotalsLine({ count, filter }: { count: Count; filter: TripFilter }) {
   const locale = useRegion((region) => region.locale);
-  const { trips, nights, countries, budgets } = useMemo(() => totalsOf(shown, filter.year), [shown, filter.year]);
+  const { trips, nights, plannedNights } = count;
+  const countries = filter.country ? 0 : count.countries();
   const chosen = Object.entries(filter).flatMap(([name, value]) => (value ? filterLabel(name, value) : []));
   const parts = [
-    counted(trips, 'trip'),
-    counted(nights, 'night'),
+    counted(trips.length, 'trip'),
+    `${counted(nights, 'night')}${filter.country ? ` in ${filter.country}` : ''}`,
+    ...(plannedNights > 0 ? [counted(plannedNights, 'planned night')] : []),
     ...(countries > 0 ? [counted(countries, 'country', 'countries')] : []),
-    ...budgets.map(([currency, amount]) => `${formatAmount(amount, locale)} ${currency}`),
+    ...count.budgets().map(([currency, amount]) => `${formatAmount(amount, locale)} ${currency}`),
   ];
   return (
     <View>
@@ -31,7 +31,7 @@ export function TotalsLine({ shown, filter }: { shown: TripSummary[]; filter: Tr
           <Chip chosen icon={X} label={chosen.join(' · ')} name="Clear filters" onPress={clearFilters} />
         </ChipRow>
       )}
-      {trips > 0 && (
+      {trips.length > 0 && (
         <Text testID="totals" accessibilityLiveRegion="polite" style={[type.caption, styles.line]}>
           {parts.join(' · ')}
         </Text>

@@ -1,10 +1,10 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { Platform, StyleSheet, Text, View } from 'react-native';
-import { ruleAbove } from '@/components/kit/RuledRows';
+import { cardSlice } from '@/components/kit/cardSlice';
 import { TripRow } from '@/components/parts/trip/TripRow';
 import { MentionRow } from '@/components/screens/trips/MentionRow';
-import { color, corner, size, space } from '@/constants/theme';
+import { space } from '@/constants/theme';
 import { type } from '@/constants/typeScale';
 import { useTabBarSpace } from '@/hooks/useTabBarSpace';
 import type { TripFilter } from '@/lib/rules/search/filter';
@@ -39,7 +39,8 @@ function itemsOf(groups: TripGroup[]): Item[] {
 const keyOf = ({ group, trip }: Item): string => trip?.id ?? `heading ${group.year?.number ?? group.title}`;
 const kindOf = ({ trip }: Item): string => (trip ? 'trip' : 'heading');
 
-function GroupHeading({ group, complete }: { group: TripGroup; complete: boolean }) {
+function GroupHeading({ group, complete, country }: { group: TripGroup; complete: boolean; country?: string }) {
+  const within = country ?? (group.year?.mixed && group.year.number);
   return (
     <View style={styles.heading}>
       {group.title && (
@@ -50,8 +51,8 @@ function GroupHeading({ group, complete }: { group: TripGroup; complete: boolean
       {group.year && (
         <Text role="heading" testID="year-label" style={type.label}>
           {group.year.number}
-          {complete && ` · ${counted(group.trips.length, 'trip')} · ${counted(group.year.nights, 'night')}`}
-          {complete && group.year.mixed && ` in ${group.year.number}`}
+          {complete && ` · ${counted(group.year.trips, 'trip')} · ${counted(group.year.nights, 'night')}`}
+          {complete && within && ` in ${within}`}
         </Text>
       )}
     </View>
@@ -70,13 +71,13 @@ export function TripList({ groups, words, filter, complete, header }: Props) {
   const renderItem = useCallback(
     ({ item: { group, trip } }: { item: Item }) =>
       trip ? (
-        <View style={[styles.slice, trip === group.trips[0] && styles.top, trip === group.trips.at(-1) && styles.foot]}>
+        <View style={cardSlice(trip === group.trips[0], trip === group.trips.at(-1))}>
           {group.mentions ? <MentionRow trip={trip} words={words} /> : <TripRow trip={trip} />}
         </View>
       ) : (
-        <GroupHeading group={group} complete={complete} />
+        <GroupHeading group={group} complete={complete} country={filter.country} />
       ),
-    [words, complete],
+    [words, complete, filter.country],
   );
 
   return (
@@ -102,21 +103,4 @@ export function TripList({ groups, words, filter, complete, header }: Props) {
 
 const styles = StyleSheet.create({
   heading: { gap: space.sm, paddingTop: 20, paddingBottom: space.sm },
-  // Rows lie at fractions of a pixel, so each reaches under the next.
-  slice: {
-    marginBottom: -1,
-    paddingBottom: 1,
-    backgroundColor: color.card,
-    ...ruleAbove,
-    minHeight: size.row,
-    justifyContent: 'center',
-    borderLeftWidth: 1,
-    borderRightWidth: 1,
-  },
-  top: { borderTopWidth: 1, borderTopLeftRadius: corner.card, borderTopRightRadius: corner.card },
-  foot: {
-    borderBottomWidth: 1,
-    borderBottomLeftRadius: corner.card,
-    borderBottomRightRadius: corner.card,
-  },
 });

@@ -11,6 +11,7 @@ import { DraftOffers } from '@/components/parts/drafts/DraftOffers';
 import { DamageNotice } from '@/components/parts/recovery/DamageNotice';
 import { runImport } from '@/components/parts/transfer/ImportSheet';
 import { BackupReminder } from '@/components/screens/trips/BackupReminder';
+import { CountriesButton } from '@/components/screens/trips/CountriesButton';
 import { FilterSheet } from '@/components/screens/trips/FilterSheet';
 import { PlusButton } from '@/components/screens/trips/PlusButton';
 import { TotalsLine } from '@/components/screens/trips/TotalsLine';
@@ -52,7 +53,7 @@ function SearchedTrips() {
   const { query, filter } = useTripSearch();
   const locale = useRegion((region) => region.locale);
   const readings = useMemo(() => readingsOf(query, locale), [query, locale]);
-  const { groups, shown, settled, error } = useTripGroups(readings, filter);
+  const { groups, count, settled, error } = useTripGroups(readings, filter);
   const loaded = useJournal((journal) => journal.loaded);
   const [{ words }] = readings;
   const searching = words.length > 0 || isFiltering(filter);
@@ -62,7 +63,7 @@ function SearchedTrips() {
       <DamageNotice />
       {!searching && <DraftOffers />}
       {!searching && <BackupReminder />}
-      {searching && <TotalsLine shown={shown} filter={filter} />}
+      {searching && <TotalsLine count={count} filter={filter} />}
       {error && <Notice error message={`Notes could not be searched. ${error}`} />}
       {settled && groups.length === 0 && (
         <View style={styles.empty}>
@@ -97,7 +98,7 @@ function SearchedTrips() {
 
 export function TripsScreen() {
   return (
-    <TabPage still title="Trips">
+    <TabPage still title="Trips" actions={<CountriesButton />}>
       <SearchedTrips />
     </TabPage>
   );

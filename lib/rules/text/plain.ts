@@ -15,7 +15,7 @@ function fitsIn(text: string, limit: number): boolean {
   return text.length <= limit || (text.length <= limit * 2 && countCharacters(text) <= limit);
 }
 
-const grouped = (count: number): string => String(count).replace(/\B(?=(\d{3})+$)/g, ',');
+export const grouped = (count: number): string => String(count).replace(/\B(?=(\d{3})+$)/g, ',');
 
 /** "1 night", "1,200 nights". */
 export function counted(count: number, noun: string, plural = `${noun}s`): string {

@@ -11,11 +11,15 @@ export const isDated = (trip: TripSummary): boolean => !trip.idea && !trip.rough
 export function eachBed(trip: TripSummary, onBed: OnRun): void {
   let { country, firstNight: from } = trip;
   let placed = trip.where !== '';
-  for (const stop of trip.stops ?? []) {
-    if (!stop.overnight) continue;
-    const to = numberOfDay(stop.date);
-    if (placed && from < to) onBed(country, from, to);
-    [country, from, placed] = [stop.country, to, true];
+  if (trip.stops) {
+    for (const stop of trip.stops) {
+      if (!stop.overnight) continue;
+      const to = numberOfDay(stop.date);
+      if (placed && from < to) onBed(country, from, to);
+      country = stop.country;
+      from = to;
+      placed = true;
+    }
   }
   const end = trip.firstNight + trip.nights;
   if (placed && from < end) onBed(country, from, end);

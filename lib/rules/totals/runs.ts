@@ -31,9 +31,10 @@ export function sharedRuns(some: Run[], others: Run[]): Run[] {
 
 /** How many dates of some runs, which are apart, lie within another. */
 export function lengthWithin(runs: Run[], within: Run): number {
-  let length = 0;
-  for (const { from, to } of runs) length += Math.max(0, Math.min(to, within.to) - Math.max(from, within.from));
-  return length;
+  return runs.reduce(
+    (sum, { from, to }) => sum + Math.max(0, Math.min(to, within.to) - Math.max(from, within.from)),
+    0,
+  );
 }
 
 const newYear = (year: number): number => Date.UTC(year, 0, 1) / DAY_MS;

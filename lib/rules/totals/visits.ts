@@ -32,7 +32,8 @@ export function eachVisit(
     if (country && end > Math.max(from, days.from)) onVisit(country, trip, end - 1);
   };
   const onNights: OnRun = (country, from, to) => onDays(country, from, to + 1);
-  for (trip of trips) {
+  trips.forEach((next) => {
+    trip = next;
     if (trip.rough) {
       // Of its dates, only the first is sure to be no later than the visit.
       const first = Math.max(trip.firstNight, days.from);
@@ -41,7 +42,7 @@ export function eachVisit(
       eachBed(trip, onNights);
       eachCall(trip, onDays);
     }
-  }
+  });
 }
 
 /** The days of a country: those on either side of its nights, and its calls. */
@@ -49,7 +50,10 @@ function daysOf(nights: Run[], calls: Run[] | undefined): Run[] {
   const runs = nights.map(({ from, to }) => ({ from, to: to + 1 }));
   if (!calls) return runs;
   const days: Run[] = [];
-  for (const { from, to } of runs.concat(calls).sort(latestEndFirst)) addRun(days, from, to);
+  runs
+    .concat(calls)
+    .sort(latestEndFirst)
+    .forEach(({ from, to }) => addRun(days, from, to));
   return days;
 }
 
@@ -57,7 +61,7 @@ function callsByCountry(trips: TripSummary[]): Map<string | null, Run[]> {
   const calls = new Map<string | null, Run[]>();
   const add: OnRun = (country, from, to) =>
     calls.get(country)?.push({ from, to }) ?? calls.set(country, [{ from, to }]);
-  for (const trip of trips) if (!trip.rough) eachCall(trip, add);
+  trips.forEach((trip) => trip.rough || eachCall(trip, add));
   return calls;
 }
 
@@ -81,7 +85,7 @@ export function countByCountry(
     }
   });
   const [beds, calls] = [nightsByCountry(journal), callsByCountry(trips)];
-  for (const count of counts.values()) {
+  counts.forEach((count) => {
     const nights = beds.get(count.country) ?? [];
     const days = daysOf(nights, calls.get(count.country));
     count.nights = lengthWithin(nights, counted.nights);
@@ -89,6 +93,6 @@ export function countByCountry(
     // A shorter trip elsewhere may have taken the last days of the route.
     const latest = count.days > 0 && !count.lastRough && days.find(({ from }) => from < counted.days.to);
     if (latest) count.lastVisit = Math.min(latest.to, counted.days.to) - 1;
-  }
+  });
   return [...counts.values()].sort(mostDaysFirst);
 }

@@ -1,9 +1,13 @@
 import { useEffect, useState } from 'react';
 import { photoLibrary } from '@/lib/device/photos/library';
 import { usePhotoState } from '@/lib/device/photos/state';
+import { yieldToScreen } from '@/lib/device/yieldToScreen';
 import { findPhotos, firstShownPhoto } from '@/lib/journal/photoLinks';
 
 async function findCover(tripId: string, first: string, count: number, signal: AbortSignal): Promise<string | null> {
+  // Asking the library for a screenful of photos would hold up the frame that shows their rows.
+  await new Promise((resolve) => requestAnimationFrame(resolve)).then(yieldToScreen);
+  if (signal.aborted) return null;
   const uri = await photoLibrary.resolve(first).catch(() => null);
   if (uri !== null || signal.aborted) return uri;
   findPhotos(tripId);

@@ -55,6 +55,7 @@ export class Journal {
     await this.tap(action, 'menuitem');
     await this.fill({ 'Search address': query });
     await this.id('place-result').first().click();
+    await this.field('Search address').waitFor({ state: 'detached' });
   }
 
   /** `file` is a path, or the text of a file. */

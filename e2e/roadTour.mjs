@@ -64,4 +64,25 @@ export async function roadTour(app, stop) {
   await stop('road-stop');
   await app.tap('Close');
   await app.tap('Back');
+  await app.openTrip('Weekend');
+  await app.id('status-badge').waitFor();
+  await stop('road-weekend');
+  await app.tap('Back');
+  await app.tap('Countries');
+  await app.id('country-row').first().waitFor();
+  await stop('road-countries');
+  await app.id('country-row').first().click();
+  await stop('road-country');
+  await app.page.goto(app.url);
+  await app.openTab('Map');
+  await app.id('map-pin').first().waitFor();
+  await stop('road-map');
+  await app.tap('Find pins');
+  await app.button('Add pins').waitFor();
+  await stop('road-find-pins');
+  await app.tap('Add pins');
+  await app.button('Undo').waitFor();
+  await app.page.clock.fastForward(8000);
+  await app.id('map-pin').first().click();
+  await stop('road-map-zoomed');
 }

@@ -21,7 +21,7 @@ test('offline, twelve days in three countries are planned, lived, lengthened, ba
 
   const goTo = (day) => page.getByRole('button', { name: new RegExp(`^Go to .*Feb ${day},`) }).click();
   for (const [day, town] of [
-    [3, 'Kranj'],
+    [3, 'Bled'],
     [8, 'Rovinj'],
   ]) {
     await goTo(day);
@@ -38,13 +38,13 @@ test('offline, twelve days in three countries are planned, lived, lengthened, ba
   await wakeOn(1);
   await expect(today.getByTestId('bed-row')).toContainText(/Salzburg.*Tonight/s);
   await wakeOn(5);
-  await expect(today).toContainText(/Kranj.*Tonight.*Around the lake/s);
+  await expect(today).toContainText(/Bled.*Tonight.*Around the lake/s);
   await today.getByLabel('Write diary').click();
   await app.fill({ Text: 'Too good to leave' });
   await app.tap('Save');
   await today.getByLabel('Day actions').click();
   await app.tap('Insert a day', 'menuitem');
-  const route = [/^Salzburg · 2 nights/, /^Kranj · 6 nights/, /^Rovinj · 4 nights/];
+  const route = [/^Salzburg · 2 nights/, /^Bled · 6 nights/, /^Rovinj · 4 nights/];
   await expect(app.id('route-stay')).toHaveText(route);
   await wakeOn(9);
   await expect(today).toContainText(/Rovinj.*Tonight.*To the coast/s);

@@ -1,8 +1,6 @@
 import { type Pin, PROMINENCE } from '@/lib/rules/map/pins';
 import { boxAround, fitView, lonNear, type MapView } from '@/lib/rules/map/view';
 
-export { pinsOf } from '@/lib/rules/map/pins';
-
 /** Pins that would cover each other on the plain map, as one. `lead` gives its colour. */
 export type Spot = { x: number; y: number; lead: Pin; pins: Pin[] };
 

@@ -1,37 +1,29 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test } from './fixtures.mjs';
+import { place } from './tour.mjs';
 
-const aTown = (city, country, lat, lon) => ({
-  label: `${city}, ${country}`,
-  city,
-  country,
-  lat,
-  lon,
-  source: 'geocoded',
-});
-
-const BLED = aTown('Bled', 'Slovenia', 46.37, 14.11);
-const STOPS = [BLED, BLED, aTown('Trieste', 'Italy', 45.65, 13.78), aTown('Rovinj', 'Croatia', 45.08, 13.64)];
+const BLED = place('Bled', 'Slovenia', 46.37, 14.11);
+const STOPS = [BLED, BLED, place('Trieste', 'Italy', 45.65, 13.78), place('Rovinj', 'Croatia', 45.08, 13.64)];
 
 const ROAD_TRIP = {
   title: 'To the sea',
   startDate: '2026-07-01',
   endDate: '2026-07-12',
-  place: aTown('Salzburg', 'Austria', 47.8, 13.04),
+  place: place('Salzburg', 'Austria', 47.8, 13.04),
   days: STOPS.map((place, index) => ({ date: `2026-07-0${index + 2}`, stops: [{ place, overnight: true }] })),
 };
 
 const TOWNS = [
   BLED,
-  aTown('Radovljica', 'Slovenia', 46.34, 14.27),
-  aTown('Lisbon', 'Portugal', 38.72, -9.14),
-  aTown('Paris', 'France', 48.86, 2.35),
-  aTown('Rome', 'Italy', 41.9, 12.5),
-  aTown('Oslo', 'Norway', 59.91, 10.75),
-  aTown('Tokyo', 'Japan', 35.68, 139.69),
-  aTown('Sydney', 'Australia', -33.87, 151.21),
-  aTown('Lima', 'Peru', -12.05, -77.04),
-  aTown('Seattle', 'United States', 47.61, -122.33),
+  place('Radovljica', 'Slovenia', 46.34, 14.27),
+  place('Lisbon', 'Portugal', 38.72, -9.14),
+  place('Paris', 'France', 48.86, 2.35),
+  place('Rome', 'Italy', 41.9, 12.5),
+  place('Oslo', 'Norway', 59.91, 10.75),
+  place('Tokyo', 'Japan', 35.68, 139.69),
+  place('Sydney', 'Australia', -33.87, 151.21),
+  place('Lima', 'Peru', -12.05, -77.04),
+  place('Seattle', 'United States', 47.61, -122.33),
 ];
 
 const trips = [

@@ -1,12 +1,6 @@
-const town = (city, country, lat, lon) => ({
-  label: `${city}, ${country}`,
-  city,
-  country,
-  lat,
-  lon,
-  source: 'geocoded',
-});
-const bed = (place) => ({ place, overnight: true });
+import { place } from './tour.mjs';
+
+const bed = (at) => ({ place: at, overnight: true });
 
 /** Invented trips around 6 January 2027. */
 const TRIPS = [
@@ -14,19 +8,19 @@ const TRIPS = [
     title: 'Alps to the sea',
     startDate: '2027-01-02',
     endDate: '2027-01-13',
-    place: town('Salzburg', 'Austria', 47.8, 13.04),
+    place: place('Salzburg', 'Austria', 47.8, 13.04),
     days: [
-      { date: '2027-01-03', stops: [{ place: town('Hallstatt', 'Austria', 47.56, 13.65), overnight: false }] },
+      { date: '2027-01-03', stops: [{ place: place('Hallstatt', 'Austria', 47.56, 13.65), overnight: false }] },
       {
         date: '2027-01-04',
         plan: 'Days 3-7: Around the lake\n- [ ] Row to the island',
-        stops: [bed({ ...town('Bled', 'Slovenia', 46.37, 14.11), label: 'Guesthouse above the old rowing club' })],
+        stops: [bed({ ...place('Bled', 'Slovenia', 46.37, 14.11), label: 'Guesthouse above the old rowing club' })],
       },
-      { date: '2027-01-06', stops: [{ place: town('Bohinj', 'Slovenia', 46.28, 13.89), overnight: false }] },
-      { date: '2027-01-09', plan: 'To the coast', stops: [bed(town('Rovinj', 'Croatia', 45.08, 13.64))] },
+      { date: '2027-01-06', stops: [{ place: place('Bohinj', 'Slovenia', 46.28, 13.89), overnight: false }] },
+      { date: '2027-01-09', plan: 'To the coast', stops: [bed(place('Rovinj', 'Croatia', 45.08, 13.64))] },
     ],
   },
-  { title: 'Weekend', startDate: '2026-10-16', endDate: '2026-10-18', place: town('Porto', 'Portugal', 41.15, -8.61) },
+  { title: 'Weekend', startDate: '2026-10-16', endDate: '2026-10-18', place: place('Porto', 'Portugal', 41.15, -8.61) },
   { title: 'Fair', startDate: '2026-05-02', place: { label: 'Leipzig, Germany', source: 'manual' } },
   { title: 'Somewhere', startDate: '2025-05-02' },
 ];

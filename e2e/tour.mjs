@@ -1,6 +1,6 @@
 const LONG_TITLE = 'Christmas markets with the whole extended family, from Vienna to Prague and back';
 
-const place = (city, country, lat, lon) => ({
+export const place = (city, country, lat, lon) => ({
   label: `${city}, ${country}`,
   city,
   country,

@@ -15,5 +15,12 @@ export function StatusBadge({ status, testID }: { status: TripStatus; testID?: s
 }
 
 const styles = StyleSheet.create({
-  badge: { paddingHorizontal: space.sm, paddingTop: 2, paddingBottom: 3, borderRadius: corner.md, overflow: 'hidden' },
+  badge: {
+    flexShrink: 0,
+    paddingHorizontal: space.sm,
+    paddingTop: 2,
+    paddingBottom: 3,
+    borderRadius: corner.md,
+    overflow: 'hidden',
+  },
 });

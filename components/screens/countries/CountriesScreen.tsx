@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Text } from 'react-native';
 import { InnerPage } from '@/components/kit/Page';
-import { SummaryCard } from '@/components/kit/SummaryCard';
+import { FiguresCard } from '@/components/kit/FiguresCard';
 import { CardList } from '@/components/screens/countries/CardList';
 import { CountryRow } from '@/components/screens/countries/CountryRow';
 import { PeriodChoice } from '@/components/screens/countries/PeriodChoice';
@@ -15,7 +15,7 @@ function Summary({ countries, begun, nights }: Travels) {
   const unplaced = begun.filter((trip) => !trip.country && countriesOf(trip).length === 0).length;
   return (
     <>
-      <SummaryCard
+      <FiguresCard
         testID="countries-summary"
         label="Countries visited"
         value={grouped(countries.length)}

@@ -1,5 +1,5 @@
 import { InnerPage } from '@/components/kit/Page';
-import { SummaryCard } from '@/components/kit/SummaryCard';
+import { FiguresCard } from '@/components/kit/FiguresCard';
 import { TripRow } from '@/components/parts/trip/TripRow';
 import { CardList } from '@/components/screens/countries/CardList';
 import { useCountries } from '@/components/screens/countries/useCountries';
@@ -21,7 +21,7 @@ export function CountryTrips({ country, period = ALL_TIME }: { country: string; 
           items={trips}
           keyOf={(trip) => trip.id}
           rowOf={(trip) => <TripRow trip={trip} />}
-          header={<SummaryCard label={period} value={counted(trips.length, 'trip')} figures={figures} />}
+          header={<FiguresCard label={period} value={counted(trips.length, 'trip')} figures={figures} />}
         />
       )}
     </InnerPage>

@@ -10,7 +10,8 @@ const townOf = (where: string): string => where.split(',')[0];
 export function spotWords({ lead, pins }: Spot): { face: string; label: string; name: string } {
   const trips = tripsOf(pins).length;
   const places = countPlaces(pins);
-  const label = places > 1 ? `${places} places` : townOf(lead.where);
+  const town = townOf(lead.where);
+  const label = places === 1 ? town : trips === 1 ? `${town} +${places - 1}` : `${places} places`;
   if (trips > 1) {
     return { face: trips > 99 ? '99+' : String(trips), label, name: `${counted(trips, 'trip')} near ${lead.where}` };
   }

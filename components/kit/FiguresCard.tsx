@@ -7,7 +7,7 @@ import { type } from '@/constants/typeScale';
 type Figure = { label: string; value: string };
 
 /** One large figure, and two or three small ones under a hairline. */
-export function SummaryCard({ label, value, figures, testID }: Figure & { figures: Figure[]; testID?: string }) {
+export function FiguresCard({ label, value, figures, testID }: Figure & { figures: Figure[]; testID?: string }) {
   return (
     <Card testID={testID}>
       <View accessible>

@@ -1,3 +1,8 @@
+import { ensurePlaces } from './scripts/ensurePlaces.js';
+
+// Made here once, and not by each of the test runners in their copy.
+ensurePlaces();
+
 // One file: npm run test:mutation -- --mutate lib/backup/rotation.ts
 export default {
   mutate: ['lib/{journal,backup}/**/*.ts', '!**/*.test.ts'],
@@ -9,7 +14,7 @@ export default {
   // Jest holds on to some memory for each file that it has run.
   maxTestRunnerReuse: 100,
   disableTypeChecks: false,
-  ignorePatterns: ['/*', '!/lib', '!/constants', '!/modules', '!/test', '!/package.json', '!/*.config.js'],
+  ignorePatterns: ['/*', '!/{lib,constants,modules,test,scripts,assets}', '!/*.json', '!/*.config.js'],
   tempDirName: '.cache/stryker',
   cleanTempDir: 'always',
   reporters: ['clear-text', 'progress', 'html', 'json'],

@@ -5,6 +5,7 @@ import { inSlices } from '@/lib/device/yieldToScreen';
 import { journalDatabase, useJournal } from '@/lib/journal/store';
 import { readCoordinates } from '@/lib/rules/places/coordinates';
 import { countryCodeOf } from '@/lib/rules/places/countries';
+import type { PlaceResult } from '@/lib/rules/places/describe';
 import { type Match, matchAddress } from '@/lib/rules/places/matchAddress';
 import { lacksPins, type PinOffer } from '@/lib/rules/places/pins';
 import type { TownList } from '@/lib/rules/places/townList';
@@ -53,9 +54,7 @@ function* matchAll(list: TownList, addresses: Address[]): Steps<(Match | null)[]
 }
 
 /** An address that is coordinates or a maps link is its own pin, unless that lies outside its country. */
-async function matchCoordinates(place: Place): Promise<Match | null> {
-  const spot = readCoordinates(place.label)?.value;
-  if (!spot) return null;
+async function matchSpot(place: Place, spot: PlaceResult): Promise<Match | null> {
   const [found, code] = [await findSpot(spot), countryCodeOf(place)];
   return !code || code === found.countryCode ? { found, sure: true } : null;
 }
@@ -66,7 +65,8 @@ export async function findPins(onProgress: Progress): Promise<FoundPins> {
   const matches = await inSlices(matchAll(list, addresses), (part) => onProgress((1 + 3 * part) / 4));
   const result: FoundPins = { offers: [], missed: [] };
   for (const [index, address] of addresses.entries()) {
-    const match = (await matchCoordinates(address.place)) ?? matches[index];
+    const spot = readCoordinates(address.place.label)?.value;
+    const match = spot ? await matchSpot(address.place, spot) : matches[index];
     if (match) result.offers.push({ ...address, ...match });
     else result.missed.push(address.place);
   }

@@ -70,5 +70,6 @@ export function matchAddress(list: TownList, place: Place): Match | null {
     return { found: describeTown(best), sure: lead && placed && !elsewhere };
   }
   if (names.length === 0 && code) area = townsFor(list, countryNames[0], code)[0];
-  return area ? { found: describeTown(area), sure: code !== null } : null;
+  // A postcode names one spot of the area, which the list does not know.
+  return area ? { found: describeTown(area), sure: code !== null && !/\d/.test(place.label) } : null;
 }

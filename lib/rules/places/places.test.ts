@@ -87,6 +87,7 @@ test.each([
   ['Cambridge', 'Cambridge, England, United Kingdom', false],
   ['Portland, Kansas', 'Portland, Oregon, United States', false],
   ['Nowhereton, Kansas', expect.stringContaining('Kansas City'), false],
+  ['13001, France', 'France', false],
   ['Paris, Germany', undefined, undefined],
   ['Nowhereton, Oregon', undefined, undefined],
 ])('the address "%s" is matched with %s', (label, found, sure) => {

@@ -17,6 +17,20 @@ const COUNTRY_SIZE = 35;
 const CODED = ['US'];
 const SCRIPTS = { Hans: ['Han'], Hant: ['Han'], Jpan: ['Han'], Kore: ['Hangul'] };
 
+/** What people type for some cities, which the data does not tell from airport codes. */
+const SHORT_NAMES = {
+  'New York City US': 'NYC',
+  'Los Angeles US': 'LA',
+  'San Francisco US': 'SF',
+  'Kuala Lumpur MY': 'KL',
+  'Ho Chi Minh City VN': 'HCMC',
+  'Mexico City MX': 'CDMX',
+};
+
+/** Vietnamese names are often written as one word, as in Sapa and Danang. */
+const informalNamesOf = ({ name, country }) =>
+  [SHORT_NAMES[`${name} ${country}`], country === 'VN' && name.replaceAll(' ', '')].filter(Boolean);
+
 const ownScripts = new Map();
 function isReadableIn(country, name) {
   if (!ownScripts.has(country)) {
@@ -65,7 +79,13 @@ for (const town of towns) {
 const entries = [
   ...[...countrySeats].map(([code, seat]) => entry(everyNameOfCountry(code), '*', areaOf(code), seat, COUNTRY_SIZE)),
   ...towns.map((town) =>
-    entry([town.name, ...otherNamesOf(town)], town.name, areaOf(town.country, town.admin1), town, sizeOf(town)),
+    entry(
+      [town.name, ...otherNamesOf(town), ...informalNamesOf(town)],
+      town.name,
+      areaOf(town.country, town.admin1),
+      town,
+      sizeOf(town),
+    ),
   ),
   ...[...regionSeats]
     .filter(([region]) => !namesakes.has(region))

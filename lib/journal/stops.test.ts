@@ -152,6 +152,25 @@ describe('a day', () => {
     for (const number of [1, 3]) await expect(remove(number)).rejects.toThrow('no longer allows this');
   });
 
+  test.each([
+    ['insert', 3, { 1: 'Land', 2: 'Days 2-5: Coast', 6: 'Days 6-7: Hills' }],
+    ['remove', 4, { 1: 'Land', 2: 'Days 2-3: Coast', 4: 'Days 4-5: Hills' }],
+    ['remove', 2, { 1: 'Land\n\nDays 2-3: Coast', 4: 'Days 4-5: Hills' }],
+  ])('keeps pasted spans right, with Undo: %s at day %i', async (how, number, expected) => {
+    const days = { 1: { plan: 'Land' }, 2: { plan: 'Days 2-4: Coast' }, 5: { plan: 'Days 5-6: Hills' } };
+    await openTrip({ endDate: day(6), days });
+    const before = await theTrip();
+    const undo = await resizeTrip(tripId, day(number), how);
+    expect(await plans()).toEqual(expected);
+    expect([await undo(), await theTrip()]).toEqual([[], before]);
+  });
+
+  test('names the bed that would give way if it were removed', async () => {
+    await openTrip({ days: { ...WEEK, 4: stops('TENT') } });
+    const choices = await Promise.all([1, 2, 3, 4].map((number) => loadDayChoices(tripId, day(number))));
+    expect(choices.map(({ lostBed }) => lostBed?.label)).toEqual(['INN', 'HUT', undefined, undefined]);
+  });
+
   test('that was inserted stays, once the dates have been edited since', async () => {
     await openTrip({ days: WEEK });
     const undo = await insertAfter(1);
@@ -163,7 +182,7 @@ describe('a day', () => {
 
   test('that is inserted and then removed changes nothing', async () => {
     const anyDay = fc.record({
-      plan: fc.constantFrom('', 'Walk', 'Swim\n'),
+      plan: fc.constantFrom('', 'Walk', 'Swim\n', 'Days 2-4: Coast', 'Days 3 & 4'),
       stops: fc.shuffledSubarray(['Lake', 'Cave', 'INN'].map(stop)),
     });
     const anyDays = fc.dictionary(

@@ -2,6 +2,7 @@ import { screen, within } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { button, fill, launch, openTab, openTrip, press, tap, textOf, wait } from '@/test/app';
 import { phone } from '@/test/phone';
+import { onIPhone } from '@/test/platform';
 import { aRoadTrip, BLED, SALZBURG } from '@/test/roadTrip';
 import { allTrips, aPlace, aTrip } from '@/test/trips';
 
@@ -98,10 +99,47 @@ test("Today shows tonight's bed, one tap from Maps, and the plan of the span tha
   await press(within(today).getByTestId('bed-row'));
   expect(Linking.openURL.mock.calls).toEqual([[expect.stringContaining('46.37,14.11')]]);
   expect(screen.getAllByTestId('route-stay').map(textOf)).toEqual([
-    'Salzburg · 2 nightsSat, Jan 2 · then Hallstatt',
-    'Bled · 5 nightsMon, Jan 4',
-    'Rovinj · 4 nightsSat, Jan 9',
+    'Salzburg · 2 nightsFrom Sat, Jan 2 · Stops: Hallstatt',
+    'Bled · 5 nightsFrom Mon, Jan 4',
+    'Rovinj · 4 nightsFrom Sat, Jan 9',
   ]);
+});
+
+test("a hotel whose pin is only its town's is looked up by its words, near that pin", async () => {
+  const pin = { lat: 36.175, lon: -115.137 };
+  const stops = ['Bellagio, Las Vegas', 'Las Vegas, USA'].map((label) => ({
+    place: aPlace(label, pin),
+    overnight: false,
+  }));
+  await open(week({ days: [{ date: '2027-01-07', stops }] }));
+  Linking.openURL.mockClear();
+  for (const { place } of stops) await tap(`Open in Maps: ${place.label}`);
+  expect(Linking.openURL.mock.calls.flat()).toEqual(
+    onIPhone
+      ? ['maps://?q=Bellagio%2C%20Las%20Vegas&sll=36.175,-115.137', 'maps://?ll=36.175,-115.137&q=Las%20Vegas%2C%20USA']
+      : [
+          'geo:36.175,-115.137?q=Bellagio%2C%20Las%20Vegas',
+          'geo:36.175,-115.137?q=36.175,-115.137(Las%20Vegas%2C%20USA)',
+        ],
+  );
+});
+
+test('removing a day says so when its bed gives way', async () => {
+  const days = ['Inn', 'Cabin'].map((label, index) => ({
+    date: `2027-01-0${7 + index}`,
+    stops: [{ place: aPlace(label), overnight: true }],
+  }));
+  await open(week({ days }));
+  await choose('08', 'Remove this day');
+  expect(screen.getByText(/^Cabin is no longer a bed/)).toBeVisible();
+});
+
+test('Countries says how many nights were spent at a bed with no country', async () => {
+  await launch({
+    trips: [aRoadTrip({ days: [{ date: '2027-01-04', stops: [{ place: aPlace('Cabin'), overnight: true }] }] })],
+  });
+  await tap('Countries');
+  expect(screen.getByText('The rows leave out 2 nights in no known country.')).toBeVisible();
 });
 
 test('a trip without stops shows no route and no bed', async () => {

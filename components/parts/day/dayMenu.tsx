@@ -18,6 +18,10 @@ export async function openDayMenu(tripId: string, date: Day, title: string): Pro
       notifyFailure('Nothing was changed'),
     );
 
+  const outcome = choices.lostBed
+    ? `${choices.lostBed.label} is no longer a bed, since the day that it joined has one`
+    : 'Any plan and stops joined the day beside it';
+
   const actions: MenuAction[] = [
     { label: 'Add stop', icon: MapPin, run: addStop(false) },
     { label: 'Add a bed', icon: Bed, run: addStop(true) },
@@ -33,7 +37,7 @@ export async function openDayMenu(tripId: string, date: Day, title: string): Pro
       label: 'Remove this day',
       icon: CalendarMinus,
       danger: true,
-      run: resize('remove', 'Day removed', 'Any plan and stops joined the day beside it'),
+      run: resize('remove', 'Day removed', outcome),
     });
   showOverlay((close) => <MoreMenu about={title} actions={actions} onClose={close} />);
 }

@@ -41,9 +41,9 @@ export function StopSheet({ opened, count, onClose }: Props) {
   const once = useOneAtATime();
   if (!trip) return null;
 
-  const save = (what: string, change: () => Promise<Undo>, then: () => void): void => {
+  const save = (what: string, change: () => Promise<Undo>, then: () => void, place = stop.place): void => {
     once(async () => {
-      offerPassingUndo(what, stop.place.label, await change());
+      offerPassingUndo(what, place.label, await change());
       then();
     }).catch(explainFailure('Nothing was changed'));
   };
@@ -65,7 +65,7 @@ export function StopSheet({ opened, count, onClose }: Props) {
   const reword = (): void => {
     const closeBoth = (): void => [close, onClose].forEach((end) => end());
     const finish = (place?: Place): void =>
-      place ? save('Stop changed', () => changeStop(shown, { place }), closeBoth) : close();
+      place ? save('Stop changed', () => changeStop(shown, { place }), closeBoth, place) : close();
     const close = showOverlay(() => <AddressSheet first={toManualEntry(beginAddress(stop.place))} onFinish={finish} />);
   };
   const chooseDay = (): void => {

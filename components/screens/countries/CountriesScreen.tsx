@@ -13,6 +13,7 @@ import { countriesOf } from '@/lib/rules/trips/summary';
 
 function Summary({ countries, begun, nights }: Travels) {
   const unplaced = begun.filter((trip) => !trip.country && countriesOf(trip).length === 0).length;
+  const adrift = countries.reduce((left, count) => left - count.nights, nights);
   return (
     <>
       <FiguresCard
@@ -25,6 +26,9 @@ function Summary({ countries, begun, nights }: Travels) {
         ]}
       />
       {unplaced > 0 && <Text style={type.caption}>{`${counted(unplaced, 'trip has', 'trips have')} no country.`}</Text>}
+      {adrift > 0 && (
+        <Text style={type.caption}>{`The rows leave out ${counted(adrift, 'night')} in no known country.`}</Text>
+      )}
       {begun.length === 0 && <Text style={type.caption}>No trips in this period. Choose another above.</Text>}
     </>
   );

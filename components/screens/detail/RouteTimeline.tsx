@@ -17,7 +17,7 @@ function StayLine({ stay, isLast }: { stay: Stay; isLast: boolean }) {
   const { strong } = usePalette();
   const locale = useRegion((region) => region.locale);
   const visits = someOf([...new Set(stay.visits.map(nameOfPlace))], VISITS_NAMED);
-  const second = [formatDay(stay.from, locale, 'inTrip'), stay.place && visits && `then ${visits}`]
+  const second = [`From ${formatDay(stay.from, locale, 'inTrip')}`, stay.place && visits && `Stops: ${visits}`]
     .filter(Boolean)
     .join(' · ');
   return (

@@ -15,6 +15,8 @@ export type DayLine = {
   weak: boolean;
   /** How many more days the line covers, if it is a span such as "Days 4-6". */
   lasts?: number;
+  /** "Days 4 and 7" does not cover the days between. */
+  listed?: boolean;
   /** What the line leaves as its day's first. */
   rest: string;
 };
@@ -114,8 +116,7 @@ function readAfter(lead: string, line: string, context: DateContext): DayLine | 
     number: number?.number,
     date: date?.date,
     weak: !number && Boolean(date?.weak),
-    // "Days 4 and 7" does not cover the days between.
-    lasts: lasts === 1 || (lasts > 1 && !LISTED.test(after)) ? lasts : undefined,
+    ...(lasts > 0 && { lasts, listed: LISTED.test(after) }),
     rest: isSpan ? (style === 'table' ? rowAsLine(line) : line) : tidied(lead, words, style),
   };
 }

@@ -11,11 +11,13 @@ export function stayInWords({ place, nights }: Stay): string {
   return [place && nameOfPlace(place), place && nights > 0 && counted(nights, 'night')].filter(Boolean).join(' · ');
 }
 
-/** Every place in order, on one line, or nothing for a trip without stops. */
+/** Every bed in order, each with the stops until the next, on one line, or nothing for a trip without stops. */
 export function routeInWords(trip: RoutedTrip): string {
   if (stopsOf(trip).length === 0) return '';
   return staysOf(trip)
-    .flatMap((stay) => [stayInWords(stay), ...stay.visits.map(nameOfPlace)])
-    .filter(Boolean)
+    .map((stay) => {
+      const visits = stay.visits.map(nameOfPlace).join('; ');
+      return stay.place && visits ? `${stayInWords(stay)} (stops: ${visits})` : stayInWords(stay) || visits;
+    })
     .join(' → ');
 }

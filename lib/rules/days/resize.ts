@@ -24,6 +24,9 @@ export function withDayAfter(trip: WholeTrip, date: Day): Resized {
   return { ...shiftAll(trip.days, 1, shiftDays(date, 1)), fields: { endDate: shiftDays(trip.endDate, 1) } };
 }
 
+/** The day that another joins when it is removed. */
+export const joinedBy = (trip: Trip, date: Day): Day => shiftDays(date, date === trip.startDate ? 1 : -1);
+
 /** The day's plan and stops join the day before it, or the one after for the first. The bed of that other day stays. */
 export function withoutDay(trip: WholeTrip, date: Day): Resized {
   const isFirst = date === trip.startDate;

@@ -4,7 +4,8 @@ import { countPlaces, tripsOf } from '@/lib/rules/map/pins';
 import { counted } from '@/lib/rules/text/plain';
 import type { StopSummary, TripSummary } from '@/lib/rules/trips/summary';
 
-const townOf = (where: string): string => where.split(',')[0];
+/** Coordinates stay whole. */
+const townOf = (where: string): string => where.split(/,(?! -?\d+\.\d)/)[0];
 
 /** What a spot shows on its face and on its label, and what a screen reader calls it. */
 export function spotWords({ lead, pins }: Spot): { face: string; label: string; name: string } {

@@ -57,7 +57,10 @@ test.each([
   ['Hallstatt', 'Hallstatt, Austria'],
   ['Piran', 'Piran, Slovenia'],
   ['bariloche', 'San Carlos de Bariloche, Argentina'],
-  ['Berliner Straße 12, 10115 Berlin, Deutschland', 'Berlin, Germany'],
+  ['Berliner Straße 12, 10115 Berlin, Deutschland', 'Berliner Straße 12, Berlin, Germany'],
+  ['Nowhereton, Oregon', 'Oregon, United States'],
+  ['NYC', 'New York City, New York, United States'],
+  ['Sapa, Vietnam', 'Sa Pa, Vietnam'],
   ['|@;', undefined],
 ])('the first hit for "%s" is %s', (query, label) => {
   expect(searchTowns(list, query)[0]?.label).toBe(label);

@@ -65,6 +65,15 @@ export const weightOf = ({ size, byOtherName }: Hit): number =>
 export const townsCalled = (list: TownList, spelled: string): Hit[] =>
   [...list(`|${spelled}|`), ...list(`\n|${spelled} city|`)].sort((a, b) => weightOf(b) - weightOf(a));
 
+/** The list gives degrees to three decimals, so a finer pin is not from it. */
+export const isAsRoughAsTowns = (...degrees: number[]): boolean =>
+  degrees.every((one) => one === Number(one.toFixed(3)));
+
+/** The towns and areas whose pin is exactly this one. */
+export const townsAt = (list: TownList, lat: number, lon: number): Hit[] => [
+  ...list(`@${lat.toFixed(3)} ${lon.toFixed(3)} `),
+];
+
 const countryWords = remembered((code) => [code, ...everyNameOfCountry(code)].map(spelling).join(' '));
 const regionWords = remembered(spelling);
 

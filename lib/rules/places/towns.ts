@@ -36,7 +36,12 @@ function described(town: Town, index: number, all: Town[]): PlaceResult {
   return describeTown(needsRegion ? town : { ...town, region: '' });
 }
 
-/** Searches towns, regions and countries. Leading parts that name none, such as a street, are passed over. */
+/** Words before a town's name, such as a hotel's, stay in its label. */
+function after(words: string, found: PlaceResult): PlaceResult {
+  return words && found.city ? { ...found, label: `${words}, ${found.label}` } : found;
+}
+
+/** Searches towns, regions and countries. Leading parts that name none, such as a street, are not looked for. */
 export function searchTowns(list: TownList, query: string): PlaceResult[] {
   const parts = query.split(',').slice(-MOST_PARTS);
   for (let first = 0; first < parts.length; first++) {
@@ -47,7 +52,12 @@ export function searchTowns(list: TownList, query: string): PlaceResult[] {
         .replace(/\b\d+\b/g, ''),
     );
     const found = typed ? firstFew(matches(list, typed)) : [];
-    if (found.length > 0) return found.map(described);
+    const leading = query
+      .split(',')
+      .slice(0, first - parts.length)
+      .join(',')
+      .trim();
+    if (found.length > 0) return found.map(described).map((town) => after(leading, town));
   }
   return [];
 }

@@ -1,7 +1,8 @@
 import { toDay } from '@/lib/rules/dates/day';
 import { formatDay } from '@/lib/rules/dates/format';
 import { monthOfWord } from '@/lib/rules/dates/vocabulary';
-import { countryAtEnd, countryNamesOf, namesOfCountry } from '@/lib/rules/places/countries';
+import { countryAtEnd, countryNamesOf } from '@/lib/rules/places/countries';
+import { namesOfCountry } from '@/lib/rules/places/countryCodes';
 import { remembered } from '@/lib/rules/remembered';
 import { fold, queryWords } from '@/lib/rules/text/fold';
 import type { Place } from '@/lib/rules/trips/schema';

@@ -55,8 +55,10 @@ export async function appState(state) {
 export const button = (name, role = 'button') =>
   role === 'switch' ? screen.getByLabelText(name) : screen.getByRole(role, { name });
 
+export const isOn = (element) => element.props.value ?? element.props.on;
+
 export async function press(element) {
-  if (/Switch$/.test(element.type)) fireEvent(element, 'valueChange', !(element.props.value ?? element.props.on));
+  if (/Switch$/.test(element.type)) fireEvent(element, 'valueChange', !isOn(element));
   else fireEvent.press(element);
   await settle();
 }

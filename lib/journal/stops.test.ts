@@ -55,7 +55,8 @@ describe('a stop', () => {
   });
 
   test('is refused without a name, and as the 21st of a day', async () => {
-    await openTrip({ days: { 1: stops(...Array(20).fill('Lake')) } });
+    await openTrip({ days: { 1: stops(...Array(19).fill('Lake')) } });
+    await addStop(tripId, day(1), stop('Pass'));
     await expect(addStop(tripId, day(2), { place: aPlace(' '), overnight: false })).rejects.toThrow('Enter an address');
     await expect(addStop(tripId, day(1), stop('Cave'))).rejects.toThrow(/at most 20 stops/i);
     expect((await theTrip()).days.map((one) => one.stops.length)).toEqual([20]);
@@ -169,6 +170,37 @@ describe('a day', () => {
     await openTrip({ days: { ...WEEK, 4: stops('TENT') } });
     const choices = await Promise.all([1, 2, 3, 4].map((number) => loadDayChoices(tripId, day(number))));
     expect(choices.map(({ lostBed }) => lostBed?.label)).toEqual(['INN', 'HUT', undefined, undefined]);
+  });
+
+  test.each([
+    ['begun', 5, ['1 Land early', '3 Swim far', '4 Since']],
+    ['changed', 4, ['1 Land early', '3 Since']],
+  ])('that is inserted and undone keeps a draft that was %s in between', async (_, number, expected) => {
+    await openTrip({ days: WEEK });
+    await draft(plan(1), 'Land early');
+    await draft(plan(3), 'Swim far');
+    const undo = await insertAfter(1);
+    await draft(plan(number), 'Since');
+    await undo();
+    expect(
+      drafts()
+        .map(({ date, text }) => `${date.slice(9)} ${text}`)
+        .sort(),
+    ).toEqual(expected);
+  });
+
+  test('that was inserted and then written in is not undone', async () => {
+    await openTrip({ days: { 5: { plan: 'Home' } } });
+    const undo = await insertAfter(1);
+    await write(plan(2), 'New');
+    await expect(undo()).rejects.toThrow('Edited since: Days');
+  });
+
+  test("that is inserted moves the stops in the trip's row", async () => {
+    await openTrip({ days: { 1: { plan: 'Land' }, 2: stops('INN') } });
+    await write(plan(2), '', 4);
+    await insertAfter(1);
+    expect(useJournal.getState().trips[0].stops).toMatchObject([{ date: day(5) }]);
   });
 
   test('that was inserted stays, once the dates have been edited since', async () => {

@@ -1,6 +1,6 @@
 import { screen, within } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { button, fill, launch, openTab, openTrip, press, tap, textOf, wait } from '@/test/app';
+import { button, fill, isOn, launch, openTab, openTrip, press, tap, textOf, wait } from '@/test/app';
 import { phone } from '@/test/phone';
 import { onIPhone } from '@/test/platform';
 import { aRoadTrip, BLED, SALZBURG } from '@/test/roadTrip';
@@ -8,7 +8,7 @@ import { allTrips, aPlace, aTrip } from '@/test/trips';
 
 const card = (date) => within(screen.getByTestId(`trip-day-2027-01-${date}`));
 const rowsOf = (date) => card(date).queryAllByTestId('stop-row').map(textOf);
-const isSleeping = () => Boolean(screen.queryByRole('switch', { name: 'Sleeping here', checked: true }));
+const isSleeping = () => isOn(button('Sleeping here', 'switch'));
 const week = (fields) => aRoadTrip({ startDate: '2027-01-07', endDate: '2027-01-10', days: [], ...fields });
 
 async function open(trip, view = 'Days', others = []) {

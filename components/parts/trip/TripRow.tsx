@@ -88,9 +88,9 @@ export const TripRow = memo(function TripRow({ trip, planOn, onOpen, testID = 't
           style={type.meta}
         >{`${formatSpan(trip.startDate, trip.endDate, locale)} · ${nightsInWords(trip.nights).replace(' ', '\u00a0')}`}</Text>
         {third !== '' && (
-          <View style={styles.line}>
+          <View style={[styles.line, styles.wraps]}>
             {!past && <StatusBadge status={status} />}
-            <Text numberOfLines={past ? lines : lines + 1} style={[type.meta, styles.fills]}>
+            <Text numberOfLines={past ? lines : lines + 1} style={[type.meta, styles.afterBadge]}>
               {third}
             </Text>
           </View>
@@ -106,4 +106,7 @@ const styles = StyleSheet.create({
   words: { flex: 1, gap: 2 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   fills: { flex: 1 },
+  // In large text a badge leaves no room beside it, and the words go below.
+  wraps: { flexWrap: 'wrap' },
+  afterBadge: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
 });

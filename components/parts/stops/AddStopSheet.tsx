@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { explainFailure } from '@/components/kit/dialogs';
-import { Bed } from '@/components/kit/icons';
 import { Card } from '@/components/kit/Section';
-import { SwitchRow } from '@/components/kit/SwitchRow';
 import { AddressSheet } from '@/components/parts/address/AddressSheet';
+import { SleepingSwitch } from '@/components/parts/stops/SleepingSwitch';
 import { offerPassingUndo } from '@/components/shell/undoOffers';
 import { useOneAtATime } from '@/hooks/useOneAtATime';
 import { setPreference, usePreferences } from '@/lib/device/preferences';
@@ -48,13 +47,7 @@ export function AddStopSheet({ tripId, date, asBed, onClose }: Props) {
       onFinish={(place) => (place ? once(() => add(place)).catch(explainFailure('The stop was not added')) : onClose())}
     >
       <Card flush>
-        <SwitchRow
-          icon={Bed}
-          label="Sleeping here"
-          hint="From this night until the next bed"
-          on={overnight}
-          onChange={turn}
-        />
+        <SleepingSwitch on={overnight} onChange={turn} />
       </Card>
     </AddressSheet>
   );

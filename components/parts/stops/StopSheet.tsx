@@ -2,14 +2,14 @@ import { useState } from 'react';
 import { ScrollView, StyleSheet, Text } from 'react-native';
 import { Button } from '@/components/kit/Button';
 import { explainFailure } from '@/components/kit/dialogs';
-import { ArrowDown, ArrowUp, Bed, CalendarDays, NavigationIcon, Pencil } from '@/components/kit/icons';
+import { ArrowDown, ArrowUp, CalendarDays, NavigationIcon, Pencil } from '@/components/kit/icons';
 import { OptionRow } from '@/components/kit/OptionRow';
 import { RuledRows } from '@/components/kit/RuledRows';
 import { Sheet, SheetFooter } from '@/components/kit/Sheet';
-import { SwitchRow } from '@/components/kit/SwitchRow';
 import { AddressSheet } from '@/components/parts/address/AddressSheet';
 import { DayChooser } from '@/components/parts/day/DayChooser';
 import { openInMaps } from '@/components/parts/stops/openInMaps';
+import { SleepingSwitch } from '@/components/parts/stops/SleepingSwitch';
 import { showOverlay } from '@/components/shell/overlays';
 import { offerPassingUndo } from '@/components/shell/undoOffers';
 import { space } from '@/constants/theme';
@@ -85,13 +85,7 @@ export function StopSheet({ opened, count, onClose }: Props) {
           {dayTitle(trip, date, locale) + (stop.place.lat === null ? ' · Not on the map' : '')}
         </Text>
         <RuledRows>
-          <SwitchRow
-            icon={Bed}
-            label="Sleeping here"
-            hint="From this night until the next bed"
-            on={stop.overnight}
-            onChange={sleep}
-          />
+          <SleepingSwitch on={stop.overnight} onChange={sleep} />
           <OptionRow icon={NavigationIcon} label="Open in Maps" onPress={() => openInMaps(stop.place)} />
           <OptionRow icon={Pencil} label="Edit address" onPress={reword} />
           {count > 1 && (

@@ -1,8 +1,7 @@
 import type { Day } from '@/lib/rules/dates/day';
+import type { Point } from '@/lib/rules/places/distance';
 import { statusOn, type TripStatus } from '@/lib/rules/trips/status';
 import type { PlaceSummary, StopSummary, TripSummary } from '@/lib/rules/trips/summary';
-
-export type Point = { lat: number; lon: number };
 
 /** One place of one trip, however often the trip goes there. */
 export type Pin = Point & { trip: TripSummary; where: string; status: TripStatus };

@@ -1,4 +1,4 @@
-import type { Point } from '@/lib/rules/map/pins';
+import type { Point } from '@/lib/rules/places/distance';
 
 /** `east` passes 180 when the box crosses the date line. */
 export type Box = { west: number; east: number; south: number; north: number };

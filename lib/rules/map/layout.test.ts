@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
-import { placeSpots } from '@/lib/rules/map/layout';
 import { boxAround } from '@/lib/rules/map/view';
+import { placeSpots } from '@/test/mapSpots';
 
 const degrees = (most) => fc.double({ min: -most, max: most, noNaN: true });
 

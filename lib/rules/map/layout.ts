@@ -1,5 +1,5 @@
 import { type Pin, PROMINENCE } from '@/lib/rules/map/pins';
-import { boxAround, fitView, lonNear, type MapView } from '@/lib/rules/map/view';
+import { lonNear, type MapView } from '@/lib/rules/map/view';
 
 /** Pins that would cover each other on the plain map, as one. `lead` gives its colour. */
 export type Spot = { x: number; y: number; lead: Pin; pins: Pin[] };
@@ -30,9 +30,4 @@ export function spotsIn(view: MapView, pins: Pin[]): Spot[] {
     }
   }
   return spots;
-}
-
-/** The spots of the view that shows every pin. */
-export function placeSpots(pins: Pin[], width: number, height: number, reach: number): Spot[] {
-  return spotsIn(fitView({ width, height, reach }, { box: boxAround(pins) }), pins);
 }

@@ -1,7 +1,8 @@
 import * as fc from 'fast-check';
-import { placeSpots, spotsIn } from '@/lib/rules/map/layout';
+import { spotsIn } from '@/lib/rules/map/layout';
 import { boxAround, fitView } from '@/lib/rules/map/view';
 import { closerOn, frameRoute, SCALE } from '@/lib/rules/map/zoom';
+import { placeSpots } from '@/test/mapSpots';
 
 const canvas = { width: 288, height: 300, reach: 32 };
 const pin = (where, lat, lon) => ({ where, lat, lon, status: 'memory' });
